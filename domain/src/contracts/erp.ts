@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import { companySettingsSchema, userSchema } from './account';
+import { customerSchema } from './customers';
+import { idField, textField } from './fields';
+import { checklistOf, planSchema, stepSchema, taskSchema } from './tasks';
+
+// In every item below, a field that is left out keeps its stored value, or its default on a new row.
+
+export const MAX_BATCH_ITEMS = 100_000;
+
+export function erpBatchSchema<Item extends z.ZodType>(item: Item) {
+  return z.object({
+    items: z.array(item).max(MAX_BATCH_ITEMS).default([]),
+    deleted: z.array(idField).max(MAX_BATCH_ITEMS).default([]),
+  });
+}
+
+export const erpSettingsSchema = companySettingsSchema.partial();
+export type ErpSettings = z.input<typeof erpSettingsSchema>;
+
+export const passwordField = textField(200).min(8, 'Use at least 8 characters');
+
+export const erpUserSchema = userSchema
+  .omit({ companyCode: true })
+  .partial({ name: true, departmentId: true })
+  .extend({ password: passwordField.optional().describe('Needed for a new user') });
+export type ErpUser = z.input<typeof erpUserSchema>;
+
+export const erpCustomerSchema = customerSchema.partial().required({ id: true, name: true });
+export type ErpCustomer = z.input<typeof erpCustomerSchema>;
+
+export const erpPlanSchema = planSchema
+  .partial({ note: true, endDate: true })
+  .refine((plan) => plan.endDate === undefined || plan.endDate >= plan.startDate, {
+    path: ['endDate'],
+    error: 'Must not be before startDate',
+  });
+export type ErpPlan = z.input<typeof erpPlanSchema>;
+
+const erpStepSchema = stepSchema
+  .pick({ id: true, label: true, required: true })
+  .partial({ id: true })
+  .describe('A step without an id is known by its label');
+
+export const erpTaskSchema = taskSchema
+  .pick({
+    id: true,
+    userId: true,
+    title: true,
+    dueDate: true,
+    customerId: true,
+    planId: true,
+    position: true,
+    instructions: true,
+  })
+  .partial({ customerId: true, planId: true, position: true, instructions: true })
+  .extend({
+    checklist: checklistOf(erpStepSchema)
+      .refine(
+        (steps) => new Set(steps.map((step) => step.id ?? step.label)).size === steps.length,
+        'Two steps have the same id, or the same label and no id',
+      )
+      .optional(),
+  });
+export type ErpTask = z.input<typeof erpTaskSchema>;
+
+export const feedItemSchema = z.object({
+  id: z.int(),
+  kind: z.enum(['document', 'cash', 'task', 'fiscalisation']),
+  entityId: z.string(),
+  userId: z.string(),
+  receivedAt: z.string(),
+  status: z.enum(['waiting', 'accepted', 'rejected']),
+  flags: z.array(z.string()).describe('What the office should look at before booking the item'),
+  body: z.record(z.string(), z.unknown()),
+});
+export type FeedItem = z.infer<typeof feedItemSchema>;
+
+export const feedPageSchema = z.object({
+  items: z.array(feedItemSchema),
+  next: z.int(),
+  hasMore: z.boolean(),
+});
+export type FeedPage = z.infer<typeof feedPageSchema>;

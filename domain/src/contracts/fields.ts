@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+// PostgreSQL stores neither a NUL nor half of a surrogate pair.
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+
+export function textField(maxLength: number) {
+  return z
+    .string()
+    .max(maxLength, `Use at most ${maxLength.toLocaleString('en')} characters`)
+    .refine((text) => !UNSTORABLE.test(text), 'Contains a character that cannot be stored');
+}
+
+export function requiredTextField(maxLength: number, whenBlank = 'Must not be blank') {
+  return textField(maxLength).refine((text) => text.trim() !== '', whenBlank);
+}
+
+/** An id chosen by the ERP. */
+export const idField = requiredTextField(100);
+
+/** An id made on a phone. */
+export const uuidField = z.guid('Must be a uuid');
+
+const YEAR_RANGE = 'Must be in the years 1900 to 2999';
+const hasPlausibleYear = (iso: string) => iso >= '1900' && iso < '3000';
+
+export const dateField = z.iso
+  .date({ error: 'Must be a date such as 2027-01-31', abort: true })
+  .refine(hasPlausibleYear, YEAR_RANGE);
+
+export const instantField = z.iso
+  .datetime({ offset: true, error: 'Must be a time such as 2027-01-31T09:30:00Z', abort: true })
+  .refine(hasPlausibleYear, YEAR_RANGE);
+
+function decimalField(pattern: RegExp, expected: string) {
+  const error = `Must be ${expected}`;
+  return z.string({ error }).regex(pattern, { error, abort: true });
+}
+
+export const amountField = decimalField(
+  /^\d{1,12}(\.\d{1,2})?$/,
+  'an amount of 0 or more with at most 12 digits and 2 decimals, such as "12.50"',
+);
+
+export const signedAmountField = decimalField(
+  /^-?\d{1,12}(\.\d{1,2})?$/,
+  'an amount with at most 12 digits and 2 decimals, such as "12.50"',
+);
+
+export const percentField = decimalField(
+  /^(100(\.0{1,4})?|\d{1,2}(\.\d{1,4})?)$/,
+  'a percent from 0 to 100, such as "23"',
+);
+
+export function hasUniqueIds(items: readonly { id: string }[]): boolean {
+  return new Set(items.map((item) => item.id)).size === items.length;
+}
