@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import { spacing } from '@/theme/metrics';
+
+interface Props {
+  overline?: string;
+  overlineTone?: 'gold' | 'onBandMuted';
+  title: string;
+  subtitle?: string;
+}
+
+export function BandHeading({ overline, overlineTone = 'onBandMuted', title, subtitle }: Props) {
+  return (
+    <View style={styles.heading}>
+      {overline ? (
+        <Text variant="overline" tone={overlineTone}>
+          {overline}
+        </Text>
+      ) : null}
+      <Text role="heading" variant="largeTitle" tone="onBand">
+        {title}
+      </Text>
+      {subtitle ? <Text tone="onBandMuted">{subtitle}</Text> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: 2, paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,5 @@
+/** Something that a banner, toast, row or state view offers to do. */
+export interface Action {
+  label: string;
+  onPress: () => void;
+}
