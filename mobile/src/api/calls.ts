@@ -1,0 +1,68 @@
+import {
+  accountSchema,
+  acknowledgementSchema,
+  deviceReplySchema,
+  loginReplySchema,
+  SEQUENCE_HEADER,
+  type Credentials,
+  type SyncCursor,
+  type SyncSet,
+} from '@vanround/domain';
+import { z } from 'zod';
+
+import type { ApiClient } from './client';
+
+// A full page is large, and a van's signal is often weak.
+const PAGE_TIMEOUT_MS = 60_000;
+
+export function logIn(api: ApiClient, credentials: Credentials) {
+  return api.request({
+    method: 'POST',
+    path: '/auth/login',
+    body: credentials,
+    reply: loginReplySchema,
+  });
+}
+
+export function logOut(api: ApiClient) {
+  return api.request({ method: 'POST', path: '/auth/logout', reply: z.unknown() });
+}
+
+export function registerDevice(api: ApiClient, deviceId: string) {
+  return api.request({ method: 'PUT', path: `/devices/${deviceId}`, reply: deviceReplySchema });
+}
+
+export function fetchAccount(api: ApiClient) {
+  return api.request({ method: 'GET', path: '/account', reply: accountSchema });
+}
+
+export function fetchPage<Page>(
+  api: ApiClient,
+  set: { name: SyncSet; pageSchema: z.ZodType<Page> },
+  cursor: SyncCursor | null,
+) {
+  return api.request({
+    method: 'GET',
+    path: cursor ? `/sync/${set.name}?${new URLSearchParams(cursor)}` : `/sync/${set.name}`,
+    timeoutMs: PAGE_TIMEOUT_MS,
+    reply: set.pageSchema,
+  });
+}
+
+interface QueuedCall {
+  id: string;
+  sequence: number;
+  method: 'POST' | 'PATCH';
+  path: string;
+  body: unknown;
+}
+
+export function sendQueued(api: ApiClient, { id, sequence, method, path, body }: QueuedCall) {
+  return api.request({
+    method,
+    path,
+    body,
+    headers: { [SEQUENCE_HEADER]: String(sequence) },
+    reply: acknowledgementSchema.refine((acknowledgement) => acknowledgement.id === id),
+  });
+}

@@ -1,0 +1,42 @@
+import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+
+import type { Db } from './database';
+
+// Each statement and each parameter crosses into native code, so a list travels as one JSON text.
+
+/** Like drizzle's `inArray`, for a list of any length. */
+export function isOneOf(column: SQLWrapper, values: readonly (string | number)[]): SQL {
+  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+}
+
+/**
+ * Inserts or updates any number of rows in one statement. The rows must all have the same fields.
+ * A column that they leave out keeps its stored value.
+ */
+export async function upsertRows<Table extends SQLiteTable>(
+  tx: Db,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  const [firstRow] = rows;
+  if (!firstRow) return;
+
+  const columns = Object.entries(getTableColumns(table)).filter(([field]) => field in firstRow);
+  const tuples = rows.map((row: Record<string, unknown>) =>
+    columns.map(([field, column]) =>
+      row[field] == null ? null : column.mapToDriverValue(row[field]),
+    ),
+  );
+
+  const names = columns.map(([, column]) => `"${column.name}"`);
+  const values = names.map((_, index) => `value ->> ${index}`);
+  const updates = names.map((name) => `${name} = excluded.${name}`);
+
+  // Without `where true`, SQLite reads `on conflict` as the start of a join condition.
+  await tx.run(sql`
+    insert into ${table} (${sql.raw(names.join())})
+    select ${sql.raw(values.join())} from json_each(${JSON.stringify(tuples)}) where true
+    on conflict do update set ${sql.raw(updates.join())}
+  `);
+}

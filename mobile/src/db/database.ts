@@ -1,0 +1,66 @@
+import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
+
+import type { SqliteConnection } from '@/devices/types';
+
+import { migrate } from './migrate';
+import { StorageError } from './StorageError';
+
+/** A handle to query with: the database's own, or a transaction's. */
+export type Db = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+
+export interface Database {
+  db: Db;
+  /** `work` must use the handle that it is given: the outer one would wait for it for ever. */
+  transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+// With `synchronous` below FULL a flat battery could undo a commit whose item the office already
+// has, and its number would be used again.
+const SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON';
+
+function throwStorageError(cause: unknown): never {
+  throw new StorageError(cause);
+}
+
+/**
+ * Migrates the database and shares its one connection. A statement, or a whole transaction, takes
+ * one turn, so nothing ever runs inside someone else's transaction.
+ */
+export async function prepareDatabase(connection: SqliteConnection): Promise<Database> {
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  function takeTurn<Result>(work: () => Promise<Result>): Promise<Result> {
+    const turn = lastTurn.then(work);
+    lastTurn = Promise.allSettled([turn]);
+    return turn;
+  }
+
+  const runStatement: RemoteCallback = async (sql, params, method) => {
+    if (method === 'get') throw new Error('Take the first row of a select instead of get()');
+    return { rows: await connection.query(sql, params).catch(throwStorageError) };
+  };
+
+  async function atomically<Result>(work: () => Promise<Result>): Promise<Result> {
+    try {
+      await connection.exec('BEGIN IMMEDIATE').catch(throwStorageError);
+      const result = await work();
+      await connection.exec('COMMIT').catch(throwStorageError);
+      return result;
+    } catch (error) {
+      // On a full disk SQLite has rolled back already, and refuses to do so twice.
+      await Promise.allSettled([connection.exec('ROLLBACK')]);
+      throw error;
+    }
+  }
+
+  await connection.exec(SETTINGS).catch(throwStorageError);
+  await atomically(() => migrate(connection).catch(throwStorageError));
+
+  const tx = drizzle(runStatement);
+  return {
+    db: drizzle((...statement) => takeTurn(() => runStatement(...statement))),
+    transaction: (work) => takeTurn(() => atomically(() => work(tx))),
+    close: () => takeTurn(() => connection.close()),
+  };
+}

@@ -1,0 +1,77 @@
+import type { CalendarDate } from '@vanround/domain';
+import type { ComponentType } from 'react';
+
+export type SqlValue = string | number | null;
+
+export interface SqliteConnection {
+  /** Runs one or more statements that take no parameters. */
+  exec(script: string): Promise<void>;
+  /** Runs one statement. Each row is a list of its values, and a plain write gives no rows. */
+  query(sql: string, params: SqlValue[]): Promise<unknown[][]>;
+  close(): Promise<void>;
+}
+
+export interface KeyValueStore {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface HttpRequest {
+  method: string;
+  headers: Record<string, string>;
+  body?: string;
+  signal: AbortSignal;
+}
+
+export interface HttpResponse {
+  status: number;
+  text(): Promise<string>;
+}
+
+export interface SocketOptions {
+  url: string;
+  token: string;
+  onConnect(): void;
+  onDataChanged(payload: unknown): void;
+  /** The server turned the socket away, so it won't reconnect by itself. */
+  onRefused(): void;
+}
+
+export interface Network {
+  isOnline(): Promise<boolean>;
+  /** Returns a function that stops listening. */
+  onChange(listener: (online: boolean) => void): () => void;
+  fetch(url: string, request: HttpRequest): Promise<HttpResponse>;
+  /** Returns a function that closes the socket. */
+  openSocket(options: SocketOptions): () => void;
+}
+
+export interface Clock {
+  now(): Date;
+  /** Returns a function that cancels the call. */
+  after(milliseconds: number, callback: () => void): () => void;
+}
+
+export interface DatePickerProps {
+  value: CalendarDate;
+  minimum?: CalendarDate;
+  onPick(date: CalendarDate): void;
+  onCancel(): void;
+}
+
+/** What storing and syncing need. None of it draws anything. */
+export interface EngineDevices {
+  openDatabase(name: string): Promise<SqliteConnection>;
+  secureStore: KeyValueStore;
+  preferences: KeyValueStore;
+  network: Network;
+  clock: Clock;
+  newId(): string;
+}
+
+/** Everything the app asks of the phone. The entry point hands it in. */
+export interface Devices extends EngineDevices {
+  /** Mounted while it is open, and presents itself. */
+  DatePicker: ComponentType<DatePickerProps>;
+}

@@ -1,0 +1,7 @@
+import type { Devices } from '@/devices/types';
+
+import { useApp } from './AppProvider';
+
+export function useDevices(): Devices {
+  return useApp().devices;
+}

@@ -1,0 +1,7 @@
+import type { Store } from '@/data/store';
+
+import { useSession } from './SessionProvider';
+
+export function useStore(): Store {
+  return useSession().store;
+}

@@ -1,0 +1,7 @@
+import type { Sync } from '@/sync/sync';
+
+import { useSession } from './SessionProvider';
+
+export function useSync(): Sync {
+  return useSession().sync;
+}

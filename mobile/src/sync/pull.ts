@@ -1,0 +1,80 @@
+import type { DataChanged } from '@vanround/domain';
+
+import { fetchAccount, fetchPage } from '@/api/calls';
+import type { Access } from '@/auth/auth';
+import { saveAccount, saveLastSync } from '@/data/account/writes';
+import type { DataSet, PulledPage } from '@/data/pulling/dataSet';
+import { readCursor } from '@/data/pulling/reads';
+import { savePage } from '@/data/pulling/savePage';
+import { messageOf } from '@/utils/messageOf';
+
+import { SET_GROUPS, type SetGroup } from './setGroups';
+import type { StatusBoard } from './status';
+
+/** A data set, or the account. */
+export type Pullable = DataChanged['set'];
+
+/** Pulls what is wanted. A failure is reported on the board, at the sets that it kept back. */
+export async function pull(access: Access, board: StatusBoard, wanted: Set<Pullable>) {
+  let groups = SET_GROUPS.filter((group) => group.sets.some((set) => wanted.has(set.name)));
+  try {
+    if (wanted.has('account')) {
+      const { moved } = await pullAccount(access);
+      if (moved) groups = SET_GROUPS;
+    }
+    await Promise.all(groups.map((group) => pullGroup(access, board, group)));
+
+    const allDone = board.status.get().sets.every((set) => set.state === 'done');
+    if (allDone && groups.length > 0) {
+      const lastSyncAt = access.store.clock.now().toISOString();
+      await saveLastSync(access.store, lastSyncAt);
+      board.update({ lastSyncAt });
+    }
+  } catch (error) {
+    for (const { name } of groups)
+      board.updateSet(name, { state: 'failed', error: messageOf(error) });
+  }
+}
+
+async function pullAccount({ api, store, account }: Access) {
+  const latest = await fetchAccount(api);
+  const result = await saveAccount(store, latest);
+  // Every screen redraws when the account is set.
+  if (JSON.stringify(latest) !== JSON.stringify(account.get())) account.set(latest);
+  return result;
+}
+
+async function pullGroup(access: Access, board: StatusBoard, { name, sets }: SetGroup) {
+  let received = 0;
+
+  function reportPage(page: PulledPage) {
+    const total = received + page.total;
+    received += page.items.length + page.deleted.length;
+    board.updateSet(name, { received, total });
+  }
+
+  board.updateSet(name, { state: 'pulling', received, total: 0, error: null });
+  try {
+    for (const set of sets) await pullSet(access, set, reportPage);
+    board.updateSet(name, { state: 'done' });
+  } catch (error) {
+    board.updateSet(name, { state: 'failed', error: messageOf(error) });
+  }
+}
+
+async function pullSet({ api, store }: Access, set: DataSet, onSaved: (page: PulledPage) => void) {
+  const cursor = await readCursor(store.db, set.name);
+  let page = await fetchPage(api, set, cursor);
+
+  const isUpToDate = cursor && !page.hasMore && page.items.length + page.deleted.length === 0;
+  if (isUpToDate) return;
+
+  while (page.hasMore) {
+    // The next page travels while this one is written.
+    const [next] = await Promise.all([fetchPage(api, set, page.next), savePage(store, set, page)]);
+    onSaved(page);
+    page = next;
+  }
+  await savePage(store, set, page);
+  onSaved(page);
+}
