@@ -12,7 +12,7 @@ export function createFormat({
   currency,
   timeZone,
 }: Pick<CompanySettings, 'locale' | 'currency' | 'timeZone'>) {
-  const { dateOf } = calendarIn(timeZone);
+  const { dateOf, startOf } = calendarIn(timeZone);
   const clock = new Intl.DateTimeFormat(locale, { timeZone, hour: '2-digit', minute: '2-digit' });
 
   // Stored figures have at most 15 digits, which a float shows exactly.
@@ -53,6 +53,8 @@ export function createFormat({
     time: (instant: Date | string) => clock.format(new Date(instant)),
     /** The company's date at that instant, for the formats below. */
     dateOf,
+    /** The instant at which that date begins for the company. */
+    startOf,
     /** 7 Jan */
     dayAndMonth,
     /** Thu 7 Jan */
