@@ -55,8 +55,6 @@ const missingInHermes = [
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
   { object: 'Array', property: 'fromAsync' },
-  { object: 'AbortSignal', property: 'timeout' },
-  { object: 'AbortSignal', property: 'any' },
   { object: 'Intl', allowProperties: ['Collator', 'NumberFormat', 'DateTimeFormat'] },
 ].map((entry) => ({ ...entry, message: "The phone's engine lacks it." }));
 
