@@ -5,6 +5,24 @@ CREATE TABLE `installation` (
 	`lastSyncAt` text
 );
 --> statement-breakpoint
+CREATE TABLE `customers` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`taxId` text,
+	`address` text NOT NULL,
+	`contactName` text,
+	`phone` text,
+	`email` text,
+	`routeDay` integer,
+	`creditLimit` text NOT NULL,
+	`balance` text NOT NULL,
+	`paymentDays` integer NOT NULL,
+	`rebateGroupId` text,
+	`searchText` text NOT NULL,
+	`searchTaxId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `customersByName` ON `customers` (`searchText`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`sequence` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`id` text NOT NULL,

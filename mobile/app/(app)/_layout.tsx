@@ -1,0 +1,23 @@
+import { Stack } from 'expo-router';
+
+import { OverlayHost } from '@/components/OverlayHost';
+import { SessionProvider } from '@/hooks/SessionProvider';
+import { useAuth } from '@/hooks/useAuth';
+import { useColors } from '@/theme/useColors';
+
+export default function SignedInLayout() {
+  const colors = useColors();
+  const { state } = useAuth();
+
+  // The root layout's guard is already leading to sign-in.
+  if (state.status !== 'signedIn') return null;
+
+  return (
+    <SessionProvider session={state.session}>
+      <Stack
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+        screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
+      />
+    </SessionProvider>
+  );
+}

@@ -1,0 +1,5 @@
+import { CustomersScreen } from '@/features/customers/CustomersScreen';
+
+export default function CustomersRoute() {
+  return <CustomersScreen />;
+}

@@ -1,0 +1,5 @@
+import { SyncScreen } from '@/features/sync/SyncScreen';
+
+export default function SyncRoute() {
+  return <SyncScreen />;
+}

@@ -1,0 +1,19 @@
+import { randomUUID } from 'expo-crypto';
+
+import { clock } from './clock';
+import { DatePicker } from './DatePicker';
+import { network } from './network';
+import { preferences } from './preferences';
+import { secureStore } from './secureStore';
+import { openDatabase } from './sqlite';
+import type { Devices } from './types';
+
+export const phoneDevices: Devices = {
+  openDatabase,
+  secureStore,
+  preferences,
+  network,
+  clock,
+  newId: randomUUID,
+  DatePicker,
+};

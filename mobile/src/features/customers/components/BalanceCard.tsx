@@ -1,0 +1,47 @@
+import { Card } from '@/components/Card';
+import { Cluster } from '@/components/Cluster';
+import { Figure } from '@/components/Figure';
+import { ProgressBar } from '@/components/ProgressBar';
+import type { StoredCustomer } from '@/data/customers/reads';
+import { useFormat } from '@/hooks/useFormat';
+import { countOf } from '@/utils/countOf';
+
+import { creditOf } from '../credit';
+
+export function BalanceCard({ customer }: { customer: StoredCustomer }) {
+  const format = useFormat();
+  const { balance, creditLimit, paymentDays } = customer;
+  const { owes, isInCredit, hasLimit, isOverLimit, gapToLimit } = creditOf(customer);
+
+  function describeBalance(): string {
+    if (isInCredit) return 'In their favour';
+    if (!owes) return 'Nothing owed';
+    return paymentDays > 0 ? `${countOf(paymentDays, 'day')} to pay` : 'Due on delivery';
+  }
+
+  function describeLimit(): string {
+    if (isOverLimit) return `${format.money(gapToLimit)} over`;
+    return hasLimit ? `${format.money(gapToLimit)} left` : 'No credit';
+  }
+
+  return (
+    <Card>
+      <Cluster>
+        <Figure label="Open balance" value={format.money(balance)} note={describeBalance()} />
+        <Figure
+          label="Credit limit"
+          value={format.money(creditLimit)}
+          note={describeLimit()}
+          noteTone={isOverLimit ? 'bad' : 'third'}
+        />
+      </Cluster>
+      {hasLimit && (
+        <ProgressBar
+          label="Credit used"
+          total={Number(creditLimit)}
+          parts={[{ value: Number(balance), tone: isOverLimit ? 'bad' : 'action' }]}
+        />
+      )}
+    </Card>
+  );
+}

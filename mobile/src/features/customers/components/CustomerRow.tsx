@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+
+import { Badge } from '@/components/Badge';
+import { Plate } from '@/components/Plate';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import type { ListedCustomer } from '@/data/customers/reads';
+import { useFormat } from '@/hooks/useFormat';
+import { initialsOf } from '@/utils/initialsOf';
+
+import { creditOf } from '../credit';
+
+export const CustomerRow = memo(function CustomerRow({ customer }: { customer: ListedCustomer }) {
+  const format = useFormat();
+  const { owes, isInCredit, isOverLimit } = creditOf(customer);
+
+  const balance = (
+    <>
+      <Text variant="amount">{format.money(customer.balance)}</Text>
+      {isOverLimit ? (
+        <Badge label="Over limit" tone="bad" />
+      ) : (
+        <Text variant="caption" tone="third">
+          {owes ? 'owed' : 'in credit'}
+        </Text>
+      )}
+    </>
+  );
+
+  return (
+    <Row
+      leading={<Plate text={initialsOf(customer.name)} size="avatar" />}
+      title={customer.name}
+      subtitle={customer.address}
+      trailing={(owes || isInCredit) && balance}
+      onPress={() => router.navigate({ pathname: '/customers/[id]', params: { id: customer.id } })}
+    />
+  );
+});

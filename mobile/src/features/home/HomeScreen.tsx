@@ -1,0 +1,30 @@
+import { Logo } from '@/components/Logo';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { readOutboxCounts } from '@/data/outbox/reads';
+import { useRead } from '@/hooks/useRead';
+import { useSync } from '@/hooks/useSync';
+import { TodayTasksCard } from '@/widgets/tasks/TodayTasksCard';
+
+import { DayHeading } from './components/DayHeading';
+import { HomeTiles } from './components/HomeTiles';
+import { LastSyncPill } from './components/LastSyncPill';
+import { UnsentBanner } from './components/UnsentBanner';
+
+export function HomeScreen() {
+  const sync = useSync();
+  const outbox = useRead(['outboxCounts'], readOutboxCounts).data;
+
+  return (
+    <ScrollScreen
+      title="Vanround"
+      leading={<Logo size={34} />}
+      actions={<LastSyncPill />}
+      band={<DayHeading />}
+      onRefresh={sync.syncNow}
+    >
+      {outbox && <UnsentBanner {...outbox} />}
+      <TodayTasksCard />
+      <HomeTiles unsent={outbox?.unsent} />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,20 @@
+import { router } from 'expo-router';
+
+import { Cluster } from '@/components/Cluster';
+import { Tile } from '@/components/Tile';
+
+export function HomeTiles({ unsent }: { unsent?: number }) {
+  return (
+    <Cluster>
+      <Tile icon="store" label="Customers" onPress={() => router.navigate('/customers')} />
+      <Tile icon="list-checks" label="Tasks" onPress={() => router.navigate('/tasks')} />
+      <Tile
+        icon="refresh-cw"
+        label="Sync"
+        count={unsent}
+        onPress={() => router.navigate('/sync')}
+      />
+      <Tile icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />
+    </Cluster>
+  );
+}
