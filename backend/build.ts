@@ -1,0 +1,19 @@
+import { cp, rm } from 'node:fs/promises';
+
+import { build } from 'esbuild';
+
+import manifest from './package.json';
+
+await rm('dist', { recursive: true, force: true });
+await build({
+  entryPoints: ['src/main.ts', 'src/office.ts'],
+  outdir: 'dist',
+  bundle: true,
+  platform: 'node',
+  format: 'esm',
+  target: 'node20',
+  sourcemap: true,
+  // The domain is TypeScript source, which Node cannot load from node_modules.
+  external: Object.keys(manifest.dependencies).filter((name) => name !== '@vanround/domain'),
+});
+await cp('src/db/migrations', 'dist/migrations', { recursive: true });

@@ -1,0 +1,35 @@
+import { accountSchema } from '@vanround/domain';
+import { expect, test } from 'vitest';
+
+import { startBackend } from './support/backend';
+import { times } from './support/builders';
+
+const { addCompany } = await startBackend();
+
+test('the account holds the rep, the company and its warehouses', async () => {
+  const phone = await (await addCompany()).signIn();
+  expect(accountSchema.parse((await phone.get('/account')).body)).toMatchObject({
+    user: { id: 'anna' },
+    company: { name: 'Acme Foods', currency: 'EUR', timeZone: 'Europe/Dublin' },
+    warehouses: [{ id: 'van-anna' }, { id: 'van-ben' }],
+  });
+});
+
+test('changing one setting keeps the others', async () => {
+  const { office, signIn } = await addCompany();
+  await office.patch('/erp/settings', { notDoneReasons: ['Flooded'] });
+  const { company } = (await (await signIn()).get('/account')).body;
+  expect(company).toMatchObject({ name: 'Acme Foods', notDoneReasons: ['Flooded'] });
+});
+
+test('a device gets the same series code each time it asks', async () => {
+  const phone = await (await addCompany()).signIn();
+  await phone.put('/devices/one');
+  expect((await phone.put('/devices/one')).body).toEqual({ seriesCode: '01A' });
+});
+
+test('devices that ask at once get different series codes', async () => {
+  const phone = await (await addCompany()).signIn();
+  const replies = await Promise.all(times(30, (index) => phone.put(`/devices/${index}`)));
+  expect(new Set(replies.map((reply) => reply.body.seriesCode)).size).toBe(30);
+});

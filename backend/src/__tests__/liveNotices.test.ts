@@ -1,0 +1,64 @@
+import { sql } from 'drizzle-orm';
+import { expect, test } from 'vitest';
+
+import { startBackend } from './support/backend';
+import { aCustomer, aPlan } from './support/builders';
+import { listen } from './support/sockets';
+
+const { addCompany, url, db } = await startBackend();
+const secondBackend = await startBackend();
+
+async function listeningPhone(backendUrl = url) {
+  const { office, signIn } = await addCompany();
+  const phone = await signIn();
+  return { office, phone, ...(await listen(backendUrl, phone.token)) };
+}
+
+test("a push names its set to the company's phones", async () => {
+  const { office, sets } = await listeningPhone();
+  await office.push('customers', aCustomer());
+  await expect.poll(() => sets).toEqual(['customers']);
+});
+
+// Notices arrive in order, so a later one shows that an earlier one was never sent.
+
+test("another company's phones hear nothing of it", async () => {
+  const [ours, theirs] = [await addCompany(), await listeningPhone()];
+  await ours.office.push('customers', aCustomer());
+  await theirs.office.push('plans', aPlan());
+  await expect.poll(() => theirs.sets).toEqual(['plans']);
+});
+
+test('a push that changes nothing sends no notice', async () => {
+  const { office, sets } = await listeningPhone();
+  await office.push('customers', aCustomer());
+  await office.push('customers', aCustomer());
+  await office.push('plans', aPlan());
+  await expect.poll(() => sets).toEqual(['customers', 'plans']);
+});
+
+test('a notice reaches a phone connected to another backend', async () => {
+  const { office, sets } = await listeningPhone(secondBackend.url);
+  await office.push('customers', aCustomer());
+  await expect.poll(() => sets).toEqual(['customers']);
+});
+
+test("a socket without a rep's token is refused", async () => {
+  const { office } = await addCompany();
+  await expect(listen(url, undefined)).rejects.toThrow('unauthorised');
+  await expect(listen(url, office.token)).rejects.toThrow('unauthorised');
+});
+
+test('signing out closes the socket', async () => {
+  const { phone, socket } = await listeningPhone();
+  await phone.post('/auth/logout');
+  await expect.poll(() => socket.connected).toBe(false);
+});
+
+test('after losing its database connection, the backend has phones pull what they may have missed', async () => {
+  const { sets } = await listeningPhone();
+  await db.execute(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and query like 'listen %'`);
+  await expect.poll(() => sets).toEqual(expect.arrayContaining(['customers', 'tasks', 'account']));
+});

@@ -1,0 +1,33 @@
+import type { FastifyInstance } from 'fastify';
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+
+import type { Database } from '../db/database';
+import { parseOrRefuse, Refusal } from '../refusals';
+
+/** Routes behind a token. They reach the database through the caller's company. */
+export type Routes = FastifyPluginAsyncZod;
+
+export type OpenRoutes = FastifyPluginAsyncZod<{ database: Database }>;
+
+export function applyZodSchemas(app: FastifyInstance): void {
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
+    try {
+      return { value: parseOrRefuse(schema, input) };
+    } catch (error) {
+      if (error instanceof Refusal) return { error };
+      throw error;
+    }
+  });
+
+  // The compiler checks replies against their schemas. Parsing them too would slow every sync page.
+  app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));
+
+  // Many HTTP clients announce JSON on every POST, also on one that has no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => (body === '' ? done(null) : parseJson(request, body, done)),
+  );
+}

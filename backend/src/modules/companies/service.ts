@@ -1,0 +1,78 @@
+import {
+  companySettingsSchema,
+  DEFAULT_NOT_DONE_REASONS,
+  requiredTextField,
+  type CompanySettings,
+  type ErpSettings,
+} from '@vanround/domain';
+import { eq } from 'drizzle-orm';
+import type { z } from 'zod';
+
+import type { Database, Db } from '../../db/database';
+import { onlyRow } from '../../db/sql';
+import { conflict, parseOrRefuse } from '../../refusals';
+import { newSecret, sha256 } from '../../secrets';
+import { announceChange } from '../live/notices';
+import { toSignInName } from '../sessions/signInName';
+import { openCompany, type Company, type Scope } from './company';
+import { companies } from './tables';
+
+const newCompanySchema = companySettingsSchema
+  .pick({ name: true, currency: true, timeZone: true, locale: true })
+  .partial({ locale: true })
+  .extend({ code: requiredTextField(100).trim() });
+export type NewCompany = z.input<typeof newCompanySchema>;
+
+/** Returns the company's ERP key. Only its hash is kept. */
+export async function createCompany(db: Db, input: NewCompany): Promise<string> {
+  const company = parseOrRefuse(newCompanySchema, input);
+  const erpKey = newSecret();
+  const { rowCount } = await db
+    .insert(companies)
+    .values({
+      ...company,
+      signInCode: toSignInName(company.code),
+      erpKeyHash: sha256(erpKey),
+      notDoneReasons: DEFAULT_NOT_DONE_REASONS,
+    })
+    .onConflictDoNothing();
+  if (rowCount === 0) throw conflict(`There is already a company with the code "${company.code}".`);
+  return erpKey;
+}
+
+export async function findCompanyByErpKey(
+  database: Database,
+  erpKey: string,
+): Promise<Company | undefined> {
+  const [found] = await database.db
+    .select({ id: companies.id })
+    .from(companies)
+    .where(eq(companies.erpKeyHash, sha256(erpKey)));
+  return found && openCompany(database, found.id);
+}
+
+export async function readSettings({ db, companyId }: Scope): Promise<CompanySettings> {
+  const rows = await db
+    .select({
+      name: companies.name,
+      address: companies.address,
+      taxId: companies.taxId,
+      bankAccount: companies.bankAccount,
+      currency: companies.currency,
+      locale: companies.locale,
+      timeZone: companies.timeZone,
+      notDoneReasons: companies.notDoneReasons,
+    })
+    .from(companies)
+    .where(eq(companies.id, companyId));
+  return onlyRow(rows);
+}
+
+export function changeSettings(company: Company, changes: ErpSettings): Promise<CompanySettings> {
+  return company.write(async (write) => {
+    const settings = { ...(await readSettings(write)), ...changes };
+    await write.db.update(companies).set(settings).where(eq(companies.id, write.companyId));
+    await announceChange(write, ['account']);
+    return settings;
+  });
+}

@@ -1,0 +1,15 @@
+import { pushedCustomers } from '../customers/sets';
+import { pushedPlans } from '../plans/sets';
+import { pushedTasks } from '../tasks/sets';
+import { pushedUsers } from '../users/sets';
+import { pushedWarehouses } from '../warehouses/sets';
+import type { PushedSet } from './batches';
+
+/** In the order of a first load: a set refers only to those above it. */
+export const PUSHED_SETS: Record<string, PushedSet> = {
+  warehouses: pushedWarehouses,
+  users: pushedUsers,
+  customers: pushedCustomers,
+  plans: pushedPlans,
+  tasks: pushedTasks,
+};

@@ -1,0 +1,83 @@
+import type { User } from '@vanround/domain';
+import { and, eq, gt, not, sql } from 'drizzle-orm';
+
+import type { Database, Db } from '../../db/database';
+import { isAnyOf } from '../../db/sql';
+import { newSecret, sha256 } from '../../secrets';
+import { openCompany, type Company, type Scope } from '../companies/company';
+import { companies } from '../companies/tables';
+import { announceEndedSessions } from '../live/notices';
+import { users } from '../users/tables';
+import { sessions } from './tables';
+
+/** A signed-in rep, for the length of one request. */
+export interface Rep {
+  user: User;
+  company: Company;
+  tokenHash: string;
+  /** The company's clock when the request began. Every write up to it had committed by then. */
+  clock: string;
+}
+
+// A session ends after 30 days without use. It is renewed once a day, so most requests only read.
+const newExpiry = sql`now() + interval '30 days'`;
+const isDueForRenewal = sql<boolean>`${sessions.expiresAt} < ${newExpiry} - interval '1 day'`;
+const isLive = gt(sessions.expiresAt, sql`now()`);
+
+/** For a query that joins users to companies. */
+export const userFields = {
+  id: users.id,
+  companyCode: companies.code,
+  username: users.username,
+  name: sql<string>`coalesce(${users.name}, ${users.username})`,
+  warehouseId: users.warehouseId,
+  departmentId: users.departmentId,
+};
+
+/** Returns the token. Only its hash is kept. */
+export async function startSession({ db, companyId }: Scope, userId: string): Promise<string> {
+  const token = newSecret();
+  await db.delete(sessions).where(not(isLive));
+  await db
+    .insert(sessions)
+    .values({ tokenHash: sha256(token), companyId, userId, expiresAt: newExpiry });
+  return token;
+}
+
+export async function findRep(database: Database, token: string): Promise<Rep | undefined> {
+  const tokenHash = sha256(token);
+  const hasToken = eq(sessions.tokenHash, tokenHash);
+  const [session] = await database.db
+    .select({ user: userFields, companyId: companies.id, clock: companies.clock, isDueForRenewal })
+    .from(sessions)
+    .innerJoin(companies, eq(companies.id, sessions.companyId))
+    .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
+    .where(and(hasToken, isLive, not(users.deleted)));
+  if (!session) return undefined;
+
+  if (session.isDueForRenewal) {
+    await database.db.update(sessions).set({ expiresAt: newExpiry }).where(hasToken);
+  }
+  const company = openCompany(database, session.companyId);
+  return { user: session.user, company, tokenHash, clock: session.clock };
+}
+
+export async function findLiveSessions(db: Db, tokenHashes: string[]): Promise<Set<string>> {
+  const rows = await db
+    .select({ tokenHash: sessions.tokenHash })
+    .from(sessions)
+    .where(and(isAnyOf(sessions.tokenHash, tokenHashes), isLive));
+  return new Set(rows.map((row) => row.tokenHash));
+}
+
+export async function endSession({ company, tokenHash }: Rep): Promise<void> {
+  await company.db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+  await announceEndedSessions(company.db);
+}
+
+export async function endSessionsOf({ db, companyId }: Scope, userIds: string[]): Promise<void> {
+  const { rowCount } = await db
+    .delete(sessions)
+    .where(and(eq(sessions.companyId, companyId), isAnyOf(sessions.userId, userIds)));
+  if (rowCount) await announceEndedSessions(db);
+}

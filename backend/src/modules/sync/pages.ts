@@ -1,0 +1,77 @@
+import type { SyncCursor, SyncPage } from '@vanround/domain';
+import { and, eq, getTableColumns, gt, or, sql, type SQL } from 'drizzle-orm';
+import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core';
+import type { z } from 'zod';
+
+import type { Rep } from '../sessions/service';
+import type { SyncedTable } from './columns';
+
+export const PAGE_SIZE = 2000;
+
+/** A data set as phones pull it. */
+export interface PulledSet {
+  table: SyncedTable;
+  /** Each of its fields is read from the column of that name, unless it is computed. */
+  itemSchema: z.ZodObject;
+  computedFields?(rep: Rep): SelectedFieldsFlat;
+  isVisibleTo(rep: Rep): SQL;
+  wasVisibleTo?(rep: Rep): SQL;
+}
+
+export async function readPage(
+  rep: Rep,
+  set: PulledSet,
+  cursor: Partial<SyncCursor>,
+): Promise<SyncPage<Record<string, unknown>>> {
+  const { db, companyId } = rep.company;
+  const { table } = set;
+  const isPresent = sql<boolean>`(not ${table.deleted} and ${set.isVisibleTo(rep)})`;
+  // A phone without a cursor holds no rows, so it needs no deletions.
+  const isNews = cursor.since
+    ? and(
+        isPast(table, cursor.since, cursor.afterId),
+        or(set.isVisibleTo(rep), set.wasVisibleTo?.(rep)),
+      )
+    : isPresent;
+  const changes = and(eq(table.companyId, companyId), isNews);
+
+  const found = await db
+    .select({ id: table.id, stamp: table.stamp, isPresent, item: itemFields(rep, set) })
+    .from(table)
+    .where(changes)
+    .orderBy(table.stamp, table.id)
+    .limit(PAGE_SIZE + 1);
+  const rows = found.slice(0, PAGE_SIZE);
+  const hasMore = found.length > rows.length;
+
+  return {
+    items: rows.filter((row) => row.isPresent).map((row) => row.item),
+    deleted: rows.filter((row) => !row.isPresent).map((row) => row.id),
+    next: nextCursor(rows.at(-1), hasMore, rep.clock),
+    hasMore,
+    total: hasMore ? await db.$count(table, changes) : rows.length,
+  };
+}
+
+/** A whole import shares one stamp, so a page that ends inside it also names its last id. */
+function isPast(table: SyncedTable, since: string, afterId: string | undefined): SQL {
+  if (!afterId) return gt(table.stamp, since);
+  return sql`(${table.stamp}, ${table.id}) > (${sql.param(since, table.stamp)}, ${afterId})`;
+}
+
+function nextCursor(
+  last: { id: string; stamp: string } | undefined,
+  hasMore: boolean,
+  clock: string,
+): SyncCursor {
+  if (last && hasMore) return { since: last.stamp, afterId: last.id };
+  // Moving on to the clock spares the next sync a walk over other reps' changes.
+  return { since: last && last.stamp > clock ? last.stamp : clock, afterId: '' };
+}
+
+function itemFields(rep: Rep, set: PulledSet): SelectedFieldsFlat {
+  const available = { ...getTableColumns(set.table), ...set.computedFields?.(rep) };
+  return Object.fromEntries(
+    Object.entries(available).filter(([field]) => field in set.itemSchema.shape),
+  );
+}

@@ -1,0 +1,30 @@
+import { syncPageSchema, syncQuerySchema, type SyncSet } from '@vanround/domain';
+
+import { repOf } from '../../http/access';
+import type { Routes } from '../../http/routes';
+import { pulledCustomers } from '../customers/sets';
+import { pulledPlans } from '../plans/sets';
+import { pulledTasks } from '../tasks/sets';
+import { readPage, type PulledSet } from './pages';
+
+const PULLED_SETS: Record<SyncSet, PulledSet> = {
+  customers: pulledCustomers,
+  plans: pulledPlans,
+  tasks: pulledTasks,
+};
+
+export const syncRoutes: Routes = async (app) => {
+  for (const [name, set] of Object.entries(PULLED_SETS)) {
+    app.get(
+      `/sync/${name}`,
+      {
+        schema: {
+          summary: `Pull the changes to ${name}`,
+          querystring: syncQuerySchema,
+          response: { 200: syncPageSchema(set.itemSchema) },
+        },
+      },
+      (request) => readPage(repOf(request), set, request.query),
+    );
+  }
+};

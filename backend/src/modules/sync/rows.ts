@@ -1,0 +1,86 @@
+import { and, eq, not, sql, type InferSelectModel, type SQL } from 'drizzle-orm';
+
+import { isAnyOf, onlyRow } from '../../db/sql';
+import type { Scope, Write } from '../companies/company';
+import type { SyncedTable } from './columns';
+
+export type RowChange<Table extends SyncedTable> = Partial<InferSelectModel<Table>> & {
+  id: string;
+};
+
+export type SaveCounts = { added: number; changed: number };
+
+export function withIds({ companyId }: Scope, table: SyncedTable, ids: readonly string[]): SQL {
+  return sql`${eq(table.companyId, companyId)} and ${isAnyOf(table.id, ids)}`;
+}
+
+/**
+ * Adds, changes or restores rows. A field that is left out keeps its stored value, or its default
+ * on a new row. A row that would stay the same keeps its stamp, so phones don't pull it again.
+ */
+export async function saveRows<Table extends SyncedTable>(
+  write: Write,
+  table: Table,
+  rows: RowChange<Table>[],
+): Promise<SaveCounts> {
+  const total = { added: 0, changed: 0 };
+  for (const [fields, group] of groupByFields(rows)) {
+    const { added, changed } = await upsert(write, table, fields.split(','), group);
+    total.added += added;
+    total.changed += changed;
+  }
+  return total;
+}
+
+/** Rows that carry the same fields are written in one statement. Most batches make one group. */
+function groupByFields(rows: Record<string, unknown>[]): Map<string, object[]> {
+  const groups = new Map<string, object[]>();
+  for (const row of rows) {
+    const fields = Object.keys(row)
+      .filter((field) => row[field] !== undefined)
+      .join(',');
+    const group = groups.get(fields) ?? [];
+    group.push(row);
+    groups.set(fields, group);
+  }
+  return groups;
+}
+
+async function upsert(write: Write, table: SyncedTable, fields: string[], rows: object[]) {
+  const columns = sql.join(
+    fields.map((field) => sql.identifier(field)),
+    sql`, `,
+  );
+  const columnsOf = (source: SQL) =>
+    sql.join(
+      fields.map((field) => sql`${source}.${sql.identifier(field)}`),
+      sql`, `,
+    );
+
+  // xmax is 0 on a row that was inserted rather than updated.
+  const result = await write.db.execute<SaveCounts>(sql`
+    with saved as (
+      insert into ${table} as stored ("companyId", stamp, ${columns})
+      select ${write.companyId}, ${write.stamp}, ${columns}
+      from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})
+      on conflict ("companyId", id) do update
+      set (stamp, deleted, ${columns}) = (excluded.stamp, false, ${columnsOf(sql`excluded`)})
+      where stored.deleted
+        or (${columnsOf(sql`stored`)}) is distinct from (${columnsOf(sql`excluded`)})
+      returning xmax = 0 as "isNew"
+    )
+    select count(*) filter (where "isNew")::int as added,
+           count(*) filter (where not "isNew")::int as changed
+    from saved`);
+  return onlyRow(result.rows);
+}
+
+/** Returns how many of the rows were there to delete. */
+export async function deleteRows(write: Write, table: SyncedTable, ids: string[]): Promise<number> {
+  if (ids.length === 0) return 0;
+  const { rowCount } = await write.db
+    .update(table)
+    .set({ deleted: true, stamp: write.stamp })
+    .where(and(withIds(write, table, ids), not(table.deleted)));
+  return rowCount ?? 0;
+}
