@@ -1,10 +1,11 @@
-import { createContext, type ReactNode } from 'react';
+import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '@/components/AboveKeyboard';
 import { BandBar, type BandBarProps } from '@/components/BandBar';
 import { FLOATING_BUTTON_HEIGHT } from '@/components/FloatingButton';
+import { TopOverlayContext } from '@/components/OverlayHost';
 import { makeStyles } from '@/theme/makeStyles';
 import { spacing } from '@/theme/metrics';
 
@@ -22,12 +23,17 @@ export const CoveredFootContext = createContext(0);
 export function ScreenFrame({ footer, floating, children, ...bar }: ScreenFrameProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isCovered = use(TopOverlayContext) !== null;
   const underHomeBar = footer ? 0 : insets.bottom;
   const floatingBottom = underHomeBar + spacing.lg;
   const coveredFoot = floating ? floatingBottom + FLOATING_BUTTON_HEIGHT : underHomeBar;
 
   return (
-    <View style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+    <View
+      aria-hidden={isCovered}
+      collapsable={false}
+      style={[styles.page, { paddingLeft: insets.left, paddingRight: insets.right }]}
+    >
       <AboveKeyboard>
         <View style={[styles.body, { paddingTop: insets.top }]}>
           <BandBar {...bar} />
