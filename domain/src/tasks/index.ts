@@ -1,1 +1,5 @@
+export * from './agenda';
+export * from './changes';
+export * from './checklist';
 export * from './reasons';
+export * from './states';

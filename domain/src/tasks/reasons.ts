@@ -31,3 +31,9 @@ export function findReasonProblem({ reason, reasonDetails }: Outcome): ReasonPro
   }
   return null;
 }
+
+/** "Closed: Back on Monday". With "Other", the details say it all. */
+export function describeReason({ reason, reasonDetails }: Outcome): string {
+  const parts = reason === OTHER_REASON ? [reasonDetails] : [reason, reasonDetails];
+  return parts.filter(Boolean).join(': ');
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorState } from '@/components/ErrorState';
+import { LoadingState } from '@/components/LoadingState';
+import { Screen } from '@/components/Screen';
+import { readTask } from '@/data/tasks/reads';
+import { useRead } from '@/hooks/useRead';
+
+import { TaskView } from './components/TaskView';
+
+export function TaskScreen({ id }: { id: string }) {
+  const { data: task, error, retry } = useRead(['task', id], (db) => readTask(db, id));
+
+  function renderState() {
+    if (error) return <ErrorState title="The task could not be read" onRetry={retry} />;
+    if (task === undefined) return <LoadingState label="Loading the task" />;
+    return (
+      <EmptyState
+        icon="search-x"
+        title="This task is not on your phone"
+        message="The office may have deleted it or given it to someone else."
+        action={{ label: 'See your tasks', onPress: () => router.dismissTo('/tasks') }}
+      />
+    );
+  }
+
+  if (!task) return <Screen title="Task">{renderState()}</Screen>;
+  return <TaskView key={task.id} task={task} />;
+}
