@@ -25,11 +25,16 @@ export function logIn(api: ApiClient, credentials: Credentials) {
 }
 
 export function logOut(api: ApiClient) {
-  return api.request({ method: 'POST', path: '/auth/logout', reply: z.unknown() });
+  return api.request({ method: 'POST', path: '/auth/logout', body: {}, reply: z.unknown() });
 }
 
 export function registerDevice(api: ApiClient, deviceId: string) {
-  return api.request({ method: 'PUT', path: `/devices/${deviceId}`, reply: deviceReplySchema });
+  return api.request({
+    method: 'PUT',
+    path: `/devices/${deviceId}`,
+    body: {},
+    reply: deviceReplySchema,
+  });
 }
 
 export function fetchAccount(api: ApiClient) {

@@ -66,7 +66,7 @@ async function pullSet({ api, store }: Access, set: DataSet, onSaved: (page: Pul
   const cursor = await readCursor(store.db, set.name);
   let page = await fetchPage(api, set, cursor);
 
-  const isUpToDate = cursor && !page.hasMore && page.items.length + page.deleted.length === 0;
+  const isUpToDate = page.next.since === cursor?.since && page.next.afterId === cursor.afterId;
   if (isUpToDate) return;
 
   while (page.hasMore) {
