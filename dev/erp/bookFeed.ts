@@ -1,0 +1,39 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
+import type { Office } from './office';
+
+const POLL_INTERVAL_MS = 1000;
+
+/** Books what is waiting in the feed past `after`, and returns where to go on from. */
+export async function bookFeed(office: Office, after = 0): Promise<number> {
+  const items = await office.readFeed(after);
+  for (const item of items) {
+    if (item.status === 'waiting') await office.accept(item.id);
+  }
+  return items.at(-1)?.id ?? after;
+}
+
+/** Follows the feed as an ERP's connector would, until it is stopped. */
+export function keepBooking(office: Office): { stop(): Promise<void> } {
+  let stopped = false;
+
+  async function follow() {
+    let after = 0;
+    while (!stopped) {
+      try {
+        after = await bookFeed(office, after);
+      } catch (error) {
+        console.error(`The stand-in ERP could not book the feed. ${error}`);
+      }
+      await pause(POLL_INTERVAL_MS);
+    }
+  }
+
+  const following = follow();
+  return {
+    stop() {
+      stopped = true;
+      return following;
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import {
+  feedPageSchema,
+  type ErpCustomer,
+  type ErpPlan,
+  type ErpSettings,
+  type ErpTask,
+  type ErpUser,
+  type FeedItem,
+  type Warehouse,
+} from '@vanround/domain';
+
+import { callerFor } from './http';
+
+/** What an ERP sends for each set. */
+export interface ErpItems {
+  warehouses: Warehouse;
+  users: ErpUser;
+  customers: ErpCustomer;
+  plans: ErpPlan;
+  tasks: ErpTask;
+}
+export type ErpSet = keyof ErpItems;
+export type ErpData = { [Set in ErpSet]?: ErpItems[Set][] };
+
+/** Each set comes after those that it refers to. */
+const PUSH_ORDER: ErpSet[] = ['warehouses', 'users', 'customers', 'plans', 'tasks'];
+
+export type Office = ReturnType<typeof connectOffice>;
+
+/** A company's back office. Like a real ERP, it knows only the public API and its key. */
+export function connectOffice(apiUrl: string, erpKey: string) {
+  const call = callerFor(apiUrl, erpKey);
+
+  async function push<Set extends ErpSet>(set: Set, items: ErpItems[Set][]) {
+    await call('POST', `/erp/${set}`, { items });
+  }
+
+  async function pushAll(data: ErpData) {
+    for (const set of PUSH_ORDER) {
+      const items = data[set];
+      if (items) await push(set, items);
+    }
+  }
+
+  async function readFeed(after = 0): Promise<FeedItem[]> {
+    const page = feedPageSchema.parse(await call('GET', `/erp/feed?after=${after}`));
+    return page.hasMore ? [...page.items, ...(await readFeed(page.next))] : page.items;
+  }
+
+  return {
+    push,
+    pushAll,
+    remove: (set: ErpSet, ids: string[]) => call('POST', `/erp/${set}`, { deleted: ids }),
+    updateSettings: (settings: ErpSettings) => call('PATCH', '/erp/settings', settings),
+    readFeed,
+    accept: (feedId: number) => call('POST', `/erp/feed/${feedId}/accept`),
+  };
+}

@@ -1,0 +1,35 @@
+import { randomUUID } from 'node:crypto';
+
+import type { ErpCustomer, ErpPlan, ErpTask } from '@vanround/domain';
+
+/** A Thursday. Test companies are in Dublin, which is on UTC in January. */
+export const TODAY = '2027-01-07';
+export const START_OF_WORK = `${TODAY}T09:00:00.000Z`;
+
+export const REP_ID = 'rep-1';
+export const VAN_ID = 'van-1';
+
+const uniqueId = (kind: string) => `${kind}-${randomUUID().slice(0, 13)}`;
+
+export function aCustomer(values: Partial<ErpCustomer> = {}): ErpCustomer {
+  return { id: uniqueId('customer'), name: 'Corner Larder', ...values };
+}
+
+export function aPlan(values: Partial<ErpPlan> = {}): ErpPlan {
+  return { id: uniqueId('plan'), userId: REP_ID, name: 'North round', startDate: TODAY, ...values };
+}
+
+export function aTask(values: Partial<ErpTask> = {}): ErpTask {
+  return {
+    id: uniqueId('task'),
+    userId: REP_ID,
+    title: 'Take an order',
+    dueDate: TODAY,
+    ...values,
+  };
+}
+
+/** Optional steps whose ids are their labels. */
+export function steps(...labels: string[]) {
+  return labels.map((label) => ({ id: label, label }));
+}

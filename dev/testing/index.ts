@@ -1,0 +1,4 @@
+export * from './builders';
+export * from './company';
+export * from './phone/testPhone';
+export * from './startDay';

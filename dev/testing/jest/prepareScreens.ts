@@ -1,0 +1,4 @@
+import { configure } from '@testing-library/react-native';
+
+// Screens wait for a real backend, on machines that may be busy.
+configure({ asyncUtilTimeout: 15_000 });

@@ -1,0 +1,5 @@
+import { afterEach } from '@jest/globals';
+
+import { killEveryApp } from '../phone/appProcess';
+
+afterEach(killEveryApp);

@@ -1,0 +1,48 @@
+const running = new Set<AppProcess>();
+
+/**
+ * One run of the app. When it is killed the app gets no chance to tidy up: its timers and
+ * listeners are gone, and whatever it was waiting for never answers.
+ */
+export interface AppProcess {
+  /** Makes a call on the app's behalf. */
+  call<Result>(work: () => Result | Promise<Result>): Promise<Result>;
+  /** Has `release` run when the app is killed, unless the app has called the returned function. */
+  own(release: () => void): () => void;
+  kill(): void;
+}
+
+export function startAppProcess(): AppProcess {
+  const releases = new Set<() => void>();
+  const never = () => new Promise<never>(() => undefined);
+
+  const app: AppProcess = {
+    async call(work) {
+      if (!running.has(app)) return never();
+      try {
+        return await work();
+      } finally {
+        if (!running.has(app)) await never();
+      }
+    },
+    own(release) {
+      if (running.has(app)) releases.add(release);
+      else release();
+      return () => {
+        if (releases.delete(release)) release();
+      };
+    },
+    kill() {
+      running.delete(app);
+      for (const release of releases) release();
+      releases.clear();
+    },
+  };
+
+  running.add(app);
+  return app;
+}
+
+export function killEveryApp(): void {
+  for (const app of running) app.kill();
+}
