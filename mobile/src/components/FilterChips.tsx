@@ -1,7 +1,12 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip, CHIP_SLOP } from '@/components/Chip';
 import { spacing } from '@/theme/metrics';
+
+const NEXT_CHIP_PEEK = 48;
+
+type FilterValue = string | number | null;
 
 interface Props<Value> {
   options: readonly { value: Value; label: string; count?: number }[];
@@ -10,9 +15,21 @@ interface Props<Value> {
 }
 
 /** One line of chips over a list. It scrolls sideways, out to the edges of the screen. */
-export function FilterChips<Value>({ options, value, onChange }: Props<Value>) {
+export function FilterChips<Value extends FilterValue>({ options, value, onChange }: Props<Value>) {
+  const { width: screenWidth } = useWindowDimensions();
+  const scrollRef = useRef<ScrollView>(null);
+  const rightEdgesRef = useRef(new Map<Value, number>());
+
+  const showSelected = useCallback(() => {
+    const rightEdge = rightEdgesRef.current.get(value) ?? 0;
+    scrollRef.current?.scrollTo({ x: Math.max(0, rightEdge + NEXT_CHIP_PEEK - screenWidth) });
+  }, [value, screenWidth]);
+
+  useEffect(showSelected, [showSelected]);
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
@@ -20,12 +37,20 @@ export function FilterChips<Value>({ options, value, onChange }: Props<Value>) {
       contentContainerStyle={styles.chips}
     >
       {options.map((option) => (
-        <Chip
-          key={option.label}
-          label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View
+          key={String(option.value)}
+          onLayout={({ nativeEvent: { layout } }) => {
+            rightEdgesRef.current.set(option.value, layout.x + layout.width);
+            if (option.value === value) showSelected();
+          }}
+          style={styles.target}
+        >
+          <Chip
+            label={option.count === undefined ? option.label : `${option.label} ${option.count}`}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </ScrollView>
   );
@@ -33,5 +58,6 @@ export function FilterChips<Value>({ options, value, onChange }: Props<Value>) {
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, marginHorizontal: -spacing.lg, marginVertical: -CHIP_SLOP },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: CHIP_SLOP },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
+  target: { paddingVertical: CHIP_SLOP },
 });

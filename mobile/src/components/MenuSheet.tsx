@@ -32,9 +32,9 @@ export function MenuSheet({ title, subtitle, items, onClose }: Props) {
       footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
     >
       <View style={styles.items}>
-        {items.map((item) => (
+        {items.map((item, index) => (
           <Row
-            key={item.label}
+            key={index}
             leading={<Plate icon={item.icon} tone={item.destructive ? 'bad' : 'action'} />}
             title={item.label}
             titleTone={item.destructive ? 'bad' : 'main'}

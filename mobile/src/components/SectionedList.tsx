@@ -23,6 +23,7 @@ export interface ListProps<Item> {
   /** Shown under the header when no section has an item. */
   empty: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  onEndReached?: () => void;
 }
 
 /** The virtualised list under `RowList` and `CardList`. */
@@ -34,6 +35,7 @@ export function SectionedList<Item>({
   footer,
   empty,
   onRefresh,
+  onEndReached,
 }: ListProps<Item>) {
   const refreshControl = useRefreshControl(onRefresh, 'third');
 
@@ -60,6 +62,7 @@ export function SectionedList<Item>({
         </>
       }
       refreshControl={refreshControl}
+      onEndReached={onEndReached}
       initialNumToRender={16}
       stickySectionHeadersEnabled={false}
       keyboardShouldPersistTaps="handled"

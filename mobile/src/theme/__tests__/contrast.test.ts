@@ -32,9 +32,12 @@ describe.each([
     expect(unreadableOn(colors[ground], ['onBand', 'onBandMuted', 'gold'])).toEqual([]);
   });
 
-  test.each(['action', 'danger', 'selected'])('a label is readable on the %s fill', (fill) => {
-    expect(unreadableOn(colors[fill], ['onAction'])).toEqual([]);
-  });
+  test.each(['action', 'success', 'danger', 'selected'])(
+    'a label is readable on the %s fill',
+    (fill) => {
+      expect(unreadableOn(colors[fill], ['onAction'])).toEqual([]);
+    },
+  );
 
   test.each(Object.keys(colors.tint))('%s text is readable on its tint', (tone) => {
     expect(unreadableOn(colors.tint[tone], [tone])).toEqual([]);
