@@ -1,5 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
-
 import type { Office } from './office';
 
 const POLL_INTERVAL_MS = 1000;
@@ -15,25 +13,23 @@ export async function bookFeed(office: Office, after = 0): Promise<number> {
 
 /** Follows the feed as an ERP's connector would, until it is stopped. */
 export function keepBooking(office: Office): { stop(): Promise<void> } {
-  let stopped = false;
+  let after = 0;
+  let booking: Promise<void> | undefined;
 
-  async function follow() {
-    let after = 0;
-    while (!stopped) {
-      try {
-        after = await bookFeed(office, after);
-      } catch (error) {
-        console.error(`The stand-in ERP could not book the feed. ${error}`);
-      }
-      await pause(POLL_INTERVAL_MS);
+  async function book() {
+    try {
+      after = await bookFeed(office, after);
+    } catch (error) {
+      console.error(`The stand-in ERP could not book the feed. ${error}`);
     }
+    booking = undefined;
   }
 
-  const following = follow();
+  const timer = setInterval(() => (booking ??= book()), POLL_INTERVAL_MS);
   return {
-    stop() {
-      stopped = true;
-      return following;
+    async stop() {
+      clearInterval(timer);
+      await booking;
     },
   };
 }

@@ -1,0 +1,36 @@
+import { createHash } from 'node:crypto';
+
+import { DEVICE_HEADER, loginReplySchema, SEQUENCE_HEADER } from '@vanround/domain';
+
+import { callerFor } from '../erp/http';
+import type { DemoRep } from './companies';
+
+export type EarlierPhone = Awaited<ReturnType<typeof signInEarlierPhone>>;
+
+/** The same name gives the same uuid on every start. */
+export function uuidFor(name: string): string {
+  const digest = createHash('md5').update(name).digest('hex');
+  return digest.replace(/(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}
+
+/** Only a rep can report work, so the demo's past is sent as if from a phone they had before. */
+export async function signInEarlierPhone(apiUrl: string, rep: DemoRep, lastSequence: number) {
+  const { token } = loginReplySchema.parse(
+    await callerFor(apiUrl)('POST', '/auth/login', rep.login),
+  );
+  const call = callerFor(apiUrl, token);
+  const deviceId = uuidFor(`phone of ${rep.id}`);
+  await call('PUT', `/devices/${deviceId}`);
+  let sequence = lastSequence;
+
+  return {
+    async send(method: string, path: string, body: unknown) {
+      sequence += 1;
+      await call(method, path, body, {
+        [DEVICE_HEADER]: deviceId,
+        [SEQUENCE_HEADER]: String(sequence),
+      });
+    },
+    signOut: () => call('POST', '/auth/logout'),
+  };
+}
