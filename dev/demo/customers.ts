@@ -8,7 +8,7 @@ const rowSchema = erpCustomerSchema.extend({
   paymentDays: z.coerce.number(),
 });
 
-// The area code 020 and the domain .example belong to nobody, so Call and Email reach no one.
+// Ireland keeps the 020 91 numbers for fiction, so Call, like Email, reaches no one.
 export const CUSTOMERS: ErpCustomer[] = readTable('customers.csv', rowSchema).map((row) => ({
   ...row,
   phone: `+353 20 910 ${row.id.slice(1)}`,

@@ -1,5 +1,5 @@
 import { jest } from '@jest/globals';
-import { act, cleanup } from '@testing-library/react-native';
+import { act, cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
@@ -15,7 +15,7 @@ export async function openApp(phone: TestPhone, route = '/'): Promise<void> {
   const { engine, devices: engineDevices } = phone.launch();
   const devices: Devices = { ...engineDevices, DatePicker };
   // Unmounted only once it is dead, the last run can't save anything on its way out.
-  cleanup();
+  await cleanupAsync();
   startInForeground();
 
   function App({ children }: PropsWithChildren) {
