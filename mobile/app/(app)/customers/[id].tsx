@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { CustomerScreen } from '@/features/customers/CustomerScreen';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 export default function CustomerRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id = '' } = useRouteParams<{ id: string }>();
   return <CustomerScreen id={id} />;
 }

@@ -25,7 +25,7 @@ export function useSignInForm(known: Partial<Credentials> | null) {
       return;
     }
 
-    // The answer is shown below the fields, where the keyboard would hide it.
+    // With the keyboard open, a failure above the fields would be scrolled out of sight.
     Keyboard.dismiss();
     const result = await signIn(credentials.data);
     if (!result.ok) setFailure(result);

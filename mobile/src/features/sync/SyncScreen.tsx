@@ -49,7 +49,10 @@ export function SyncScreen() {
   function describeLastSync(): string {
     if (!lastSyncAt) return 'Not synced yet';
     const day = format.dateOf(lastSyncAt);
-    return `Last synced ${day === today ? 'today' : format.dayAndMonth(day)} at ${format.time(lastSyncAt)}`;
+    const time = format.time(lastSyncAt);
+    return day === today
+      ? `Last synced at ${time}`
+      : `Last synced ${format.dayAndMonth(day)}, ${time}`;
   }
 
   return (

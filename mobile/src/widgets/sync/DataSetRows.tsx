@@ -85,5 +85,5 @@ function ProgressRow({ set: { label, state, received, total } }: { set: SetProgr
 }
 
 const styles = StyleSheet.create({
-  progress: { minWidth: 2 * spacing.xxxl },
+  progress: { minWidth: 2 * spacing.xxxl, gap: 2 },
 });

@@ -4,13 +4,25 @@ import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/metrics';
 
-const SHARE_OF_SCREEN = 0.24;
+/** On a shorter screen, the tall masthead would push the Sign in button out of sight. */
+const TALL_SCREEN = 700;
 
 export function Masthead() {
   const { height } = useWindowDimensions();
 
+  if (height < TALL_SCREEN) {
+    return (
+      <View style={styles.short}>
+        <Logo size={42} />
+        <Text variant="largeTitle" tone="onBand">
+          Vanround
+        </Text>
+      </View>
+    );
+  }
+
   return (
-    <View style={[styles.masthead, { minHeight: height * SHARE_OF_SCREEN }]}>
+    <View style={styles.tall}>
       <Logo size={60} />
       <View>
         <Text variant="largeTitle" tone="onBand" align="center">
@@ -25,10 +37,17 @@ export function Masthead() {
 }
 
 const styles = StyleSheet.create({
-  masthead: {
+  short: {
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.md,
+    paddingHorizontal: spacing.sm,
     paddingTop: spacing.lg,
+  },
+  tall: {
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.xxxl,
+    paddingBottom: spacing.xl,
   },
 });

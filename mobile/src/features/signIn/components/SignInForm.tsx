@@ -25,7 +25,15 @@ export function SignInForm({ notice, lastLogin }: Props) {
   return (
     <>
       <StepHeading title="Sign in" message="Use the details your office gave you." />
-      {notice ? <Banner tone="info" icon="info" message={notice} /> : null}
+      {notice && !failure ? <Banner tone="info" icon="info" message={notice} /> : null}
+      {failure && (
+        <Banner
+          tone="bad"
+          icon={failure.problem === 'offline' ? 'wifi-off' : 'triangle-alert'}
+          message={failure.message}
+          action={failure.problem === 'invalid' ? undefined : { label: 'Retry', onPress: submit }}
+        />
+      )}
       <TextField
         {...field('companyCode')}
         label="Company code"
@@ -68,14 +76,6 @@ export function SignInForm({ notice, lastLogin }: Props) {
           />
         }
       />
-      {failure && (
-        <Banner
-          tone="bad"
-          icon={failure.problem === 'offline' ? 'wifi-off' : 'triangle-alert'}
-          message={failure.message}
-          action={failure.problem === 'invalid' ? undefined : { label: 'Retry', onPress: submit }}
-        />
-      )}
       <Button label="Sign in" busy={busy} onPress={submit} />
     </>
   );

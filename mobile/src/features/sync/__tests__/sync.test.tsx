@@ -1,0 +1,90 @@
+import { aCustomer, aTask, startDay } from '@vanround/dev/testing';
+import { openApp, screen, see, seeNo, tap } from '@vanround/dev/testing/screens';
+
+import { markDone } from '@/data/tasks/markDone';
+
+const REFUSAL = { status: 422, body: { code: 'invalid', reason: 'The notes are too long' } };
+const OUTAGE = { status: 503, body: { code: 'unavailable', reason: 'The database is down' } };
+
+async function open(route) {
+  const day = await startDay({ tasks: [aTask({ id: 'chiller', title: 'Check chiller' })] });
+  await openApp(day.phone, route);
+  await day.phone.sync.whenIdle();
+  return day;
+}
+
+describe('a data set', () => {
+  test('says how many rows Sync now brought', async () => {
+    const { office } = await open('/sync');
+    await office.push('customers', [aCustomer(), aCustomer()]);
+
+    await tap('Sync now');
+
+    await see('2 updated');
+  });
+
+  test('that failed shows why until Retry succeeds', async () => {
+    const { phone } = await open('/sync');
+    phone.network.answerWith('GET /sync/customers', OUTAGE);
+    await tap('Sync now');
+    await see('The database is down');
+
+    await tap('Retry Customers');
+
+    await phone.sync.whenIdle();
+    await seeNo('The database is down');
+  });
+});
+
+describe('an outbox item', () => {
+  test('that got no answer says when it is tried again', async () => {
+    const { phone } = await open('/sync');
+    phone.network.dropRequest('PATCH /tasks');
+
+    await markDone(phone.store, 'chiller');
+
+    await see(/Next try at 09:00/);
+  });
+
+  test('that was refused shows why, and is sent by Retry', async () => {
+    const { phone } = await open('/sync');
+    phone.network.answerWith('PATCH /tasks', REFUSAL);
+    await markDone(phone.store, 'chiller');
+    await see(/The notes are too long/);
+
+    await tap(/^Retry .*Check chiller/);
+
+    await see('Everything is sent');
+  });
+
+  test('is counted on Home', async () => {
+    const { phone } = await open('/');
+    phone.network.goOffline();
+
+    await markDone(phone.store, 'chiller');
+
+    await see('1 unsent item, waiting for signal');
+  });
+});
+
+describe('signing out', () => {
+  test('is blocked while the outbox has an unsent item', async () => {
+    const { phone } = await open('/settings');
+    phone.network.goOffline();
+
+    await markDone(phone.store, 'chiller');
+
+    await see('Sync before signing out');
+    expect(screen.getByRole('button', { name: 'Sign out' })).toBeDisabled();
+  });
+
+  test('leads to sign-in once it is confirmed', async () => {
+    await open('/settings');
+    await tap('Sign out');
+    await see('Sign out?');
+
+    await tap('Sign out');
+
+    await see('Use the details your office gave you.');
+  });
+});
