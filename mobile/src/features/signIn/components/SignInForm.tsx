@@ -31,7 +31,9 @@ export function SignInForm({ notice, lastLogin }: Props) {
           tone="bad"
           icon={failure.problem === 'offline' ? 'wifi-off' : 'triangle-alert'}
           message={failure.message}
-          action={failure.problem === 'invalid' ? undefined : { label: 'Retry', onPress: submit }}
+          action={
+            failure.problem === 'unavailable' ? { label: 'Retry', onPress: submit } : undefined
+          }
         />
       )}
       <TextField
