@@ -8,7 +8,7 @@ import { Touchable } from '@/components/Touchable';
 import { makeStyles } from '@/theme/makeStyles';
 import { radius, spacing } from '@/theme/metrics';
 
-const NARROWEST = 78;
+const NARROWEST = 75;
 
 interface Props {
   icon: IconName;
@@ -48,7 +48,6 @@ const useStyles = makeStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 2,
     paddingVertical: spacing.md,
     borderRadius: radius.smallCard,
     borderWidth: 1,
