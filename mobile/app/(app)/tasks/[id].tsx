@@ -1,8 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
-
 import { TaskScreen } from '@/features/tasks/TaskScreen';
+import { useRouteParams } from '@/hooks/useRouteParams';
 
 export default function TaskRoute() {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { id = '' } = useRouteParams<{ id: string }>();
   return <TaskScreen id={id} />;
 }

@@ -8,6 +8,7 @@ import { problemWith } from '@/utils/problemWith';
 
 export interface Notes {
   text: string;
+  isStored: boolean;
   /** Why the text on the screen is not the stored one. */
   error: string | null;
   /** Tells whether the text was stored. */
@@ -37,5 +38,10 @@ export function useNotes(task: Task): Notes {
     }
   }
 
-  return { text, error: problemWith(taskSchema.shape.notes, text) ?? saveError, save };
+  return {
+    text,
+    isStored: text === task.notes,
+    error: problemWith(taskSchema.shape.notes, text) ?? saveError,
+    save,
+  };
 }

@@ -5,8 +5,9 @@ import { TextField } from '@/components/TextField';
 
 import type { Notes } from '../useNotes';
 
-function statusOf({ text, error }: Notes): string | undefined {
+function statusOf({ text, isStored, error }: Notes): string | undefined {
   if (error) return 'Not saved';
+  if (!isStored) return 'Saving…';
   return text ? 'Saved' : undefined;
 }
 
@@ -18,7 +19,7 @@ export function NotesField({ notes }: { notes: Notes }) {
         label="Notes"
         hideLabel
         multiline
-        placeholder="Anything the office or your next visit should know"
+        placeholder="For the office, or for your next visit"
         value={notes.text}
         error={notes.error}
         onChangeText={notes.save}

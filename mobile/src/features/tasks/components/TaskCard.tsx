@@ -19,7 +19,8 @@ interface Props {
 }
 
 export function TaskCard({ task, isNext }: Props) {
-  const place = [task.customerName, task.customerAddress].filter(Boolean).join(' · ');
+  const street = task.customerAddress?.split(',')[0];
+  const place = [task.customerName, street].filter(Boolean).join(' · ');
 
   return (
     <Card onPress={() => openTask(task.id)}>

@@ -30,7 +30,12 @@ export function TaskView({ task }: { task: TaskDetail }) {
 
   return (
     <>
-      <ScrollScreen scrolledTitle={task.title} band={<TaskBand task={task} />} footer={footer}>
+      <ScrollScreen
+        key={task.state}
+        scrolledTitle={task.title}
+        band={<TaskBand task={task} />}
+        footer={footer}
+      >
         {task.withdrawn && (
           <Banner
             tone="info"
