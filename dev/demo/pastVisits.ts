@@ -31,10 +31,12 @@ export function visitsToReport(tasks: ErpTask[], feed: FeedItem[], now: Date): P
   const today = calendar.dateOf(now);
   const workedOn = new Set(feed.map((item) => item.entityId));
   const dayIsBegun = tasks.some((task) => task.dueDate === today && workedOn.has(task.id));
+  const stopsToday = tasks.filter((task) => task.dueDate === today && task.planId).length;
+  const stopsMade = Math.min(STOPS_MADE_TODAY, stopsToday / 2);
 
   function isBehindUs({ dueDate, position }: ErpTask): boolean {
     if (dueDate !== today) return dueDate < today;
-    return !dayIsBegun && position != null && position <= STOPS_MADE_TODAY;
+    return !dayIsBegun && position != null && position <= stopsMade;
   }
 
   return tasks
