@@ -26,21 +26,21 @@ try {
 async function run(): Promise<void> {
   const databaseUrl = await chooseDatabase();
 
-  const apiPort = Number(process.env.PORT ?? (await freePortFrom(4000)));
+  const port = Number(process.env.PORT ?? (await freePortFrom(4000)));
   const host = process.env.HOST ?? '0.0.0.0';
-  const backend = await startBackend({ databaseUrl, host, port: apiPort });
+  const backend = await startBackend({ databaseUrl, host, port });
   cleanUps.push(backend.stop);
 
   const demo = await loadDemo({ apiUrl: backend.url, databaseUrl });
   cleanUps.push(demo.stop);
 
+  const apiPort = Number(new URL(backend.url).port);
   const expo = startExpo({ port: await freePortFrom(8081), apiPort });
   cleanUps.push(expo.stop);
 
   const phoneUrl = await expo.waitForPhoneUrl();
   console.log(welcome({ phoneUrl, previewUrl: expo.previewUrl, apiUrl: backend.url }));
 
-  // In a terminal Expo reads the keyboard, so there Ctrl-C shows as its exit.
   await Promise.race([interrupted, expo.exited]);
 }
 

@@ -25,7 +25,7 @@ export function startExpo({ port, apiPort }: { port: number; apiPort: number }):
       EXPO_NO_TELEMETRY: '1',
       // Skips the download of the desktop debugger and the online check of versions.
       EXPO_UNSTABLE_HEADLESS: '1',
-      // The welcome text has the QR code, since Expo leaves its own out when output is piped.
+      // The welcome text has the QR code, beside the addresses and the logins.
       EXPO_NO_QR_CODE: '1',
       ...process.env,
       EXPO_PUBLIC_API_PORT: String(apiPort),
