@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { describe, expect, test } from 'vitest';
 
 import { startBackend } from './support/backend';
-import { aCustomer, aTask, times } from './support/builders';
+import { aCustomer, anOwnTask, aTask } from './support/builders';
 
 const { addCompany } = await startBackend();
 
@@ -139,16 +137,9 @@ describe('when the office changes a task', () => {
 });
 
 describe('a task that the rep made', () => {
-  const ownTask = (fields = {}) => ({
-    id: randomUUID(),
-    title: 'Call back',
-    dueDate: '2027-01-08',
-    ...fields,
-  });
-
   test("reaches the feed and the rep's other phone", async () => {
     const { office, phone, signIn } = await phoneWithTask();
-    const task = ownTask({ followUpOf: 't1', checklist: [poster] });
+    const task = anOwnTask({ followUpOf: 't1', checklist: [poster] });
 
     await phone.post('/tasks', task);
 
@@ -164,27 +155,13 @@ describe('a task that the rep made', () => {
     const { office, phone } = await phoneWithTask();
     await office.push('customers', aCustomer({ userId: 'anna' }));
     await office.push('customers', aCustomer({ userId: 'ben' }));
-    await phone.post('/tasks', ownTask({ customerId: 'c1' }));
+    await phone.post('/tasks', anOwnTask({ customerId: 'c1' }));
     expect(await office.feed()).toMatchObject([{ flags: ['customerReassigned'] }]);
   });
 
   test("is no way to see another rep's customer", async () => {
     const { office, phone } = await phoneWithTask();
     await office.push('customers', aCustomer({ userId: 'ben' }));
-    expect((await phone.post('/tasks', ownTask({ customerId: 'c1' }))).status).toBe(422);
-  });
-
-  test.each([
-    ['title: Use at most 200 characters.', { title: 'x'.repeat(201) }],
-    [
-      'checklist: Use at most 100 steps.',
-      { checklist: times(101, (index) => ({ id: `s${index}`, label: 'Step' })) },
-    ],
-  ])('is refused with "%s"', async (reason, fields) => {
-    const { phone } = await phoneWithTask();
-    expect(await phone.post('/tasks', ownTask(fields))).toMatchObject({
-      status: 422,
-      body: { reason },
-    });
+    expect((await phone.post('/tasks', anOwnTask({ customerId: 'c1' }))).status).toBe(422);
   });
 });

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 export const PASSWORD = 'correct horse';
 
 export const aUser = (id, fields = {}) => ({
@@ -22,6 +24,13 @@ export const aTask = (fields = {}) => ({
   userId: 'anna',
   title: 'Check the shelf',
   dueDate: '2027-01-07',
+  ...fields,
+});
+
+export const anOwnTask = (fields = {}) => ({
+  id: randomUUID(),
+  title: 'Call back',
+  dueDate: '2027-01-08',
   ...fields,
 });
 
