@@ -37,6 +37,15 @@ test('an old change repeated after a newer one changes nothing', async () => {
   expect((await phone.pull('tasks')).items).toMatchObject([{ notes: 'new' }]);
 });
 
+test('a repeat may list its fields in another order', async () => {
+  const { phone } = await phoneWithTask();
+  const changeId = randomUUID();
+  await phone.changeTask('t1', { changeId, notes: 'one', state: 'done' });
+  expect((await phone.changeTask('t1', { changeId, state: 'done', notes: 'one' })).status).toBe(
+    200,
+  );
+});
+
 test('the same uuid with another body is a conflict', async () => {
   const { phone } = await phoneWithTask();
   const changeId = randomUUID();

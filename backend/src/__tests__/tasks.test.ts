@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 
 import { startBackend } from './support/backend';
-import { aCustomer, anOwnTask, aTask } from './support/builders';
+import { aCustomer, anOwnTask, aTask, aUser } from './support/builders';
 
 const { addCompany } = await startBackend();
 
@@ -155,6 +155,15 @@ describe('a task that the rep made', () => {
     const { office, phone } = await phoneWithTask();
     await office.push('customers', aCustomer({ userId: 'anna' }));
     await office.push('customers', aCustomer({ userId: 'ben' }));
+    await phone.post('/tasks', anOwnTask({ customerId: 'c1' }));
+    expect(await office.feed()).toMatchObject([{ flags: ['customerReassigned'] }]);
+  });
+
+  test('is taken, flagged, when the rep changed department meanwhile', async () => {
+    const { office, phone } = await phoneWithTask();
+    await office.push('customers', aCustomer({ departmentId: 'north' }));
+    await office.push('users', aUser('anna', { departmentId: 'north' }));
+    await office.push('users', aUser('anna', { departmentId: 'south' }));
     await phone.post('/tasks', anOwnTask({ customerId: 'c1' }));
     expect(await office.feed()).toMatchObject([{ flags: ['customerReassigned'] }]);
   });

@@ -1,4 +1,4 @@
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 
@@ -10,7 +10,15 @@ export type Routes = FastifyPluginAsyncZod;
 
 export type OpenRoutes = FastifyPluginAsyncZod<{ database: Database }>;
 
+/** The body before its schema filled in defaults and dropped unknown fields. */
+export function bodyAsSent(request: FastifyRequest): unknown {
+  return request.getDecorator('bodyAsSent');
+}
+
 export function applyZodSchemas(app: FastifyInstance): void {
+  app.decorateRequest('bodyAsSent', null);
+  app.addHook('preValidation', async (request) => request.setDecorator('bodyAsSent', request.body));
+
   app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
     try {
       return { value: parseOrRefuse(schema, input) };

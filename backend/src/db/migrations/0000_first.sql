@@ -124,6 +124,7 @@ CREATE TABLE "users" (
 	"name" text,
 	"warehouseId" text NOT NULL,
 	"departmentId" text,
+	"allDepartmentIds" text[] NOT NULL,
 	CONSTRAINT "users_companyId_id_pk" PRIMARY KEY("companyId","id")
 );
 --> statement-breakpoint

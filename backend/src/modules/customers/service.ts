@@ -1,5 +1,6 @@
 import { and, or } from 'drizzle-orm';
 
+import { isAnyOf } from '../../db/sql';
 import { invalid } from '../../refusals';
 import type { Scope } from '../companies/company';
 import type { Flag } from '../feed/flags';
@@ -18,10 +19,14 @@ export async function checkCustomer(
   if (customerId === null) return [];
 
   const isTheirs = isCustomerOf(rep);
+  const wasTheirs = or(
+    wasSeenBy(customers, rep),
+    isAnyOf(customers.departmentId, rep.allDepartmentIds),
+  );
   const [customer] = await scope.db
     .select({ deleted: customers.deleted, isTheirs })
     .from(customers)
-    .where(and(withIds(scope, customers, [customerId]), or(isTheirs, wasSeenBy(customers, rep))));
+    .where(and(withIds(scope, customers, [customerId]), or(isTheirs, wasTheirs)));
 
   if (!customer)
     throw invalid([{ path: ['customerId'], message: `There is no customer "${customerId}"` }]);

@@ -2,9 +2,8 @@ import type { FeedItem } from '@vanround/domain';
 import { and, eq } from 'drizzle-orm';
 
 import { conflict } from '../../refusals';
-import { sha256 } from '../../secrets';
 import type { Write } from '../companies/company';
-import type { Rep } from '../sessions/service';
+import type { Envelope } from './envelope';
 import type { Flag } from './flags';
 import { feed } from './tables';
 
@@ -13,7 +12,6 @@ interface OutboxItem {
   /** The phone's uuid for the item. */
   id: string;
   entityId: string;
-  body: object;
 }
 
 interface FeedEntry {
@@ -26,13 +24,11 @@ interface FeedEntry {
  * changes nothing, and a refusal leaves no trace.
  */
 export function takeOnce(
-  { company, user }: Rep,
-  { kind, id, entityId, body }: OutboxItem,
+  { rep, requestHash }: Envelope,
+  { kind, id, entityId }: OutboxItem,
   apply: (write: Write) => Promise<FeedEntry>,
 ): Promise<{ id: string }> {
-  const requestHash = sha256(JSON.stringify([user.id, entityId, body]));
-
-  return company.write(async (write) => {
+  return rep.company.write(async (write) => {
     const { db, companyId, stamp } = write;
     const [stored] = await db
       .select({ requestHash: feed.requestHash })
@@ -42,18 +38,16 @@ export function takeOnce(
     if (stored) throw conflict('Something else was already sent with this id.');
 
     const entry = await apply(write);
-    await db
-      .insert(feed)
-      .values({
-        ...entry,
-        companyId,
-        kind,
-        itemId: id,
-        requestHash,
-        entityId,
-        userId: user.id,
-        receivedAt: stamp,
-      });
+    await db.insert(feed).values({
+      ...entry,
+      companyId,
+      kind,
+      itemId: id,
+      requestHash,
+      entityId,
+      userId: rep.user.id,
+      receivedAt: stamp,
+    });
     return { id };
   });
 }

@@ -13,6 +13,7 @@ import { sessions } from './tables';
 /** A signed-in rep, for the length of one request. */
 export interface Rep {
   user: User;
+  allDepartmentIds: string[];
   company: Company;
   tokenHash: string;
   /** The company's clock when the request began. Every write up to it had committed by then. */
@@ -48,7 +49,13 @@ export async function findRep(database: Database, token: string): Promise<Rep | 
   const tokenHash = sha256(token);
   const hasToken = eq(sessions.tokenHash, tokenHash);
   const [session] = await database.db
-    .select({ user: userFields, companyId: companies.id, clock: companies.clock, isDueForRenewal })
+    .select({
+      user: userFields,
+      allDepartmentIds: users.allDepartmentIds,
+      companyId: companies.id,
+      clock: companies.clock,
+      isDueForRenewal,
+    })
     .from(sessions)
     .innerJoin(companies, eq(companies.id, sessions.companyId))
     .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
@@ -58,8 +65,8 @@ export async function findRep(database: Database, token: string): Promise<Rep | 
   if (session.isDueForRenewal) {
     await database.db.update(sessions).set({ expiresAt: newExpiry }).where(hasToken);
   }
-  const company = openCompany(database, session.companyId);
-  return { user: session.user, company, tokenHash, clock: session.clock };
+  const { user, allDepartmentIds, companyId, clock } = session;
+  return { user, allDepartmentIds, company: openCompany(database, companyId), tokenHash, clock };
 }
 
 export async function findLiveSessions(db: Db, tokenHashes: string[]): Promise<Set<string>> {

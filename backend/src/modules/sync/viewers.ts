@@ -36,9 +36,14 @@ export function viewersOf({ userId, departmentId }: Assignment): Viewers {
   return viewers;
 }
 
-export function wasSeenBy(table: AssignedTable, { user }: Rep): SQL {
-  const own = viewersOf({ userId: user.id, departmentId: user.departmentId });
-  return sql`${table.formerViewers} ?| ${sql.param(['everyone', ...Object.keys(own)])}`;
+export function wasSeenBy(table: AssignedTable, { user, allDepartmentIds }: Rep): SQL {
+  const assignments = [
+    {},
+    { userId: user.id },
+    ...allDepartmentIds.map((departmentId) => ({ departmentId })),
+  ];
+  const keys = assignments.flatMap((assignment) => Object.keys(viewersOf(assignment)));
+  return sql`${table.formerViewers} ?| ${sql.param(keys)}`;
 }
 
 /** Adds `formerViewers` to each item that moves its stored row to someone else. */

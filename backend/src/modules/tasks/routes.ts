@@ -1,8 +1,8 @@
 import { acknowledgementSchema, idField, newTaskSchema, taskChangeSchema } from '@vanround/domain';
 import { z } from 'zod';
 
-import { repOf } from '../../http/access';
 import type { Routes } from '../../http/routes';
+import { envelopeOf } from '../feed/envelope';
 import { addTask, changeTask } from './service';
 
 export const taskRoutes: Routes = async (app) => {
@@ -15,7 +15,7 @@ export const taskRoutes: Routes = async (app) => {
         response: { 200: acknowledgementSchema },
       },
     },
-    (request) => addTask(repOf(request), request.body),
+    (request) => addTask(envelopeOf(request), request.body),
   );
 
   app.patch(
@@ -28,6 +28,6 @@ export const taskRoutes: Routes = async (app) => {
         response: { 200: acknowledgementSchema },
       },
     },
-    (request) => changeTask(repOf(request), request.params.id, request.body),
+    (request) => changeTask(envelopeOf(request), request.params.id, request.body),
   );
 };

@@ -2,7 +2,7 @@ import { hash, verify } from '@node-rs/argon2';
 import { erpUserSchema, type ErpUser } from '@vanround/domain';
 import { eq } from 'drizzle-orm';
 
-import { byId, idsOf } from '../../lists';
+import { byId, distinct, idsOf } from '../../lists';
 import { invalid, type Problem } from '../../refusals';
 import type { Scope } from '../companies/company';
 import { itemProblem, storeBatch, type Batch, type PushedSet } from '../erp/batches';
@@ -46,10 +46,16 @@ async function toRows(items: ErpUser[], stored: StoredUser[]) {
   const rows = [];
   // One at a time, which leaves Node's worker threads free for reps who are signing in.
   for (const { password, ...user } of items) {
-    const storedHash = storedById.get(user.id)?.passwordHash;
+    const before = storedById.get(user.id);
+    const storedHash = before?.passwordHash;
     const isKept = !password || (storedHash && (await verify(storedHash, password)));
     const passwordHash = isKept ? undefined : await hash(password);
-    rows.push({ ...user, signInName: toSignInName(user.username), passwordHash });
+    rows.push({
+      ...user,
+      signInName: toSignInName(user.username),
+      passwordHash,
+      allDepartmentIds: distinct([...(before?.allDepartmentIds ?? []), user.departmentId]),
+    });
   }
   return rows;
 }

@@ -13,6 +13,8 @@ export const users = pgTable(
     name: text(),
     warehouseId: text().notNull(),
     departmentId: text(),
+    /** Every department they have been in. Work done offline may name its customers. */
+    allDepartmentIds: text().array().notNull(),
   },
   syncedKeys,
 );
