@@ -61,3 +61,20 @@ export function dueTasksOf<Item>(agenda: Agenda<Item>): Item[] {
 export function isNextStop<Item>(task: Item, agenda: Agenda<Item>): boolean {
   return agenda.plans.some((plan) => plan.openStops[0] === task);
 }
+
+/**
+ * Where to go after finishing a task, among today's tasks in stop order: on along its plan, then back
+ * to any stop that was skipped, then to the rest of the day, and last to what is overdue.
+ */
+export function taskAfter<Item extends Scheduled & Pick<Task, 'id'>>(
+  finished: Pick<Task, 'id' | 'planId'>,
+  tasks: readonly Item[],
+  today: CalendarDate,
+): Item | null {
+  const agenda = agendaOf(tasks, today);
+  const place = tasks.findIndex((task) => task.id === finished.id);
+  const stops = agenda.plans.find((plan) => plan.planId === finished.planId)?.openStops ?? [];
+  const onward = stops.find((stop) => tasks.indexOf(stop) > place);
+
+  return onward ?? stops[0] ?? dueTasksOf(agenda)[0] ?? agenda.overdue[0] ?? null;
+}

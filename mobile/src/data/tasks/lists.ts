@@ -1,9 +1,11 @@
 import { plusDays, type CalendarDate, type ZoneCalendar } from '@vanround/domain';
-import { and, eq, gte, inArray, lt, or, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, lt, not, or, sql, type SQL } from 'drizzle-orm';
 
 import { customers } from '@/data/customers/tables';
+import { outbox } from '@/data/outbox/tables';
 import { plans } from '@/data/plans/tables';
 import type { Db } from '@/db/database';
+import { containsWords } from '@/db/search';
 
 import { tasks } from './tables';
 
@@ -18,6 +20,20 @@ const stopOrder = [
   tasks.id,
 ];
 
+/** How far the rep's work on a task has got towards the office. */
+export type Delivery = 'waiting' | 'sent' | 'failed';
+
+const delivery = sql<Delivery | null>`
+  case (
+    select max(${outbox.failed}) from ${outbox}
+    where ${outbox.entity} = 'task' and ${outbox.entityId} = ${tasks.id}
+  )
+    when 1 then 'failed'
+    when 0 then 'waiting'
+    else iif(${tasks.editedHere} or ${tasks.state} <> 'open', 'sent', null)
+  end
+`;
+
 function selectSummaries(db: Db, condition: SQL | undefined) {
   return db
     .select({
@@ -27,12 +43,14 @@ function selectSummaries(db: Db, condition: SQL | undefined) {
       state: tasks.state,
       reason: tasks.reason,
       reasonDetails: tasks.reasonDetails,
+      notes: tasks.notes,
       finishedAt: tasks.finishedAt,
       position: tasks.position,
       planId: plans.id,
       planName: plans.name,
       customerName: customers.name,
       customerAddress: customers.address,
+      delivery,
       stepCount: sql<number>`json_array_length(${tasks.checklist})`,
       stepsDone: sql<number>`(select count(*) from json_each(${tasks.checklist}) where value ->> 'done')`,
     })
@@ -66,6 +84,36 @@ export async function readTodaysTasks(
 
 export async function readOpenTasksOf(db: Db, customerId: string): Promise<TaskSummary[]> {
   return selectSummaries(db, and(eq(tasks.customerId, customerId), isOpen)).orderBy(...stopOrder);
+}
+
+export async function readStopsOf(db: Db, planId: string): Promise<TaskSummary[]> {
+  return selectSummaries(db, eq(tasks.planId, planId)).orderBy(...stopOrder);
+}
+
+export async function readFollowUpsOf(db: Db, taskId: string): Promise<TaskSummary[]> {
+  return selectSummaries(db, eq(tasks.followUpOf, taskId)).orderBy(...stopOrder);
+}
+
+/** A customer's finished tasks, latest first. */
+export async function readVisitsTo(
+  db: Db,
+  customerId: string,
+  limit: number,
+): Promise<TaskSummary[]> {
+  return selectSummaries(db, and(eq(tasks.customerId, customerId), not(isOpen)))
+    .orderBy(desc(tasks.finishedAt))
+    .limit(limit);
+}
+
+/** By title or customer, across all dates: open tasks by due date, then finished ones, latest first. */
+export async function searchTasks(
+  db: Db,
+  { query, limit }: { query: string; limit: number },
+): Promise<TaskSummary[]> {
+  const searchText = sql`${tasks.searchText} || ' ' || coalesce(${customers.searchText}, '')`;
+  return selectSummaries(db, containsWords(searchText, query))
+    .orderBy(desc(isOpen), desc(tasks.finishedAt), ...stopOrder)
+    .limit(limit);
 }
 
 export async function readDaysWithOpenTasks(db: Db, days: CalendarDate[]): Promise<CalendarDate[]> {

@@ -21,7 +21,10 @@ export async function recordWork(
   const change = taskChangeSchema.parse(taskChangeOf({ ...task, ...work }, newId()));
   const news = work.state ? TASK_STATE_LABELS[work.state] : 'In progress';
 
-  await tx.update(tasks).set(work).where(eq(tasks.id, task.id));
+  await tx
+    .update(tasks)
+    .set({ ...work, editedHere: true })
+    .where(eq(tasks.id, task.id));
   await enqueueEdit(
     tx,
     {

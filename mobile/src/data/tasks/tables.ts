@@ -20,6 +20,10 @@ export const tasks = sqliteTable(
     notes: text().notNull(),
     finishedAt: text(),
     followUpOf: text(),
+    /** The title without case or accents. */
+    searchText: text().notNull(),
+    /** Tells a task whose edits are all sent from one that never had any. */
+    editedHere: integer({ mode: 'boolean' }).notNull().default(false),
     /**
      * The office deleted it or gave it to someone else. It leaves the lists, but the row stays so
      * that a rep who has it open can finish.
@@ -29,6 +33,8 @@ export const tasks = sqliteTable(
   (table) => [
     index('tasksByDueDate').on(table.dueDate),
     index('tasksByState').on(table.state, table.dueDate),
+    index('tasksByPlan').on(table.planId),
+    index('tasksByOriginal').on(table.followUpOf),
     index('tasksByFinish').on(table.finishedAt),
     index('tasksByCustomer').on(table.customerId, table.state),
   ],

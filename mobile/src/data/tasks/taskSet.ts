@@ -1,4 +1,4 @@
-import { taskSchema, withWorkKept, type Task } from '@vanround/domain';
+import { searchTextOf, taskSchema, withWorkKept, type Task } from '@vanround/domain';
 
 import { readUnsentIds } from '@/data/outbox/reads';
 import { defineDataSet } from '@/data/pulling/dataSet';
@@ -18,7 +18,7 @@ async function savePulledTasks(tx: Db, pulled: Task[]): Promise<void> {
   const rows = pulled.map((fromOffice) => {
     const work = unsentWork.get(fromOffice.id);
     const task = work ? withWorkKept(fromOffice, work) : fromOffice;
-    return { ...task, withdrawn: false };
+    return { ...task, searchText: searchTextOf(task.title), withdrawn: false };
   });
   await upsertRows(tx, tasks, rows);
 }

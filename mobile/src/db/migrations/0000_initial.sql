@@ -79,10 +79,14 @@ CREATE TABLE `tasks` (
 	`notes` text NOT NULL,
 	`finishedAt` text,
 	`followUpOf` text,
+	`searchText` text NOT NULL,
+	`editedHere` integer DEFAULT false NOT NULL,
 	`withdrawn` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `tasksByDueDate` ON `tasks` (`dueDate`);--> statement-breakpoint
 CREATE INDEX `tasksByState` ON `tasks` (`state`,`dueDate`);--> statement-breakpoint
+CREATE INDEX `tasksByPlan` ON `tasks` (`planId`);--> statement-breakpoint
+CREATE INDEX `tasksByOriginal` ON `tasks` (`followUpOf`);--> statement-breakpoint
 CREATE INDEX `tasksByFinish` ON `tasks` (`finishedAt`);--> statement-breakpoint
 CREATE INDEX `tasksByCustomer` ON `tasks` (`customerId`,`state`);
