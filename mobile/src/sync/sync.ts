@@ -38,8 +38,9 @@ export async function createSync(access: Access, apiUrl: string, network: Networ
     return network.openSocket({
       url: apiUrl,
       token: access.token,
-      // Notices sent while the socket was down are not sent again.
-      onConnect: () => runner.request({ pull: EVERYTHING }),
+      // Notices missed meanwhile are not sent again. And after a dead spot this may be the only
+      // sign that the network is back, as the phone never called itself offline.
+      onConnect: syncNow,
       onDataChanged(payload) {
         // A newer server may name a set that this app doesn't have.
         const notice = dataChangedSchema.safeParse(payload);
