@@ -12,9 +12,9 @@ import {
 import { CUSTOMERS } from './customers';
 import { signInEarlierPhone } from './earlierPhone';
 import { demoErpKey, NEW_COMPANY_REP, NORTH_REP } from './logins';
-import { calendar, outcomeOf, visitsToReport } from './pastVisits';
+import { calendar, followUpsTo, outcomeOf, visitsToReport } from './pastVisits';
 import { registerCompany } from './registerCompany';
-import { overdueTask, roundsOf, vanChecksOf } from './rounds';
+import { overdueTask, scheduleOf } from './schedule';
 
 interface DemoOptions {
   apiUrl: string;
@@ -59,15 +59,15 @@ async function openForBusiness(office: Office, now: Date) {
 }
 
 async function planAndWorkRounds(apiUrl: string, office: Office, rep: DemoRep, now: Date) {
-  const today = calendar.dateOf(now);
-  const rounds = roundsOf(rep, today);
-  const tasks = [...rounds.flatMap((round) => round.stops), ...vanChecksOf(rep, today)];
-  await office.pushAll({ plans: rounds.map((round) => round.plan), tasks });
+  const schedule = scheduleOf(rep, calendar.dateOf(now));
+  await office.pushAll({ plans: schedule.plans, tasks: schedule.tasks });
 
   const feed = await office.readFeed();
+  const visits = visitsToReport(schedule, feed, now);
   const phone = await signInEarlierPhone(apiUrl, rep, feed.length);
-  for (const visit of visitsToReport(tasks, feed, now)) {
+  for (const visit of visits) {
     await phone.send('PATCH', `/tasks/${visit.task.id}`, outcomeOf(visit));
   }
+  for (const followUp of followUpsTo(visits, now)) await phone.send('POST', '/tasks', followUp);
   await phone.signOut();
 }

@@ -1,14 +1,17 @@
 import {
   calendarIn,
-  weekdayOf,
+  newTaskSchema,
+  plusDays,
   type ErpTask,
   type FeedItem,
+  type NewTask,
   type TaskChange,
 } from '@vanround/domain';
 
 import { HARBOUR_SETTINGS } from './companies';
 import { uuidFor } from './earlierPhone';
-import { inTurn, VISIT_NOTES } from './visits';
+import type { Schedule } from './schedule';
+import { inTurn, MISSED_VISIT_REASONS, VISIT_NOTES } from './visits';
 
 const MINUTE = 60_000;
 const LEAVES_DEPOT = (8 * 60 + 5) * MINUTE;
@@ -27,20 +30,19 @@ export interface PastVisit {
  * The tasks that the demo finishes itself: those of earlier days, and the first stops of today.
  * It leaves alone any task that someone has worked on, and a day that someone has begun.
  */
-export function visitsToReport(tasks: ErpTask[], feed: FeedItem[], now: Date): PastVisit[] {
+export function visitsToReport(
+  { tasks, todaysStops }: Schedule,
+  feed: FeedItem[],
+  now: Date,
+): PastVisit[] {
   const today = calendar.dateOf(now);
   const workedOn = new Set(feed.map((item) => item.entityId));
-  const dayIsBegun = tasks.some((task) => task.dueDate === today && workedOn.has(task.id));
-  const stopsToday = tasks.filter((task) => task.dueDate === today && task.planId).length;
-  const stopsMade = Math.min(STOPS_MADE_TODAY, stopsToday / 2);
-
-  function isBehindUs({ dueDate, position }: ErpTask): boolean {
-    if (dueDate !== today) return dueDate < today;
-    return !dayIsBegun && position != null && position <= stopsMade;
-  }
+  const dayIsBegun = todaysStops.some((stop) => workedOn.has(stop.id));
+  const stopsMade = dayIsBegun ? 0 : Math.min(STOPS_MADE_TODAY, todaysStops.length / 2);
 
   return tasks
-    .filter((task) => !workedOn.has(task.id) && isBehindUs(task))
+    .filter((task) => task.dueDate < today && !workedOn.has(task.id))
+    .concat(todaysStops.slice(0, stopsMade))
     .map((task) => ({ task, finishedAt: timeOfVisit(task, now) }))
     .sort((a, b) => a.finishedAt.getTime() - b.finishedAt.getTime());
 }
@@ -55,21 +57,41 @@ function timeOfVisit(task: ErpTask, now: Date): Date {
 
 export function outcomeOf({ task, finishedAt }: PastVisit): TaskChange {
   const change = { changeId: uuidFor(task.id), finishedAt: finishedAt.toISOString() };
-  const weekday = weekdayOf(task.dueDate);
+  const dayOfMonth = finishedAt.getUTCDate();
 
   if (task.position === MISSED_STOP) {
-    const reason = inTurn(['Contact away', 'Closed', 'Out of time'], weekday);
-    return { ...change, state: 'notDone', reason, checklist: [] };
+    return {
+      ...change,
+      state: 'notDone',
+      ...inTurn(MISSED_VISIT_REASONS, dayOfMonth),
+      checklist: [],
+    };
   }
 
   return {
     ...change,
     state: 'done',
-    notes: task.position ? inTurn(VISIT_NOTES, task.position + weekday * 4) : '',
+    notes: task.position ? inTurn(VISIT_NOTES, task.position + dayOfMonth * 3) : '',
     checklist: (task.checklist ?? []).map((step, index, all) => ({
       id: step.label,
       done: true,
       doneAt: new Date(finishedAt.getTime() - (all.length - index) * 3 * MINUTE).toISOString(),
     })),
   };
+}
+
+/** The rep has promised to call back tomorrow at the stop that they missed this morning. */
+export function followUpsTo(visits: PastVisit[], now: Date): NewTask[] {
+  const today = calendar.dateOf(now);
+  return visits
+    .filter(({ task }) => task.dueDate === today && task.position === MISSED_STOP)
+    .map(({ task }) =>
+      newTaskSchema.parse({
+        ...task,
+        id: uuidFor(`follow-up to ${task.id}`),
+        followUpOf: task.id,
+        dueDate: plusDays(today, 1),
+        checklist: task.checklist?.map((step) => ({ ...step, id: step.label })),
+      }),
+    );
 }

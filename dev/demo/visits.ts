@@ -38,6 +38,7 @@ export const VISITS: Visit[] = [
   },
   {
     title: 'Check chiller and take order',
+    instructions: 'The chiller is on loan from us, so it should hold only our range.',
     checklist: [
       required('Chiller is at 5 °C or below'),
       optional('Remove short-dated stock'),
@@ -84,15 +85,52 @@ export const DEBT_VISIT: Visit = {
   checklist: [optional('Show the statement'), required('Take payment or agree a date')],
 };
 
-export const VAN_CHECK: Visit = {
-  title: 'Weekly van check',
-  instructions: 'Tell the depot about any fault before you load.',
+export const LAUNCH_VISIT: Visit = {
+  title: 'Introduce the cheese range',
+  instructions:
+    'Samples are in the top tray of the van fridge. A first order can be as small as 2 kg.',
   checklist: [
-    required('Tyres, lights and mirrors'),
-    required('Fridge unit holds 3 °C'),
-    optional('Spare printer rolls on board'),
+    required('Offer a taste of the cheeses'),
+    optional('Look at their counter space'),
+    optional('Leave the range leaflet'),
   ],
 };
+
+/** A job outside any plan for each day of the week, from Monday. */
+export const CHORES: Visit[] = [
+  {
+    title: 'Pick up this week’s samples',
+    instructions: 'They are on the shelf behind the dispatch desk, marked with your van.',
+    checklist: [optional('Sign for the samples'), optional('Take a box of leaflets')],
+  },
+  {
+    title: 'Ring customers who didn’t order',
+    checklist: [optional('Go through yesterday’s round'), optional('Note who wants a visit')],
+  },
+  {
+    title: 'Note competitors’ prices',
+    instructions: 'Buying wants shelf prices from any two supermarkets. Put them in the notes.',
+    checklist: [required('Ground coffee, 500 g'), required('Apple juice, 330 ml')],
+  },
+  {
+    title: 'Hand in fuel receipts',
+    checklist: [required('Write down the mileage'), optional('Leave the receipts with accounts')],
+  },
+  {
+    title: 'Weekly van check',
+    instructions: 'Tell the depot about any fault before you load.',
+    checklist: [
+      required('Tyres, lights and mirrors'),
+      required('Fridge unit holds 3 °C'),
+      optional('Spare printer rolls on board'),
+    ],
+  },
+  {
+    title: 'Clean the van fridge',
+    checklist: [optional('Wash the trays'), required('Fill in the hygiene log')],
+  },
+  { title: 'Send the office your week’s notes' },
+];
 
 /** What a rep wrote at earlier visits. */
 export const VISIT_NOTES = [
@@ -103,6 +141,12 @@ export const VISIT_NOTES = [
   'New manager starts next month. Same order until then.',
   'Wants invoices by email as well as on paper.',
   'Happy with the cheddar. Would try the smoked one.',
+];
+
+export const MISSED_VISIT_REASONS = [
+  { reason: 'Closed', reasonDetails: 'Shutters down, and no answer on the phone' },
+  { reason: 'Contact away', reasonDetails: 'Nobody else is allowed to order' },
+  { reason: 'Refused', reasonDetails: 'Too busy with a delivery of their own' },
 ];
 
 /** The item at that index, starting over when the list runs out. */

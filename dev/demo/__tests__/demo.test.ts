@@ -47,6 +47,12 @@ describe('first started at dawn on a Sunday', () => {
     expect(new Set(today.map((task) => task.state))).toEqual(new Set(['done', 'notDone', 'open']));
   });
 
+  test("the morning's missed stop has a follow-up for tomorrow", async () => {
+    const followUps = (await pullTasks()).filter((task) => task.followUpOf !== null);
+
+    expect(followUps).toMatchObject([{ dueDate: '2027-01-11', state: 'open' }]);
+  });
+
   test('nothing was finished in the future', async () => {
     const times = (await pullTasks()).flatMap((task) => task.finishedAt ?? []);
 
@@ -81,8 +87,8 @@ describe('started again two days later', () => {
   });
 
   test('the days in between leave no pile of overdue tasks', async () => {
-    const tasks = await pullTasks();
-    const overdue = tasks.filter((task) => task.state === 'open' && task.dueDate < TUESDAY);
+    const fromOffice = (await pullTasks()).filter((task) => task.followUpOf === null);
+    const overdue = fromOffice.filter((task) => task.state === 'open' && task.dueDate < TUESDAY);
 
     expect(overdue.map(({ id }) => id).sort()).toEqual(['debt-C1012', begunTaskId]);
   });
