@@ -1,4 +1,5 @@
 // Each icon comes by its own path: the package's index would put all of them in the bundle.
+import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Check from 'lucide-react-native/icons/check';
@@ -11,6 +12,8 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
@@ -23,6 +26,7 @@ import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Route from 'lucide-react-native/icons/route';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -36,6 +40,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 
 export const icons = {
+  'arrow-right': ArrowRight,
   calendar: Calendar,
   'calendar-check': CalendarCheck,
   check: Check,
@@ -48,6 +53,8 @@ export const icons = {
   'cloud-check': CloudCheck,
   'cloud-download': CloudDownload,
   'cloud-upload': CloudUpload,
+  'corner-down-right': CornerDownRight,
+  'corner-up-left': CornerUpLeft,
   ellipsis: Ellipsis,
   eye: Eye,
   'eye-off': EyeOff,
@@ -60,6 +67,7 @@ export const icons = {
   phone: Phone,
   plus: Plus,
   'refresh-cw': RefreshCw,
+  'rotate-ccw': RotateCcw,
   route: Route,
   search: Search,
   'search-x': SearchX,

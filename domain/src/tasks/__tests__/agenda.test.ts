@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { agendaOf, dueTasksOf, isNextStop, isOverdue, tallyTasks } from '../agenda';
+import { agendaOf, dueTasksOf, isNextStop, isOverdue, tallyTasks, taskAfter } from '../agenda';
 import { aTask, TODAY } from './builders';
 
 const idsOf = (tasks) => tasks.map((task) => task.id);
@@ -66,5 +66,34 @@ describe('a day’s agenda', () => {
     ];
 
     expect(idsOf(agendaOf(tasks, TODAY).finished)).toEqual(['late', 'early']);
+  });
+});
+
+describe('the task after a finished stop', () => {
+  const aStop = (id) => aTask({ id, planId: 'north' });
+  const finished = aTask({ id: 'finished', planId: 'north', state: 'done' });
+  const errand = aTask({ id: 'errand' });
+  const overdue = aTask({ id: 'overdue', dueDate: '2027-01-05' });
+
+  it('is the one that follows it in the plan', () => {
+    const tasks = [overdue, aStop('skipped'), finished, aStop('onward'), errand];
+
+    expect(taskAfter(finished, tasks, TODAY).id).toBe('onward');
+  });
+
+  it('is a skipped stop once the end of the plan is reached', () => {
+    expect(taskAfter(finished, [aStop('skipped'), finished, errand], TODAY).id).toBe('skipped');
+  });
+
+  it('is another task of the day once the plan is finished', () => {
+    expect(taskAfter(finished, [overdue, finished, errand], TODAY).id).toBe('errand');
+  });
+
+  it('is an overdue task when nothing else is left', () => {
+    expect(taskAfter(finished, [overdue, finished], TODAY).id).toBe('overdue');
+  });
+
+  it('is none at the end of the day', () => {
+    expect(taskAfter(finished, [finished], TODAY)).toBeNull();
   });
 });

@@ -2,11 +2,11 @@ import { plusDays, type CalendarDate, type ZoneCalendar } from '@vanround/domain
 import { and, desc, eq, gte, inArray, lt, not, or, sql, type SQL } from 'drizzle-orm';
 
 import { customers } from '@/data/customers/tables';
-import { outbox } from '@/data/outbox/tables';
 import { plans } from '@/data/plans/tables';
 import type { Db } from '@/db/database';
 import { containsWords } from '@/db/search';
 
+import { delivery } from './delivery';
 import { tasks } from './tables';
 
 const isListed = eq(tasks.withdrawn, false);
@@ -19,20 +19,6 @@ const stopOrder = [
   tasks.title,
   tasks.id,
 ];
-
-/** How far the rep's work on a task has got towards the office. */
-export type Delivery = 'waiting' | 'sent' | 'failed';
-
-const delivery = sql<Delivery | null>`
-  case (
-    select max(${outbox.failed}) from ${outbox}
-    where ${outbox.entity} = 'task' and ${outbox.entityId} = ${tasks.id}
-  )
-    when 1 then 'failed'
-    when 0 then 'waiting'
-    else iif(${tasks.editedHere} or ${tasks.state} <> 'open', 'sent', null)
-  end
-`;
 
 function selectSummaries(db: Db, condition: SQL | undefined) {
   return db
@@ -111,9 +97,16 @@ export async function searchTasks(
   { query, limit }: { query: string; limit: number },
 ): Promise<TaskSummary[]> {
   const searchText = sql`${tasks.searchText} || ' ' || coalesce(${customers.searchText}, '')`;
-  return selectSummaries(db, containsWords(searchText, query))
-    .orderBy(desc(isOpen), desc(tasks.finishedAt), ...stopOrder)
+  const order = [desc(isOpen), desc(tasks.finishedAt), tasks.dueDate, tasks.position, tasks.id];
+  // Choosing the ids first spares SQLite counting the steps of matches that miss the page.
+  const page = db
+    .select({ id: tasks.id })
+    .from(tasks)
+    .leftJoin(customers, eq(customers.id, tasks.customerId))
+    .where(and(isListed, containsWords(searchText, query)))
+    .orderBy(...order)
     .limit(limit);
+  return selectSummaries(db, inArray(tasks.id, page)).orderBy(...order);
 }
 
 export async function readDaysWithOpenTasks(db: Db, days: CalendarDate[]): Promise<CalendarDate[]> {

@@ -4,17 +4,16 @@ import { EmptyState } from '@/components/EmptyState';
 import { ErrorState } from '@/components/ErrorState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import { readTask } from '@/data/tasks/reads';
-import { useRead } from '@/hooks/useRead';
 
 import { TaskView } from './components/TaskView';
+import { useVisit } from './useVisit';
 
 export function TaskScreen({ id }: { id: string }) {
-  const { data: task, error, retry } = useRead(['task', id], (db) => readTask(db, id));
+  const { data: visit, error, retry } = useVisit(id);
 
   function renderState() {
     if (error) return <ErrorState title="The task could not be read" onRetry={retry} />;
-    if (task === undefined) return <LoadingState label="Loading the task" />;
+    if (visit === undefined) return <LoadingState label="Loading the task" />;
     return (
       <EmptyState
         icon="search-x"
@@ -25,6 +24,6 @@ export function TaskScreen({ id }: { id: string }) {
     );
   }
 
-  if (!task) return <Screen title="Task">{renderState()}</Screen>;
-  return <TaskView key={task.id} task={task} />;
+  if (!visit) return <Screen title="Task">{renderState()}</Screen>;
+  return <TaskView key={visit.task.id} visit={visit} />;
 }

@@ -22,6 +22,7 @@ export interface Notes {
 export function useNotes(task: Task): Notes {
   const store = useStore();
   const [typed, setTyped] = useState<string | null>(null);
+  const [stored, setStored] = useState<string | null>(null);
   const [saveError, setSaveError] = useState<string | null>(null);
   const text = typed ?? task.notes;
 
@@ -30,6 +31,7 @@ export function useNotes(task: Task): Notes {
     if (problemWith(taskSchema.shape.notes, notes)) return false;
     try {
       await saveNotes(store, { taskId: task.id, notes });
+      setStored(notes);
       setSaveError(null);
       return true;
     } catch (error) {
@@ -40,7 +42,7 @@ export function useNotes(task: Task): Notes {
 
   return {
     text,
-    isStored: text === task.notes,
+    isStored: typed === stored,
     error: problemWith(taskSchema.shape.notes, text) ?? saveError,
     save,
   };

@@ -1,8 +1,10 @@
-import { aPlan, aTask, startDay, steps, TODAY } from '@vanround/dev/testing';
+import { aCustomer, aPlan, aTask, startDay, steps, TODAY } from '@vanround/dev/testing';
 import { calendarIn, weekOf } from '@vanround/domain';
 
-import { readDaysWithOpenTasks, readTasksDueOn, readTodaysTasks } from '../lists';
+import { readDaysWithOpenTasks, readTasksDueOn, readTodaysTasks, searchTasks } from '../lists';
 import { markDone } from '../markDone';
+import { readLastVisitNote, readTask } from '../reads';
+import { saveNotes } from '../saveNotes';
 import { toggleStep } from '../toggleStep';
 
 const YESTERDAY = '2027-01-06';
@@ -82,4 +84,46 @@ test('a day is marked only while it has open tasks', async () => {
   await markDone(phone.store, 't');
 
   expect(await readDaysWithOpenTasks(phone.db, weekOf(TODAY))).toEqual([TOMORROW]);
+});
+
+test('a search takes words from the title and the customer, without accents', async () => {
+  const { phone } = await startDay({
+    customers: [aCustomer({ id: 'shop', name: 'Żabka Łódź' })],
+    tasks: [
+      aTask({ id: 'both', title: 'Check chiller', customerId: 'shop' }),
+      aTask({ title: 'Check chiller' }),
+      aTask({ title: 'Take an order', customerId: 'shop' }),
+    ],
+  });
+
+  expect(idsOf(await searchTasks(phone.db, { query: 'lodz chiller', limit: 9 }))).toEqual(['both']);
+});
+
+test('a search lists open tasks before finished ones', async () => {
+  const { phone } = await startDay({
+    tasks: [aTask({ id: 'done' }), aTask({ id: 'open', dueDate: TOMORROW })],
+  });
+  await markDone(phone.store, 'done');
+
+  const found = await searchTasks(phone.db, { query: 'order', limit: 9 });
+
+  expect(idsOf(found)).toEqual(['open', 'done']);
+});
+
+test('the last visit note is the latest that says anything', async () => {
+  const notesByVisit = { first: 'Old news', second: 'Use the side door', third: ' \n' };
+  const { phone } = await startDay({
+    customers: [aCustomer({ id: 'deli' })],
+    tasks: ['first', 'second', 'third', 'now'].map((id) => aTask({ id, customerId: 'deli' })),
+  });
+  phone.network.goOffline();
+  for (const [taskId, notes] of Object.entries(notesByVisit)) {
+    await saveNotes(phone.store, { taskId, notes });
+    await markDone(phone.store, taskId);
+    phone.clock.advance(60_000);
+  }
+
+  const note = await readLastVisitNote(phone.db, await readTask(phone.db, 'now'));
+
+  expect(note.notes).toBe('Use the side door');
 });

@@ -6,6 +6,7 @@ import { readOutbox } from '@/data/outbox/reads';
 import { markDone } from '../markDone';
 import { markNotDone } from '../markNotDone';
 import { readTask } from '../reads';
+import { reopenTask } from '../reopenTask';
 import { saveNotes } from '../saveNotes';
 import { toggleStep } from '../toggleStep';
 
@@ -102,4 +103,25 @@ test('work on a task whose id holds a slash and a space reaches the office', asy
   await phone.syncNow();
 
   expect(await office.readFeed()).toMatchObject([{ entityId: 'CRM/2027 #1?' }]);
+});
+
+test('reopening takes the reason back at the office too', async () => {
+  const { phone, office } = await startVisit();
+  await markNotDone(phone.store, { taskId, reason: 'Closed' });
+  await phone.syncNow();
+
+  await reopenTask(phone.store, taskId);
+  await phone.syncNow();
+
+  const [, reopened] = await office.readFeed();
+  expect(reopened.body).toMatchObject({ state: 'open', reason: null, finishedAt: null });
+});
+
+test('a task finished yesterday stays finished', async () => {
+  const { phone } = await startVisit();
+  await markDone(phone.store, taskId);
+
+  phone.clock.set('2027-01-08T00:00:00Z');
+
+  expect(await reopenTask(phone.store, taskId)).toBe('notFinishedToday');
 });

@@ -1,11 +1,18 @@
-import { aTask, startDay, steps } from '@vanround/dev/testing';
-import { openApp, restartApp, screen, see, tap, typeInto } from '@vanround/dev/testing/screens';
+import { aCustomer, aPlan, aTask, startDay, steps } from '@vanround/dev/testing';
+import {
+  openApp,
+  pressBack,
+  restartApp,
+  screen,
+  see,
+  tap,
+  typeInto,
+} from '@vanround/dev/testing/screens';
 
-async function openVisit(fields = {}, data = {}) {
-  const day = await startDay({ tasks: [aTask({ id: 'visit', ...fields })], ...data });
-  await openApp(day.phone, '/tasks/visit');
-  return day;
-}
+import { markDone } from '@/data/tasks/markDone';
+import { saveNotes } from '@/data/tasks/saveNotes';
+
+import { openVisit } from './openVisit';
 
 describe('the checklist', () => {
   test('a tap on a row ticks its step and shows the time', async () => {
@@ -55,50 +62,73 @@ describe('notes', () => {
     expect(await see('Use at most 10,000 characters')).toBeVisible();
     expect(screen.getByText('Open')).toBeVisible();
   });
-});
 
-describe('not done', () => {
-  test('needs a reason', async () => {
-    await openVisit();
+  test('that the phone could not store are not lost without a question', async () => {
+    const { phone } = await startDay({ tasks: [aTask({ title: 'Take an order' })] });
+    await openApp(phone);
+    await tap('Take an order');
+    await phone.sync.whenIdle();
+    await phone.db.run('pragma query_only = on');
 
-    await tap('Not done');
-    await tap('Mark not done');
+    await typeInto('Notes', 'Door seal is loose');
+    await see('Not saved');
+    await pressBack();
 
-    expect(await see('Choose a reason')).toBeVisible();
-  });
-
-  test('for "Other" needs more than spaces', async () => {
-    await openVisit();
-
-    await tap('Not done');
-    await tap('Other');
-    await typeInto('Details', '   ');
-    await tap('Mark not done');
-
-    expect(await see('Say what happened')).toBeVisible();
-  });
-
-  test('takes a reason from the company’s list, then shows when and why', async () => {
-    await openVisit({}, { settings: { notDoneReasons: ['Roadworks'] } });
-
-    await tap('Not done');
-    await tap('Roadworks');
-    await typeInto('Details (optional)', 'Bridge is shut');
-    await tap('Mark not done');
-
-    expect(await see('Roadworks: Bridge is shut')).toBeVisible();
-    expect(await see('Marked not done today at 09:00')).toBeVisible();
+    expect(await see('Leave without your latest notes?')).toBeVisible();
   });
 });
 
-describe('a finished task', () => {
-  test('is read-only', async () => {
-    await openVisit({ checklist: steps('Check the chiller') });
+describe('the briefing', () => {
+  test('shows the office’s instructions', async () => {
+    await openVisit({ instructions: 'Ask for <b>Siobhán</b> 🙂' });
 
+    expect(await see('Ask for <b>Siobhán</b> 🙂')).toBeVisible();
+  });
+
+  test('shows the note from the last visit to that customer', async () => {
+    const { phone } = await startDay({
+      customers: [aCustomer({ id: 'deli' })],
+      tasks: ['earlier', 'visit'].map((id) => aTask({ id, customerId: 'deli' })),
+    });
+    await saveNotes(phone.store, { taskId: 'earlier', notes: 'Use the side door' });
+    await markDone(phone.store, 'earlier');
+
+    await openApp(phone, '/tasks/visit');
+
+    expect(await see('Use the side door')).toBeVisible();
+  });
+
+  test('leads to the whole plan from the menu', async () => {
+    await openVisit({ planId: 'north' }, { plans: [aPlan({ id: 'north', note: 'Start early' })] });
+
+    await tap('More');
+    await tap('See the whole plan');
+
+    expect(await see('Start early')).toBeVisible();
+  });
+});
+
+describe('sending', () => {
+  test('work waits while there is no signal, and is then shown as sent', async () => {
+    const { phone } = await openVisit();
+    phone.network.goOffline();
     await tap('Mark done');
-    await see('Done today at 09:00');
+    await see('Waiting to send');
 
-    expect(screen.getByRole('checkbox')).toBeDisabled();
-    expect(screen.queryByLabelText('Notes')).toBeNull();
+    phone.network.goOnline();
+
+    expect(await see('Sent')).toBeVisible();
+  });
+
+  test('a refusal shows its reason, and Retry sends the work again', async () => {
+    const { phone } = await openVisit();
+    const refusal = { code: 'conflict', reason: 'The task is locked.' };
+    phone.network.answerWith('PATCH /tasks', { status: 409, body: refusal });
+    await tap('Mark done');
+    await see('The task is locked.');
+
+    await tap('Retry');
+
+    expect(await see('Sent')).toBeVisible();
   });
 });

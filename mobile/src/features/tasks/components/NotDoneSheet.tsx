@@ -1,39 +1,25 @@
-import { findReasonProblem, OTHER_REASON, reasonChoices, taskSchema } from '@vanround/domain';
-import { useState } from 'react';
+import { OTHER_REASON, reasonChoices } from '@vanround/domain';
 
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { TextField } from '@/components/TextField';
-import { markNotDone } from '@/data/tasks/markNotDone';
-import type { TaskDetail } from '@/data/tasks/reads';
 import { useAccount } from '@/hooks/useAccount';
-import { useAction } from '@/hooks/useAction';
-import { useStore } from '@/hooks/useStore';
-import { problemWith } from '@/utils/problemWith';
+
+import type { NotDoneForm } from '../useNotDoneForm';
+import type { Visit } from '../useVisit';
+import { FollowUpField } from './FollowUpField';
 
 interface Props {
-  task: TaskDetail;
+  visit: Visit;
+  form: NotDoneForm;
   onClose: () => void;
 }
 
-export function NotDoneSheet({ task, onClose }: Props) {
-  const store = useStore();
+export function NotDoneSheet({ visit, form, onClose }: Props) {
   const { company } = useAccount();
-  const [reason, setReason] = useState('');
-  const [reasonDetails, setReasonDetails] = useState('');
-  const [wasRefused, setWasRefused] = useState(false);
-
-  const missing = wasRefused ? findReasonProblem({ reason, reasonDetails }) : null;
-  const detailsProblem = problemWith(taskSchema.shape.reasonDetails, reasonDetails);
-
-  const submit = useAction(async () => {
-    if (detailsProblem) return;
-    const result = await markNotDone(store, { taskId: task.id, reason, reasonDetails });
-    if (result === 'reasonMissing') setWasRefused(true);
-    else onClose();
-  });
+  const { answers, answer } = form;
 
   return (
     <BottomSheet
@@ -43,22 +29,27 @@ export function NotDoneSheet({ task, onClose }: Props) {
       footer={
         <ButtonRow>
           <Button label="Cancel" variant="secondary" grow={1} onPress={onClose} />
-          <Button label="Mark not done" grow={2} onPress={submit.run} />
+          <Button label="Mark not done" grow={2} onPress={form.submit} />
         </ButtonRow>
       }
     >
       <ChoiceChips
         options={reasonChoices(company.notDoneReasons).map((label) => ({ label, value: label }))}
-        value={reason}
-        error={missing?.field === 'reason' ? missing.message : null}
-        onChange={setReason}
+        value={answers.reason}
+        error={form.reasonError}
+        onChange={(reason) => answer({ reason })}
       />
       <TextField
-        label={reason === OTHER_REASON ? 'Details' : 'Details (optional)'}
-        returnKeyType="done"
-        value={reasonDetails}
-        error={missing?.field === 'reasonDetails' ? missing.message : detailsProblem}
-        onChangeText={setReasonDetails}
+        label={answers.reason === OTHER_REASON ? 'Details' : 'Details (optional)'}
+        enterKeyHint="done"
+        value={answers.reasonDetails}
+        error={form.detailsError}
+        onChangeText={(reasonDetails) => answer({ reasonDetails })}
+      />
+      <FollowUpField
+        visit={visit}
+        value={answers.followUpOn}
+        onChange={(followUpOn) => answer({ followUpOn })}
       />
     </BottomSheet>
   );

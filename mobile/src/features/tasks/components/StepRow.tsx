@@ -37,7 +37,7 @@ export function StepRow({ step, isMissing, readOnly, onToggle }: Props) {
           {format.time(step.doneAt)}
         </Text>
       ) : null}
-      {step.required && !step.done && (
+      {step.required && !step.done && !readOnly && (
         <Badge
           label="Required"
           tone={isMissing ? 'bad' : 'waiting'}

@@ -10,8 +10,10 @@ import { useContact } from '@/hooks/useContact';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 
-function placeInPlan({ planName, position }: TaskDetail): string {
-  if (planName === null) return 'Task';
+import { DeliveryPill } from './Delivery';
+
+function placeInPlan({ planName, position, followUpOf }: TaskDetail): string {
+  if (planName === null) return followUpOf ? 'Follow-up' : 'Task';
   return position === null ? planName : `${planName} · Stop ${position}`;
 }
 
@@ -31,6 +33,7 @@ export function TaskBand({ task }: { task: TaskDetail }) {
       <Cluster>
         <StatePill task={task} />
         <BandPill label={describeDue(task.dueDate, today, format)} />
+        <DeliveryPill delivery={task.delivery} />
       </Cluster>
       {task.customer && <CustomerButtons {...task.customer} />}
     </>
