@@ -1,26 +1,22 @@
 import { weekdayOf } from '@vanround/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
-import { FilterChips } from '@/components/FilterChips';
-import { RowList } from '@/components/RowList';
 import { Screen } from '@/components/Screen';
-import { SearchField } from '@/components/SearchField';
 import { useDevices } from '@/hooks/useDevices';
 import { useFormat } from '@/hooks/useFormat';
-import { useSync } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
+import { CustomerList } from '@/widgets/customers/CustomerList';
+import { useCustomerSearch } from '@/widgets/customers/useCustomerSearch';
 
-import { CustomerRow } from './components/CustomerRow';
-import { NoCustomers } from './components/NoCustomers';
-import { useCustomerSearch } from './useCustomerSearch';
-
-const ROUTE_DAYS = [1, 2, 3, 4, 5, 6, 7];
+function openCustomer({ id }: { id: string }) {
+  router.navigate({ pathname: '/customers/[id]', params: { id } });
+}
 
 export function CustomersScreen() {
   const { DatePicker } = useDevices();
   const format = useFormat();
-  const sync = useSync();
   const today = useToday();
   const search = useCustomerSearch();
   const [isPickingDate, setIsPickingDate] = useState(false);
@@ -41,32 +37,7 @@ export function CustomersScreen() {
           <BandAction icon="calendar" label="Pick a date" onPress={() => setIsPickingDate(true)} />
         }
       >
-        <RowList
-          header={
-            <>
-              <SearchField
-                label="Search customers"
-                placeholder="Name or tax ID"
-                value={search.query}
-                onChangeText={search.setQuery}
-              />
-              <FilterChips
-                options={[
-                  { value: null, label: 'All' },
-                  ...ROUTE_DAYS.map((day) => ({ value: day, label: format.shortRouteDay(day) })),
-                ]}
-                value={search.routeDay}
-                onChange={search.setRouteDay}
-              />
-            </>
-          }
-          sections={[{ key: 'customers', data: found?.matches ?? [] }]}
-          keyOf={(customer) => customer.id}
-          renderItem={(customer) => <CustomerRow customer={customer} />}
-          empty={<NoCustomers search={search} />}
-          onEndReached={search.showMore}
-          onRefresh={sync.syncNow}
-        />
+        <CustomerList search={search} onPress={openCustomer} />
       </Screen>
       {isPickingDate && (
         <DatePicker

@@ -1,6 +1,9 @@
-import { aCustomer, startDay } from '@vanround/dev/testing';
+import { aCustomer, aTask, startDay } from '@vanround/dev/testing';
 import { openApp, pickDate, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
 import { Linking } from 'react-native';
+
+import { markNotDone } from '@/data/tasks/markNotDone';
+import { saveNotes } from '@/data/tasks/saveNotes';
 
 const larder = aCustomer({
   id: 'larder',
@@ -87,5 +90,59 @@ describe('a customer', () => {
     await open('/customers/gone');
 
     await see('No longer on your list');
+  });
+});
+
+describe('a customer’s tasks', () => {
+  const chiller = aTask({
+    id: 'chiller',
+    customerId: 'larder',
+    title: 'Check chiller',
+    instructions: 'Use the probe',
+  });
+  const crates = aTask({ customerId: 'larder', title: 'Swap crates' });
+
+  async function openWith(tasks) {
+    const { phone } = await startDay({ customers: [larder], tasks });
+    await openApp(phone, '/customers/larder');
+    return phone;
+  }
+
+  test('Complete task opens the only open one', async () => {
+    await openWith([chiller]);
+
+    await tap('Complete task');
+
+    await see('Use the probe');
+  });
+
+  test('Complete task asks which of several', async () => {
+    await openWith([crates, chiller]);
+
+    await tap('Complete task');
+    await see('Which task?');
+    await tap('Check chiller');
+
+    await see('Use the probe');
+  });
+
+  test('Complete task offers a new one for that customer when none is open', async () => {
+    await openWith([]);
+
+    await tap('Complete task');
+    await tap('Record work that wasn’t planned');
+
+    await see('Add task');
+    await see('Corner Larder');
+  });
+
+  test('a finished one is a recent visit, with its reason and notes', async () => {
+    const { store } = await openWith([chiller]);
+
+    await saveNotes(store, { taskId: 'chiller', notes: 'Shutters down' });
+    await markNotDone(store, { taskId: 'chiller', reason: 'Closed' });
+
+    await see('Today · Closed');
+    await see('Shutters down');
   });
 });

@@ -5,8 +5,7 @@ import { ProgressBar } from '@/components/ProgressBar';
 import type { StoredCustomer } from '@/data/customers/reads';
 import { useFormat } from '@/hooks/useFormat';
 import { countOf } from '@/utils/countOf';
-
-import { creditOf } from '../credit';
+import { creditOf } from '@/widgets/customers/credit';
 
 export function BalanceCard({ customer }: { customer: StoredCustomer }) {
   const format = useFormat();

@@ -5,11 +5,12 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StoredCustomer } from '@/data/customers/reads';
 import { useContact } from '@/hooks/useContact';
 import { useFormat } from '@/hooks/useFormat';
-import { CustomerTasks } from '@/widgets/tasks/CustomerTasks';
-import { useCompleteTask } from '@/widgets/tasks/useCompleteTask';
 
+import { useCompleteTask } from '../useCompleteTask';
 import { BalanceCard } from './BalanceCard';
 import { ContactSection } from './ContactSection';
+import { OpenTasks } from './OpenTasks';
+import { RecentVisits } from './RecentVisits';
 
 export function CustomerDetail({ customer }: { customer: StoredCustomer }) {
   const { id, name, address, phone, routeDay, taxId } = customer;
@@ -37,7 +38,8 @@ export function CustomerDetail({ customer }: { customer: StoredCustomer }) {
         edgeCard={<BalanceCard customer={customer} />}
       >
         <Button label="Complete task" icon="circle-check" onPress={completeTask.start} />
-        <CustomerTasks customerId={id} />
+        <OpenTasks customerId={id} />
+        <RecentVisits customerId={id} />
         <ContactSection customer={customer} />
       </ScrollScreen>
       {completeTask.sheet}

@@ -6,7 +6,7 @@ import { LoadingState } from '@/components/LoadingState';
 import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
 
-import type { CustomerSearch } from '../useCustomerSearch';
+import type { CustomerSearch } from './useCustomerSearch';
 
 export function NoCustomers({
   search: { read, setQuery, setRouteDay },

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { memo } from 'react';
 
 import { Badge } from '@/components/Badge';
@@ -9,9 +8,14 @@ import type { ListedCustomer } from '@/data/customers/reads';
 import { useFormat } from '@/hooks/useFormat';
 import { initialsOf } from '@/utils/initialsOf';
 
-import { creditOf } from '../credit';
+import { creditOf } from './credit';
 
-export const CustomerRow = memo(function CustomerRow({ customer }: { customer: ListedCustomer }) {
+interface Props {
+  customer: ListedCustomer;
+  onPress: (customer: ListedCustomer) => void;
+}
+
+export const CustomerRow = memo(function CustomerRow({ customer, onPress }: Props) {
   const format = useFormat();
   const { owes, isInCredit, isOverLimit } = creditOf(customer);
 
@@ -34,7 +38,7 @@ export const CustomerRow = memo(function CustomerRow({ customer }: { customer: L
       title={customer.name}
       subtitle={customer.address}
       trailing={(owes || isInCredit) && balance}
-      onPress={() => router.navigate({ pathname: '/customers/[id]', params: { id: customer.id } })}
+      onPress={() => onPress(customer)}
     />
   );
 });

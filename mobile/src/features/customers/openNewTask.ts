@@ -1,0 +1,5 @@
+import { router } from 'expo-router';
+
+export function openNewTask(customerId: string): void {
+  router.navigate({ pathname: '/tasks/new', params: { customerId } });
+}
