@@ -15,16 +15,14 @@ export function requeue(store: Store, id: string): Promise<void> {
 
     const items = await tx.delete(outbox).where(isAbout(item)).returning();
     items.sort((a, b) => a.sequence - b.sequence);
-    await tx
-      .insert(outbox)
-      .values(
-        items.map((old) => ({
-          ...old,
-          sequence: undefined,
-          failed: false,
-          attempts: 0,
-          lastError: null,
-        })),
-      );
+    await tx.insert(outbox).values(
+      items.map((old) => ({
+        ...old,
+        sequence: undefined,
+        failed: false,
+        attempts: 0,
+        lastError: null,
+      })),
+    );
   });
 }
