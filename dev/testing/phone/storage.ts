@@ -1,8 +1,9 @@
 import Sqlite from 'better-sqlite3';
 
-import type { KeyValueStore, SqliteConnection, SqlValue } from '@/devices/types';
+import type { KeyValueStore, SqliteConnection } from '@/devices/types';
 
 import type { AppProcess } from './appProcess';
+import { runStatement } from './runStatement';
 
 export type TestStorage = ReturnType<typeof testStorage>;
 
@@ -33,16 +34,9 @@ function connect(app: AppProcess, database: Sqlite.Database): SqliteConnection {
     if (database.inTransaction) database.exec('ROLLBACK');
   });
 
-  function query(sql: string, params: SqlValue[]): unknown[][] {
-    const statement = database.prepare<[SqlValue[]], unknown[]>(sql);
-    if (statement.reader) return statement.raw().all(params);
-    statement.run(params);
-    return [];
-  }
-
   return {
     exec: (script) => app.call(() => void database.exec(script)),
-    query: (sql, params) => app.call(() => query(sql, params)),
+    query: (sql, params) => app.call(() => runStatement(database, sql, params)),
     close: () => app.call(close),
   };
 }
