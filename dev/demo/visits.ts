@@ -38,7 +38,6 @@ export const VISITS: Visit[] = [
   },
   {
     title: 'Check chiller and take order',
-    instructions: 'The chiller is on loan from us, so it should hold only our range.',
     checklist: [
       required('Chiller is at 5 °C or below'),
       optional('Remove short-dated stock'),
