@@ -19,7 +19,9 @@ export function LinkedTasks({ original, followUps }: Pick<Visit, 'original' | 'f
         <Row
           leading={<Plate icon="corner-up-left" tone="info" />}
           title={`Original task, ${format.shortDay(original.dueDate)}`}
-          subtitle={describeReason(original) || TASK_STATE_LABELS[original.state]}
+          subtitle={[TASK_STATE_LABELS[original.state], describeReason(original)]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={() => openTask(original.id)}
         />
       )}
