@@ -15,7 +15,12 @@ export default function SignedInLayout() {
   return (
     <SessionProvider session={state.session}>
       <Stack
-        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.page } }}
+        screenOptions={{
+          headerShown: false,
+          // From iOS 26 a swipe anywhere goes back, which would take the swipes of the week strip.
+          fullScreenGestureEnabled: false,
+          contentStyle: { backgroundColor: colors.page },
+        }}
         screenLayout={({ children }) => <OverlayHost>{children}</OverlayHost>}
       />
     </SessionProvider>

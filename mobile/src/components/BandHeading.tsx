@@ -7,10 +7,18 @@ interface Props {
   overline?: string;
   overlineTone?: 'gold' | 'onBandMuted';
   title: string;
+  /** For a band that doesn't scroll, which a long title would otherwise fill. */
+  titleLines?: number;
   subtitle?: string;
 }
 
-export function BandHeading({ overline, overlineTone = 'onBandMuted', title, subtitle }: Props) {
+export function BandHeading({
+  overline,
+  overlineTone = 'onBandMuted',
+  title,
+  titleLines,
+  subtitle,
+}: Props) {
   return (
     <View style={styles.heading}>
       {overline ? (
@@ -18,7 +26,7 @@ export function BandHeading({ overline, overlineTone = 'onBandMuted', title, sub
           {overline}
         </Text>
       ) : null}
-      <Text role="heading" variant="largeTitle" tone="onBand">
+      <Text role="heading" variant="largeTitle" tone="onBand" numberOfLines={titleLines}>
         {title}
       </Text>
       {subtitle ? <Text tone="onBandMuted">{subtitle}</Text> : null}

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
 import { ErrorState } from '@/components/ErrorState';
+import { FloatingButton } from '@/components/FloatingButton';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { useDevices } from '@/hooks/useDevices';
@@ -29,9 +31,23 @@ export function TasksScreen() {
         title="Tasks"
         subtitle={format.monthAndYear(day)}
         actions={
-          <BandAction icon="calendar" label="Pick a date" onPress={() => setIsPickingDay(true)} />
+          <>
+            <BandAction
+              icon="search"
+              label="Search tasks"
+              onPress={() => router.navigate('/tasks/search')}
+            />
+            <BandAction icon="calendar" label="Pick a date" onPress={() => setIsPickingDay(true)} />
+          </>
         }
         band={<WeekStrip day={day} busyDays={read.data?.busyDays ?? []} onShowDay={showDay} />}
+        floating={
+          <FloatingButton
+            icon="plus"
+            label="New task"
+            onPress={() => router.navigate({ pathname: '/tasks/new', params: { dueDate: day } })}
+          />
+        }
       >
         {renderList()}
       </Screen>

@@ -1,4 +1,5 @@
 import type { Agenda, TaskState } from '@vanround/domain';
+import { router } from 'expo-router';
 
 import type { ListSection } from '@/components/SectionedList';
 import type { TaskSummary } from '@/data/tasks/lists';
@@ -21,6 +22,7 @@ function openSections({ overdue, plans, outsidePlans }: Agenda<TaskSummary>): Se
         tone: 'info',
         title: openStops[0]?.planName ?? '',
         detail: `${tally.finished} of ${tally.all}`,
+        onPress: () => router.navigate({ pathname: '/plans/[id]', params: { id: planId } }),
       },
       data: openStops,
     })),

@@ -1,6 +1,17 @@
-import { aPlan, aTask, startDay } from '@vanround/dev/testing';
-import { openApp, pickDate, pressBack, screen, see, tap } from '@vanround/dev/testing/screens';
+import { act } from '@testing-library/react-native';
+import { aCustomer, aPlan, aTask, startDay } from '@vanround/dev/testing';
+import {
+  openApp,
+  pickDate,
+  pressBack,
+  screen,
+  see,
+  tap,
+  typeInto,
+} from '@vanround/dev/testing/screens';
+import { RefreshControl, View } from 'react-native';
 
+import { SwipeArea } from '@/components/SwipeArea';
 import { markDone } from '@/data/tasks/markDone';
 import { markNotDone } from '@/data/tasks/markNotDone';
 
@@ -92,6 +103,148 @@ describe('the day', () => {
     await pressBack();
 
     expect(await see('Done 2')).toBeVisible();
+  });
+
+  test.each([
+    ['left', 300, 100, 'Thursday 14 January'],
+    ['right', 100, 300, 'Thursday 31 December'],
+  ])('a swipe to the %s on the week strip turns the week', async (_side, from, to, day) => {
+    await openRound();
+    const strip = screen.UNSAFE_getByType(SwipeArea).findByType(View);
+
+    await act(async () => {
+      strip.props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: from } });
+      strip.props.onResponderRelease({ nativeEvent: { pageX: to } });
+    });
+
+    expect(await see(day)).toBeVisible();
+  });
+
+  test('pulling down brings the office’s new tasks', async () => {
+    const { office, phone } = await openRound();
+    await act(() => phone.sync.whenIdle());
+    await office.push('tasks', [aTask({ title: 'Task fresh' })]);
+
+    await act(async () => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+
+    expect(await see('Task fresh')).toBeVisible();
+  });
+
+  test('a task finished without signal shows as waiting until it is sent', async () => {
+    const { phone } = await startDay({ tasks: [aTask({ id: 'order' })] });
+    phone.network.goOffline();
+    await markDone(phone.store, 'order');
+    await openApp(phone, '/tasks');
+    await see('Waiting');
+
+    await act(async () => phone.network.goOnline());
+
+    expect(await see('Sent')).toBeVisible();
+  });
+
+  test('a new task starts out due on the day that is on show', async () => {
+    await openRound();
+    await tap('Friday 8 January, has open tasks');
+
+    await tap('New task');
+
+    expect(await screen.findByRole('button', { name: 'Tomorrow' })).toBeSelected();
+  });
+});
+
+describe('searching', () => {
+  async function searchFor(text) {
+    const { phone } = await startDay({
+      customers: [aCustomer({ id: 'cafe', name: 'Lighthouse Café' })],
+      tasks: [
+        aTask({ title: 'Task crates', dueDate: '2027-01-21' }),
+        aTask({ title: 'Task juices', customerId: 'cafe' }),
+      ],
+    });
+    await openApp(phone, '/tasks');
+    await tap('Search tasks');
+    await typeInto('Search tasks', text);
+  }
+
+  test('by title finds a task on another day, and names the day', async () => {
+    await searchFor('crates');
+    await see('Thu 21 Jan');
+
+    expect(listedTitles()).toEqual(['Task crates']);
+  });
+
+  test('by customer finds that customer’s tasks', async () => {
+    await searchFor('cafe');
+    await see('Lighthouse Café');
+
+    expect(listedTitles()).toEqual(['Task juices']);
+  });
+
+  test('says so when nothing matches', async () => {
+    await searchFor('kegs');
+
+    expect(await see('No task matches')).toBeVisible();
+  });
+});
+
+describe('a plan', () => {
+  async function openPlan() {
+    const day = await startDay({
+      plans: [aPlan({ id: 'north', note: 'The bridge is shut.', endDate: '2027-01-08' })],
+      tasks: [
+        { ...aStop(1, 'Task tomorrow'), dueDate: '2027-01-08' },
+        aStop(3, 'Task third'),
+        aStop(2, 'Task missed'),
+        aStop(1, 'Task done'),
+      ],
+    });
+    await markDone(day.phone.store, 'Task done');
+    await markNotDone(day.phone.store, { taskId: 'Task missed', reason: 'Closed' });
+    await openApp(day.phone, '/tasks');
+    await tap('North round');
+    await see('Plan · 4 stops');
+    return day;
+  }
+
+  test('shows the office’s note', async () => {
+    await openPlan();
+
+    expect(screen.getByText('The bridge is shut.')).toBeVisible();
+  });
+
+  test('shows the days that it spans', async () => {
+    await openPlan();
+
+    expect(screen.getByText('Thu 7 Jan – Fri 8 Jan')).toBeVisible();
+  });
+
+  test('splits its progress into done, not done and open', async () => {
+    await openPlan();
+
+    expect(screen.getByLabelText('1 done, 1 not done, 2 open')).toBeVisible();
+  });
+
+  test('lists its stops by day and then in order, finished or not', async () => {
+    await openPlan();
+
+    expect(listedTitles()).toEqual(['Task done', 'Task missed', 'Task third', 'Task tomorrow']);
+  });
+
+  test('leads to its first open stop', async () => {
+    await openPlan();
+
+    await tap('Open next stop');
+    await see('Mark done');
+
+    expect(listedTitles()).toEqual(['Task third']);
+  });
+
+  test('that is no longer on the phone says so', async () => {
+    const { phone } = await startDay();
+
+    await openApp(phone, '/plans/north');
+
+    expect(await see('This plan is not on your phone')).toBeVisible();
   });
 });
 

@@ -87,10 +87,14 @@ export function DayList({ day, tasks, onShowDay }: Props) {
 
   return (
     <CardList
+      key={day}
       sections={agendaSections(agenda, filter)}
       keyOf={(task) => task.id}
       renderItem={(task) => (
-        <TaskCard task={task} isNext={day === today && isNextStop(task, agenda)} />
+        <TaskCard
+          task={task}
+          mark={day === today && isNextStop(task, agenda) ? 'next' : undefined}
+        />
       )}
       header={header}
       empty={empty}

@@ -1,6 +1,7 @@
-import { toLocalDate, weekOf, type CalendarDate } from '@vanround/domain';
+import { plusDays, toLocalDate, weekOf, type CalendarDate } from '@vanround/domain';
 import { View } from 'react-native';
 
+import { SwipeArea } from '@/components/SwipeArea';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useFormat } from '@/hooks/useFormat';
@@ -23,17 +24,19 @@ export function WeekStrip({ day, busyDays, onShowDay }: Props) {
   const styles = useStyles();
 
   return (
-    <View style={styles.week}>
-      {weekOf(day).map((date) => (
-        <DayButton
-          key={date}
-          date={date}
-          isSelected={date === day}
-          isBusy={busyDays.includes(date)}
-          onPress={() => onShowDay(date)}
-        />
-      ))}
-    </View>
+    <SwipeArea onSwipe={(direction) => onShowDay(plusDays(day, 7 * direction))}>
+      <View style={styles.week}>
+        {weekOf(day).map((date) => (
+          <DayButton
+            key={date}
+            date={date}
+            isSelected={date === day}
+            isBusy={busyDays.includes(date)}
+            onPress={() => onShowDay(date)}
+          />
+        ))}
+      </View>
+    </SwipeArea>
   );
 }
 

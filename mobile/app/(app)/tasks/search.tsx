@@ -1,0 +1,5 @@
+import { TaskSearchScreen } from '@/features/tasks/TaskSearchScreen';
+
+export default function TaskSearchRoute() {
+  return <TaskSearchScreen />;
+}
