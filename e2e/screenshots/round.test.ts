@@ -26,6 +26,10 @@ test('tasks and the outbox', async ({ page, rep }) => {
   await photograph(page, 'tasks');
   await photographInTheDark(page, 'tasks');
 
+  await rep.tap(/round, north/);
+  await photograph(page, 'plan');
+  await rep.tap('Back');
+
   await rep.loseSignal();
   await rep.tap(/Check chiller and take order/);
   await rep.tick('Chiller is at 5 °C or below');
@@ -35,10 +39,26 @@ test('tasks and the outbox', async ({ page, rep }) => {
 
   await rep.tap('Not done');
   await rep.tap('Contact away');
+  await rep.type('Details (optional)', 'Manager is back next week');
+  await rep.tap(/Next route day/);
   await photograph(page, 'task-not-done');
-  await rep.tap('Cancel');
+  await rep.tap('Mark not done');
+  await photograph(page, 'task-finished');
 
   await rep.goHome();
   await rep.tap('Sync');
   await photograph(page, 'sync');
+});
+
+test('a new task', async ({ page, rep }) => {
+  await rep.signIn(NORTH_REP);
+  await rep.tap('Tasks');
+  await rep.tap('New task');
+  await rep.type('Title', 'Bring oat drink samples');
+  await rep.tap(/Customer/);
+  await rep.tap(/Abbey Bakery/);
+  await rep.tap('Tomorrow');
+  await rep.tap('Add step');
+  await rep.type('Step 1', 'Leave two cartons');
+  await photograph(page, 'new-task');
 });
