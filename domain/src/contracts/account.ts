@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { idField, requiredTextField, textField } from './fields';
+import { priceModeSchema } from './documents';
+import {
+  appliedThroughField,
+  figureField,
+  idField,
+  percentField,
+  requiredTextField,
+  textField,
+} from './fields';
 
 function isKnownToIntl(locale: string, options?: Intl.DateTimeFormatOptions): boolean {
   try {
@@ -22,6 +30,9 @@ export const companySettingsSchema = z.object({
     (timeZone) => isKnownToIntl('en', { timeZone }),
     'Must be a time zone such as Europe/Dublin',
   ),
+  defaultPriceMode: priceModeSchema,
+  marginType: z.enum(['normal', 'commercial']),
+  minMarginPct: percentField.refine((percent) => Number(percent) < 100, 'Must be below 100'),
   notDoneReasons: z.array(requiredTextField(60)).max(20),
 });
 export type CompanySettings = z.infer<typeof companySettingsSchema>;
@@ -55,9 +66,18 @@ export type LoginReply = z.infer<typeof loginReplySchema>;
 
 export const deviceReplySchema = z.object({ seriesCode: z.string() });
 
+export const adminPinField = z.string().regex(/^\d{6,20}$/, 'Use 6 to 20 digits');
+
+/** PBKDF2-SHA256, with the salt and the 32-byte hash in hex. */
+export const pinHashSchema = z.object({ salt: z.string(), iterations: z.int(), hash: z.string() });
+export type PinHash = z.infer<typeof pinHashSchema>;
+
 export const accountSchema = z.object({
   user: userSchema,
   company: companySettingsSchema,
   warehouses: z.array(warehouseSchema),
+  adminPinHash: pinHashSchema.nullable(),
+  cashOnHand: figureField,
+  appliedThrough: appliedThroughField,
 });
 export type Account = z.infer<typeof accountSchema>;

@@ -1,8 +1,17 @@
 import { z } from 'zod';
 
-import { companySettingsSchema, userSchema } from './account';
-import { customerSchema } from './customers';
-import { idField, textField } from './fields';
+import { adminPinField, companySettingsSchema, userSchema } from './account';
+import { productSchema, promotionSchema, rebateRuleSchema } from './catalogue';
+import { customerSchema, openItemSchema } from './customers';
+import {
+  amountField,
+  hasUniqueIds,
+  idField,
+  requiredTextField,
+  signedAmountField,
+  signedQuantityField,
+  textField,
+} from './fields';
 import { checklistOf, planSchema, stepSchema, taskSchema } from './tasks';
 
 // In every item below, a field that is left out keeps its stored value, or its default on a new row.
@@ -13,10 +22,17 @@ export function erpBatchSchema<Item extends z.ZodType>(item: Item) {
   return z.object({
     items: z.array(item).max(MAX_BATCH_ITEMS).default([]),
     deleted: z.array(idField).max(MAX_BATCH_ITEMS).default([]),
+    includesThrough: z
+      .int()
+      .min(0)
+      .optional()
+      .describe('The last feed id that the figures include. Without it: the items accepted so far'),
   });
 }
 
-export const erpSettingsSchema = companySettingsSchema.partial();
+export const erpSettingsSchema = companySettingsSchema
+  .extend({ adminPin: adminPinField })
+  .partial();
 export type ErpSettings = z.input<typeof erpSettingsSchema>;
 
 export const passwordField = textField(200).min(8, 'Use at least 8 characters');
@@ -24,11 +40,56 @@ export const passwordField = textField(200).min(8, 'Use at least 8 characters');
 export const erpUserSchema = userSchema
   .omit({ companyCode: true })
   .partial({ name: true, departmentId: true })
-  .extend({ password: passwordField.optional().describe('Needed for a new user') });
+  .extend({
+    password: passwordField.optional().describe('Needed for a new user'),
+    cashOnHand: amountField.optional(),
+  });
 export type ErpUser = z.input<typeof erpUserSchema>;
 
-export const erpCustomerSchema = customerSchema.partial().required({ id: true, name: true });
+export const erpCustomerSchema = customerSchema
+  .omit({ appliedThrough: true })
+  .extend({
+    balance: signedAmountField,
+    openItems: z
+      .array(openItemSchema.extend({ amount: amountField }))
+      .max(5_000)
+      .refine(hasUniqueIds, 'Two open items have the same id')
+      .describe('All that the customer still owes. An item that is not listed has been paid'),
+  })
+  .partial()
+  .required({ id: true, name: true });
 export type ErpCustomer = z.input<typeof erpCustomerSchema>;
+
+export const erpProductSchema = productSchema
+  .partial()
+  .required({ id: true, name: true, netPrice: true, vatRate: true });
+export type ErpProduct = z.input<typeof erpProductSchema>;
+
+export const erpRebateRuleSchema = rebateRuleSchema
+  .extend({
+    productId: idField.nullable().default(null),
+    categoryId: idField.nullable().default(null),
+  })
+  .refine((rule) => (rule.productId === null) !== (rule.categoryId === null), {
+    path: ['productId'],
+    error: 'Give either productId or categoryId',
+  });
+export type ErpRebateRule = z.input<typeof erpRebateRuleSchema>;
+
+export const erpPromotionSchema = promotionSchema
+  .partial({ rewardProductId: true })
+  .refine(({ rewardType, rewardValue }) => rewardType !== 'percent' || Number(rewardValue) <= 100, {
+    path: ['rewardValue'],
+    error: 'Must be a percent from 0 to 100',
+  });
+export type ErpPromotion = z.input<typeof erpPromotionSchema>;
+
+export const erpStockSchema = z.object({
+  productId: idField,
+  warehouseId: idField,
+  qty: signedQuantityField,
+});
+export type ErpStock = z.input<typeof erpStockSchema>;
 
 export const erpPlanSchema = planSchema
   .partial({ note: true, endDate: true })
@@ -76,6 +137,8 @@ export const feedItemSchema = z.object({
   body: z.record(z.string(), z.unknown()),
 });
 export type FeedItem = z.infer<typeof feedItemSchema>;
+
+export const rejectionSchema = z.object({ reason: requiredTextField(500) });
 
 export const feedPageSchema = z.object({
   items: z.array(feedItemSchema),

@@ -46,6 +46,32 @@ export const signedAmountField = decimalField(
   'an amount with at most 12 digits and 2 decimals, such as "12.50"',
 );
 
+export const priceField = decimalField(
+  /^\d{1,9}(\.\d{1,4})?$/,
+  'a price of 0 or more with at most 9 digits and 4 decimals, such as "12.50"',
+);
+
+export const quantityField = decimalField(
+  /^\d{1,9}(\.\d{1,3})?$/,
+  'a quantity of 0 or more with at most 9 digits and 3 decimals, such as "1.25"',
+);
+
+export const signedQuantityField = decimalField(
+  /^-?\d{1,12}(\.\d{1,3})?$/,
+  'a quantity with at most 12 digits and 3 decimals, such as "1.25"',
+);
+
+/** A figure is a sum of amounts or quantities, so it can outgrow their limits. */
+export const figureField = decimalField(/^-?\d+(\.\d+)?$/, 'a number');
+
+export const appliedThroughField = z
+  .int()
+  .describe("The highest sequence number from this phone that the row's figures include");
+
+export function aboveZeroField(field: z.ZodString) {
+  return field.regex(/[1-9]/, 'Must be more than 0');
+}
+
 export const percentField = decimalField(
   /^(100(\.0{1,4})?|\d{1,2}(\.\d{1,4})?)$/,
   'a percent from 0 to 100, such as "23"',

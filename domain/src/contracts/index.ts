@@ -1,5 +1,7 @@
 export * from './account';
+export * from './catalogue';
 export * from './customers';
+export * from './documents';
 export * from './erp';
 export * from './fields';
 export * from './protocol';

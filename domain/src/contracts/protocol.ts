@@ -11,7 +11,16 @@ export type ApiError = z.infer<typeof apiErrorSchema>;
 /** The answer to an outbox item. `id` echoes its uuid, which for a task edit is the change's. */
 export const acknowledgementSchema = z.object({ id: z.string() });
 
-export const SYNC_SETS = ['customers', 'plans', 'tasks'] as const;
+export const SYNC_SETS = [
+  'customers',
+  'products',
+  'prices',
+  'promotions',
+  'stock',
+  'plans',
+  'tasks',
+  'documents',
+] as const;
 export type SyncSet = (typeof SYNC_SETS)[number];
 
 export const syncQuerySchema = z.object({

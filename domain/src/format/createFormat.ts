@@ -26,6 +26,8 @@ export function createFormat({
     return (date: CalendarDate) => formatter.format(new Date(date));
   }
 
+  const number = numberFormat({ maximumFractionDigits: 4 });
+  const weight = numberFormat({ minimumFractionDigits: 3, maximumFractionDigits: 3 });
   const dayAndMonth = dateFormat({ day: 'numeric', month: 'short' });
   const dayAndLongMonth = dateFormat({ day: 'numeric', month: 'long' });
   const weekday = dateFormat({ weekday: 'long' });
@@ -48,7 +50,12 @@ export function createFormat({
       maximumFractionDigits: 4,
     }),
     /** 1,240 */
-    number: numberFormat({ maximumFractionDigits: 4 }),
+    number,
+    /** 12, or 1.250 kg for a weighted product */
+    quantity: (qty: Decimal, { weighted, unit }: { weighted: boolean; unit: string }) =>
+      weighted ? `${weight(qty)} ${unit}` : number(qty),
+    /** 13.5% */
+    percent: (percent: Decimal) => `${number(percent)}%`,
     /** 09:42 */
     time: (instant: Date | string) => clock.format(new Date(instant)),
     /** The company's date at that instant, for the formats below. */

@@ -3,12 +3,61 @@ import Big from 'big.js';
 /** An exact number, as it stands in JSON and SQLite. */
 export type Decimal = string;
 
-export function decimal(value: Decimal | Big): Big {
+/** An exact number in the middle of a calculation. */
+export type Exact = Big;
+
+export function decimal(value: Decimal | Exact): Exact {
   return new Big(value);
 }
 
-/** Rounds to the cent, halves away from zero. */
-export function toAmount(value: Decimal | Big): Decimal {
-  // Rounding first keeps -0.001 from coming out as "-0.00".
-  return decimal(value).round(2, Big.roundHalfUp).toFixed(2);
+const ZERO = decimal('0');
+const ONE_PERCENT = decimal('0.01');
+
+export function sum(values: readonly (Decimal | Exact)[]): Exact {
+  let total = ZERO;
+  for (const value of values) total = total.plus(value);
+  return total;
 }
+
+export function percentOf(value: Exact, percent: Decimal): Exact {
+  return value.times(percent).times(ONE_PERCENT);
+}
+
+export function lessPercent(value: Exact, percent: Decimal): Exact {
+  return value.minus(percentOf(value, percent));
+}
+
+export function smallerOf(a: Exact, b: Exact): Exact {
+  return a.lte(b) ? a : b;
+}
+
+export function largerOf(a: Exact, b: Exact): Exact {
+  return a.gte(b) ? a : b;
+}
+
+/** Halves round away from zero. */
+export function roundToCent(value: Exact): Exact {
+  return value.round(2, Big.roundHalfUp);
+}
+
+export function toAmount(value: Decimal | Exact): Decimal {
+  // Rounding first keeps -0.001 from coming out as "-0.00".
+  return roundToCent(decimal(value)).toFixed(2);
+}
+
+/** Without trailing zeros, and never with an exponent. */
+export function toQuantity(value: Decimal | Exact): Decimal {
+  return decimal(value).toFixed();
+}
+
+// big.js takes the places and rounding of a division from the constructor of its dividend.
+function divisionTo(places: number, rounding: Big.RoundingMode) {
+  const Rounded = Big();
+  Rounded.DP = places;
+  Rounded.RM = rounding;
+  return (dividend: Decimal | Exact, divisor: Decimal | Exact) =>
+    decimal(new Rounded(dividend).div(divisor));
+}
+
+export const divideToCent = divisionTo(2, Big.roundHalfUp);
+export const divideToWhole = divisionTo(0, Big.roundDown);

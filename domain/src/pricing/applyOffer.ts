@@ -1,0 +1,82 @@
+import type { DocumentLine, PriceMode } from '../contracts';
+import {
+  decimal,
+  divideToCent,
+  percentOf,
+  roundToCent,
+  sum,
+  toQuantity,
+  type Exact,
+} from '../money';
+import { atNormalPrice, withAmounts, type DraftLine } from './draftLines';
+import type { Offer } from './offers';
+import { roundLine } from './priceLine';
+import { totalsOf } from './totals';
+
+type Part = Offer['parts'][number];
+
+/** The lines that an offer takes, at its prices, and its free line. Null if it would cost more. */
+export function applyOffer(offer: Offer, priceMode: PriceMode): DocumentLine[] | null {
+  const { promotion, parts, gift } = offer;
+
+  function promoted(line: DraftLine, exactNet: Exact): DocumentLine {
+    const priced = withAmounts(line, roundLine(exactNet, line.vatRate, priceMode));
+    return { ...priced, promotionId: promotion.id, promotionName: promotion.name };
+  }
+
+  function reduced({ item }: Part, saving: Exact): DocumentLine {
+    return promoted(item.line, item.unitPrice.times(item.qty).minus(saving));
+  }
+
+  if (gift) {
+    const nothing = decimal('0');
+    const freeLine = promoted(freeDraftLine(promotion.id, gift), nothing);
+    return [...parts.map((part) => reduced(part, nothing)), { ...freeLine, isFree: true }];
+  }
+  if (promotion.rewardType === 'percent') {
+    return parts.map((part) => reduced(part, percentOf(part.value, promotion.rewardValue)));
+  }
+
+  const shares = spreadByValue(offer.bundles.times(promotion.rewardValue), parts);
+  const lines = shares.map(({ part, share }) => reduced(part, part.value.minus(share)));
+  const normalLines = parts.map(({ item }) => atNormalPrice(item.line, priceMode));
+  return costsMore(lines, normalLines) ? null : lines;
+}
+
+/** Its id holds until the document is registered, when it gets a uuid like any other line. */
+function freeDraftLine(promotionId: string, { terms, qty }: NonNullable<Offer['gift']>): DraftLine {
+  return {
+    ...terms,
+    id: `free:${promotionId}`,
+    qty: toQuantity(qty),
+    unitNet: '0.00',
+    rebatePct: '0',
+    discountPct: '0',
+    origin: null,
+  };
+}
+
+/** Each part takes its share of what is left, so the last one takes the odd cent. */
+function spreadByValue(price: Exact, parts: Part[]): { part: Part; share: Exact }[] {
+  let priceLeft = roundToCent(price);
+  let valueLeft = sum(parts.map((part) => part.value));
+
+  return parts.map((part) => {
+    const share = part.value.eq(0)
+      ? part.value
+      : divideToCent(priceLeft.times(part.value), valueLeft);
+    priceLeft = priceLeft.minus(share);
+    valueLeft = valueLeft.minus(part.value);
+    return { part, share };
+  });
+}
+
+/** A saving of a cent or less can turn into a rise once each line is rounded. */
+function costsMore(lines: DocumentLine[], normalLines: DocumentLine[]): boolean {
+  const offered = totalsOf(lines);
+  const normal = totalsOf(normalLines);
+  return (
+    decimal(offered.totalNet).gt(normal.totalNet) ||
+    decimal(offered.totalGross).gt(normal.totalGross)
+  );
+}
