@@ -2,7 +2,11 @@ import {
   feedPageSchema,
   type ErpCustomer,
   type ErpPlan,
+  type ErpProduct,
+  type ErpPromotion,
+  type ErpRebateRule,
   type ErpSettings,
+  type ErpStock,
   type ErpTask,
   type ErpUser,
   type FeedItem,
@@ -16,6 +20,10 @@ export interface ErpItems {
   warehouses: Warehouse;
   users: ErpUser;
   customers: ErpCustomer;
+  products: ErpProduct;
+  'rebate-rules': ErpRebateRule;
+  promotions: ErpPromotion;
+  stock: ErpStock;
   plans: ErpPlan;
   tasks: ErpTask;
 }
@@ -23,7 +31,17 @@ export type ErpSet = keyof ErpItems;
 export type ErpData = { [Set in ErpSet]?: ErpItems[Set][] };
 
 /** Each set comes after those that it refers to. */
-const PUSH_ORDER: ErpSet[] = ['warehouses', 'users', 'customers', 'plans', 'tasks'];
+const PUSH_ORDER: ErpSet[] = [
+  'warehouses',
+  'users',
+  'customers',
+  'products',
+  'rebate-rules',
+  'promotions',
+  'stock',
+  'plans',
+  'tasks',
+];
 
 export type Office = ReturnType<typeof connectOffice>;
 
@@ -31,8 +49,12 @@ export type Office = ReturnType<typeof connectOffice>;
 export function connectOffice(apiUrl: string, erpKey: string) {
   const call = callerFor(apiUrl, erpKey);
 
-  async function push<Set extends ErpSet>(set: Set, items: ErpItems[Set][]) {
-    await call('POST', `/erp/${set}`, { items });
+  async function push<Set extends ErpSet>(
+    set: Set,
+    items: ErpItems[Set][],
+    figures?: { includesThrough: number },
+  ) {
+    await call('POST', `/erp/${set}`, { items, ...figures });
   }
 
   async function pushAll(data: ErpData) {
@@ -54,5 +76,7 @@ export function connectOffice(apiUrl: string, erpKey: string) {
     updateSettings: (settings: ErpSettings) => call('PATCH', '/erp/settings', settings),
     readFeed,
     accept: (feedId: number) => call('POST', `/erp/feed/${feedId}/accept`),
+    reject: (feedId: number, reason: string) =>
+      call('POST', `/erp/feed/${feedId}/reject`, { reason }),
   };
 }

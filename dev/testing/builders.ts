@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ErpCustomer, ErpPlan, ErpTask } from '@vanround/domain';
+import type {
+  ErpCustomer,
+  ErpPlan,
+  ErpProduct,
+  ErpPromotion,
+  ErpRebateRule,
+  ErpStock,
+  ErpTask,
+} from '@vanround/domain';
 
 /** A Thursday. Test companies are in Dublin, which is on UTC in January. */
 export const TODAY = '2027-01-07';
@@ -8,11 +16,51 @@ export const START_OF_WORK = `${TODAY}T09:00:00.000Z`;
 
 export const REP_ID = 'rep-1';
 export const VAN_ID = 'van-1';
+export const ADMIN_PIN = '135790';
 
 const uniqueId = (kind: string) => `${kind}-${randomUUID().slice(0, 13)}`;
 
 export function aCustomer(values: Partial<ErpCustomer> = {}): ErpCustomer {
   return { id: uniqueId('customer'), name: 'Corner Larder', ...values };
+}
+
+export function aProduct(values: Partial<ErpProduct> = {}): ErpProduct {
+  return {
+    id: uniqueId('product'),
+    name: 'Ground coffee',
+    unit: 'pack',
+    netPrice: '10.00',
+    vatRate: '23',
+    ...values,
+  };
+}
+
+export function aRebateRule(values: Omit<ErpRebateRule, 'id'>): ErpRebateRule {
+  return { id: uniqueId('rebate'), ...values };
+}
+
+/** 10% off, and running today only. */
+export function aPromotion(
+  values: Partial<ErpPromotion> & Pick<ErpPromotion, 'requiredItems'>,
+): ErpPromotion {
+  return {
+    id: uniqueId('promotion'),
+    name: 'Bundle offer',
+    rewardType: 'percent',
+    rewardValue: '10',
+    validFrom: TODAY,
+    validTo: TODAY,
+    ...values,
+  };
+}
+
+/** The stock of the rep's van, from quantities by product id. */
+export function inVan(quantities: Record<string, string>): ErpStock[] {
+  return Object.entries(quantities).map(([productId, qty]) => ({
+    productId,
+    warehouseId: VAN_ID,
+    qty,
+  }));
 }
 
 export function aPlan(values: Partial<ErpPlan> = {}): ErpPlan {
