@@ -10,7 +10,7 @@ export function decimal(value: Decimal | Exact): Exact {
   return new Big(value);
 }
 
-const ZERO = decimal('0');
+export const ZERO = decimal('0');
 const ONE_PERCENT = decimal('0.01');
 
 export function sum(values: readonly (Decimal | Exact)[]): Exact {
@@ -24,7 +24,7 @@ export function percentOf(value: Exact, percent: Decimal): Exact {
 }
 
 export function lessPercent(value: Exact, percent: Decimal): Exact {
-  return value.minus(percentOf(value, percent));
+  return percent === '0' ? value : value.minus(percentOf(value, percent));
 }
 
 export function smallerOf(a: Exact, b: Exact): Exact {
@@ -38,6 +38,10 @@ export function largerOf(a: Exact, b: Exact): Exact {
 /** Halves round away from zero. */
 export function roundToCent(value: Exact): Exact {
   return value.round(2, Big.roundHalfUp);
+}
+
+export function roundDown(value: Exact, places: number): Exact {
+  return value.round(places, Big.roundDown);
 }
 
 export function toAmount(value: Decimal | Exact): Decimal {

@@ -6,6 +6,7 @@ import {
   roundToCent,
   sum,
   toQuantity,
+  ZERO,
   type Exact,
 } from '../money';
 import { atNormalPrice, withAmounts, type DraftLine } from './draftLines';
@@ -29,9 +30,8 @@ export function applyOffer(offer: Offer, priceMode: PriceMode): DocumentLine[] |
   }
 
   if (gift) {
-    const nothing = decimal('0');
-    const freeLine = promoted(freeDraftLine(promotion.id, gift), nothing);
-    return [...parts.map((part) => reduced(part, nothing)), { ...freeLine, isFree: true }];
+    const freeLine = promoted(freeDraftLine(promotion.id, gift), ZERO);
+    return [...parts.map((part) => reduced(part, ZERO)), { ...freeLine, isFree: true }];
   }
   if (promotion.rewardType === 'percent') {
     return parts.map((part) => reduced(part, percentOf(part.value, promotion.rewardValue)));
@@ -62,7 +62,7 @@ function spreadByValue(price: Exact, parts: Part[]): { part: Part; share: Exact 
   let valueLeft = sum(parts.map((part) => part.value));
 
   return parts.map((part) => {
-    const share = part.value.eq(0)
+    const share = part.value.eq(ZERO)
       ? part.value
       : divideToCent(priceLeft.times(part.value), valueLeft);
     priceLeft = priceLeft.minus(share);

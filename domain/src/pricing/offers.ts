@@ -4,8 +4,10 @@ import {
   divideToWhole,
   lessPercent,
   percentOf,
+  roundDown,
   smallerOf,
   sum,
+  ZERO,
   type Exact,
 } from '../money';
 import type { DraftLine, LineTerms } from './draftLines';
@@ -79,7 +81,7 @@ function offerOf(
     rewardType === 'percent'
       ? percentOf(value, rewardValue)
       : value.minus(bundles.times(rewardValue));
-  return saving.gt(0) ? { promotion, bundles, parts, gift: null, saving } : null;
+  return saving.gt(ZERO) ? { promotion, bundles, parts, gift: null, saving } : null;
 }
 
 function matchBundles({ requiredItems }: Promotion, basket: Map<string, BasketItem>) {
@@ -107,7 +109,6 @@ function giftOf(promotion: Promotion, bundles: Exact, giftTerms: GiftTerms): Off
   const terms = giftTerms.get(giftProductId(promotion) ?? '');
   if (!terms) return null;
 
-  const smallestUnit = terms.weighted ? '0.001' : '1';
-  const qty = divideToWhole(bundles.times(promotion.rewardValue), smallestUnit).times(smallestUnit);
-  return qty.gt(0) ? { terms, qty } : null;
+  const qty = roundDown(bundles.times(promotion.rewardValue), terms.weighted ? 3 : 0);
+  return qty.gt(ZERO) ? { terms, qty } : null;
 }

@@ -7,6 +7,7 @@ import {
   smallerOf,
   sum,
   toQuantity,
+  ZERO,
   type Decimal,
 } from '../money';
 import type { LineOrigin } from './draftLines';
@@ -40,7 +41,7 @@ export function shareOf({ line, taken }: LineOrigin, qty: Decimal): LineAmounts 
 
   function stillDue(whole: Decimal, paidOut: Decimal[]) {
     const share = divideToCent(takenInAll.times(whole), line.qty);
-    return largerOf(share.minus(sum(paidOut)), decimal('0'));
+    return largerOf(share.minus(sum(paidOut)), ZERO);
   }
 
   const gross = stillDue(line.lineGross, [taken.lineNet, taken.lineVat]);
