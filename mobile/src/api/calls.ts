@@ -4,6 +4,7 @@ import {
   deviceReplySchema,
   loginReplySchema,
   SEQUENCE_HEADER,
+  stockLevelSchema,
   type Credentials,
   type SyncCursor,
   type SyncSet,
@@ -14,6 +15,8 @@ import type { ApiClient } from './client';
 
 // A full page is large, and a van's signal is often weak.
 const PAGE_TIMEOUT_MS = 60_000;
+// The rep and the customer are waiting for this one.
+const STOCK_TIMEOUT_MS = 5_000;
 
 export function logIn(api: ApiClient, credentials: Credentials) {
   return api.request({
@@ -51,6 +54,15 @@ export function fetchPage<Page>(
     path: cursor ? `/sync/${set.name}?${new URLSearchParams(cursor)}` : `/sync/${set.name}`,
     timeoutMs: PAGE_TIMEOUT_MS,
     reply: set.pageSchema,
+  });
+}
+
+export function fetchStock(api: ApiClient, warehouseId: string) {
+  return api.request({
+    method: 'GET',
+    path: `/stock?${new URLSearchParams({ warehouseId })}`,
+    timeoutMs: STOCK_TIMEOUT_MS,
+    reply: z.array(stockLevelSchema),
   });
 }
 

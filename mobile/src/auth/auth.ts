@@ -1,22 +1,39 @@
-import { DEVICE_HEADER, type Account, type Credentials } from '@vanround/domain';
+import { DEVICE_HEADER, type Credentials } from '@vanround/domain';
+import { z } from 'zod';
 
 import { fetchAccount, logIn, logOut, registerDevice } from '@/api/calls';
 import { createClient, type ApiClient } from '@/api/client';
 import { readInstallation } from '@/data/account/reads';
+import type { StoredAccount } from '@/data/account/tables';
 import { ensureDeviceId, saveAccount, saveSeriesCode } from '@/data/account/writes';
 import type { Store } from '@/data/store';
 import type { EngineDevices } from '@/devices/types';
 import { observable, type Observable } from '@/utils/observable';
 
+import { createAdminPin, type AdminPin } from './adminPin';
 import { createRepStores } from './repStores';
-import { forgetSession, loadSession, storeSession } from './storedSession';
+import { secret } from './secret';
+
+const storedSessionSchema = z.object({
+  token: z.string(),
+  companyCode: z.string(),
+  userId: z.string(),
+});
+type StoredSession = z.infer<typeof storedSessionSchema>;
 
 /** A signed-in rep's way to their data, on the phone and on the server. */
 export interface Access {
   token: string;
   store: Store;
   api: ApiClient;
-  account: Observable<Account>;
+  adminPin: AdminPin;
+  account: Observable<StoredAccount>;
+}
+
+export async function downloadAccount({ api, store, adminPin }: Omit<Access, 'account'>) {
+  const latest = await fetchAccount(api);
+  await adminPin.takeFromOffice(latest.adminPinHash);
+  return saveAccount(store, latest);
 }
 
 interface AuthOptions {
@@ -27,15 +44,17 @@ interface AuthOptions {
 
 export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
   const stores = createRepStores(devices);
+  const storedSession = secret(devices.secureStore, 'session', storedSessionSchema);
 
-  function clientFor(token: string, deviceId: string): ApiClient {
+  function connect({ token, companyCode }: StoredSession, store: Store, deviceId: string) {
     const headers = { authorization: `Bearer ${token}`, [DEVICE_HEADER]: deviceId };
-    return createClient({ apiUrl, devices, headers, onUnauthorised });
+    const api = createClient({ apiUrl, devices, headers, onUnauthorised });
+    return { token, store, api, adminPin: createAdminPin(devices, companyCode) };
   }
 
   /** Opens the stored session without touching the network. */
   async function restore(): Promise<Access | null> {
-    const session = await loadSession(devices.secureStore);
+    const session = await storedSession.read();
     if (!session) return null;
 
     const store = await stores.open(session);
@@ -43,8 +62,8 @@ export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
     // An iPhone's keychain outlives the app, so after a reinstall a session has no data.
     if (!installation?.account) return null;
 
-    const api = clientFor(session.token, installation.deviceId);
-    return { token: session.token, store, api, account: observable(installation.account) };
+    const connection = connect(session, store, installation.deviceId);
+    return { ...connection, account: observable(installation.account) };
   }
 
   async function signIn(credentials: Credentials): Promise<Access> {
@@ -53,23 +72,26 @@ export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
 
     const store = await stores.open(session);
     const deviceId = await ensureDeviceId(store);
-    const api = clientFor(token, deviceId);
-    const { seriesCode } = await registerDevice(api, deviceId);
-    const account = await fetchAccount(api);
-
+    const connection = connect(session, store, deviceId);
+    const { seriesCode } = await registerDevice(connection.api, deviceId);
     await saveSeriesCode(store, seriesCode);
-    await saveAccount(store, account);
+    const { account } = await downloadAccount(connection);
+
     // Last, so that a stored session always has what the app needs to work offline.
-    await storeSession(devices.secureStore, session);
-    return { token, store, api, account: observable(account) };
+    await storedSession.write(session);
+    return { ...connection, account: observable(account) };
+  }
+
+  function forgetSession(): Promise<void> {
+    return storedSession.write(null);
   }
 
   async function signOut({ token }: Access): Promise<void> {
-    await forgetSession(devices.secureStore);
+    await forgetSession();
     // Not waited for: with no signal, the server's side of the session is left to expire.
     const api = createClient({ apiUrl, devices, headers: { authorization: `Bearer ${token}` } });
     void Promise.allSettled([logOut(api)]);
   }
 
-  return { restore, signIn, signOut, close: stores.closeAll };
+  return { restore, signIn, signOut, forgetSession, close: stores.closeAll };
 }

@@ -1,18 +1,11 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
-
 import { openStore, type Store } from '@/data/store';
 import type { EngineDevices } from '@/devices/types';
+
+import { nameFrom } from './nameFrom';
 
 interface Rep {
   companyCode: string;
   userId: string;
-}
-
-// Hashed because an ERP's user id may hold characters that a file name can't.
-function databaseName({ companyCode, userId }: Rep): string {
-  const digest = sha256(utf8ToBytes(JSON.stringify([companyCode, userId])));
-  return `rep-${bytesToHex(digest).slice(0, 24)}.db`;
 }
 
 /**
@@ -24,7 +17,7 @@ export function createRepStores(devices: EngineDevices) {
 
   return {
     async open(rep: Rep): Promise<Store> {
-      const name = databaseName(rep);
+      const name = `rep-${nameFrom(rep.companyCode, rep.userId)}.db`;
       const store = stores.get(name) ?? (await openStore(devices, name));
       stores.set(name, store);
       return store;

@@ -12,12 +12,13 @@ export function isOneOf(column: SQLWrapper, values: readonly (string | number)[]
 
 /**
  * Inserts or updates any number of rows in one statement. The rows must all have the same fields.
- * A column that they leave out keeps its stored value.
+ * A column that they leave out keeps its stored value, and so does a row that fails `updateIf`.
  */
 export async function upsertRows<Table extends SQLiteTable>(
   tx: Db,
   table: Table,
   rows: readonly Table['$inferInsert'][],
+  updateIf: SQL = sql`true`,
 ): Promise<void> {
   const [firstRow] = rows;
   if (!firstRow) return;
@@ -37,6 +38,6 @@ export async function upsertRows<Table extends SQLiteTable>(
   await tx.run(sql`
     insert into ${table} (${sql.raw(names.join())})
     select ${sql.raw(values.join())} from json_each(${JSON.stringify(tuples)}) where true
-    on conflict do update set ${sql.raw(updates.join())}
+    on conflict do update set ${sql.raw(updates.join())} where ${updateIf}
   `);
 }

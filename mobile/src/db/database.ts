@@ -6,7 +6,10 @@ import { migrate } from './migrate';
 import { StorageError } from './StorageError';
 
 /** A handle to query with: the database's own, or a transaction's. */
-export type Db = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+export interface Db extends Omit<SqliteRemoteDatabase, 'transaction' | 'batch'> {
+  /** Runs reads that must agree with each other, with no write in between. */
+  together<Result>(reads: (tx: Db) => Promise<Result>): Promise<Result>;
+}
 
 export interface Database {
   db: Db;
@@ -21,6 +24,10 @@ const SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA f
 
 function throwStorageError(cause: unknown): never {
   throw new StorageError(cause);
+}
+
+function createHandle(runStatement: RemoteCallback, together: Db['together']): Db {
+  return Object.assign(drizzle(runStatement), { together });
 }
 
 /**
@@ -57,9 +64,12 @@ export async function prepareDatabase(connection: SqliteConnection): Promise<Dat
   await connection.exec(SETTINGS).catch(throwStorageError);
   await atomically(() => migrate(connection).catch(throwStorageError));
 
-  const tx = drizzle(runStatement);
+  const tx: Db = createHandle(runStatement, (reads) => reads(tx));
   return {
-    db: drizzle((...statement) => takeTurn(() => runStatement(...statement))),
+    db: createHandle(
+      (...statement) => takeTurn(() => runStatement(...statement)),
+      (reads) => takeTurn(() => reads(tx)),
+    ),
     transaction: (work) => takeTurn(() => atomically(() => work(tx))),
     close: () => takeTurn(() => connection.close()),
   };

@@ -1,8 +1,10 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
-import { createFormat, type Account, type CalendarDate, type Format } from '@vanround/domain';
+import { createFormat, type CalendarDate, type Format } from '@vanround/domain';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
+import type { AdminPin } from '@/auth/adminPin';
+import type { StoredAccount } from '@/data/account/tables';
 import type { Store } from '@/data/store';
 import type { Session } from '@/sync/engine';
 import type { Sync } from '@/sync/sync';
@@ -14,7 +16,8 @@ import { useProvided } from './useProvided';
 interface SessionValue {
   store: Store;
   sync: Sync;
-  account: Account;
+  adminPin: AdminPin;
+  account: StoredAccount;
   format: Format;
   today: CalendarDate;
 }
@@ -30,7 +33,7 @@ async function readAgain(queryClient: QueryClient): Promise<void> {
 }
 
 export function SessionProvider({ session, children }: { session: Session; children: ReactNode }) {
-  const { store, sync } = session;
+  const { store, sync, adminPin } = session;
   const [queryClient] = useState(() => new QueryClient());
   const account = useObservable(session.account);
   const { locale, currency, timeZone } = account.company;
@@ -52,8 +55,8 @@ export function SessionProvider({ session, children }: { session: Session; child
   }, [sync]);
 
   const value = useMemo(
-    () => ({ store, sync, account, format, today }),
-    [store, sync, account, format, today],
+    () => ({ store, sync, adminPin, account, format, today }),
+    [store, sync, adminPin, account, format, today],
   );
 
   return (

@@ -1,7 +1,7 @@
-import type { Account } from '@vanround/domain';
+import type { StoredAccount } from '@/data/account/tables';
 
 import { useSession } from './SessionProvider';
 
-export function useAccount(): Account {
+export function useAccount(): StoredAccount {
   return useSession().account;
 }

@@ -2,7 +2,6 @@ import type { Credentials } from '@vanround/domain';
 
 import { createAuth, type Access } from '@/auth/auth';
 import { signInFailure, type SignInFailure } from '@/auth/signInFailure';
-import { forgetSession } from '@/auth/storedSession';
 import { readOutboxCounts } from '@/data/outbox/reads';
 import type { EngineDevices } from '@/devices/types';
 import { messageOf } from '@/utils/messageOf';
@@ -53,7 +52,7 @@ export function createEngine({ apiUrl, devices }: { apiUrl: string; devices: Eng
   function onUnauthorised(): void {
     if (!session) return;
     returnToSignIn(SESSION_ENDED);
-    forgetSession(devices.secureStore).catch(console.error);
+    auth.forgetSession().catch(console.error);
   }
 
   async function restore(): Promise<void> {

@@ -1,14 +1,14 @@
 import type { DataChanged } from '@vanround/domain';
 
-import { fetchAccount, fetchPage } from '@/api/calls';
-import type { Access } from '@/auth/auth';
-import { saveAccount, saveLastSync } from '@/data/account/writes';
+import { fetchPage } from '@/api/calls';
+import { downloadAccount, type Access } from '@/auth/auth';
+import { saveLastSync } from '@/data/account/writes';
 import type { DataSet, PulledPage } from '@/data/pulling/dataSet';
-import { readCursor } from '@/data/pulling/reads';
+import { isSameCursor, readCursor } from '@/data/pulling/reads';
 import { savePage } from '@/data/pulling/savePage';
 import { messageOf } from '@/utils/messageOf';
 
-import { SET_GROUPS, type SetGroup } from './setGroups';
+import { ALL_GROUPS, type SetGroup } from './setGroups';
 import type { StatusBoard } from './status';
 
 /** A data set, or the account. */
@@ -16,15 +16,16 @@ export type Pullable = DataChanged['set'];
 
 /** Pulls what is wanted. A failure is reported on the board, at the sets that it kept back. */
 export async function pull(access: Access, board: StatusBoard, wanted: Set<Pullable>) {
-  let groups = SET_GROUPS.filter((group) => group.sets.some((set) => wanted.has(set.name)));
+  let groups = ALL_GROUPS.filter((group) => group.sets.some((set) => wanted.has(set.name)));
   try {
     if (wanted.has('account')) {
       const { moved } = await pullAccount(access);
-      if (moved) groups = SET_GROUPS;
+      if (moved) groups = ALL_GROUPS;
     }
     await Promise.all(groups.map((group) => pullGroup(access, board, group)));
 
-    const allDone = board.status.get().sets.every((set) => set.state === 'done');
+    const { sets, sentItems } = board.status.get();
+    const allDone = [...sets, sentItems].every((set) => set.state === 'done');
     if (allDone && groups.length > 0) {
       const lastSyncAt = access.store.clock.now().toISOString();
       await saveLastSync(access.store, lastSyncAt);
@@ -36,12 +37,11 @@ export async function pull(access: Access, board: StatusBoard, wanted: Set<Pulla
   }
 }
 
-async function pullAccount({ api, store, account }: Access) {
-  const latest = await fetchAccount(api);
-  const result = await saveAccount(store, latest);
+async function pullAccount(access: Access) {
+  const { account, moved } = await downloadAccount(access);
   // Every screen redraws when the account is set.
-  if (JSON.stringify(latest) !== JSON.stringify(account.get())) account.set(latest);
-  return result;
+  if (JSON.stringify(account) !== JSON.stringify(access.account.get())) access.account.set(account);
+  return { moved };
 }
 
 async function pullGroup(access: Access, board: StatusBoard, { name, sets }: SetGroup) {
@@ -63,18 +63,20 @@ async function pullGroup(access: Access, board: StatusBoard, { name, sets }: Set
 }
 
 async function pullSet({ api, store }: Access, set: DataSet, onSaved: (page: PulledPage) => void) {
-  const cursor = await readCursor(store.db, set.name);
+  let cursor = await readCursor(store.db, set.name);
   let page = await fetchPage(api, set, cursor);
-
-  const isUpToDate = page.next.since === cursor?.since && page.next.afterId === cursor.afterId;
-  if (isUpToDate) return;
+  if (isSameCursor(page.next, cursor)) return;
 
   while (page.hasMore) {
     // The next page travels while this one is written.
-    const [next] = await Promise.all([fetchPage(api, set, page.next), savePage(store, set, page)]);
+    const [next] = await Promise.all([
+      fetchPage(api, set, page.next),
+      savePage(store, set, cursor, page),
+    ]);
     onSaved(page);
+    cursor = page.next;
     page = next;
   }
-  await savePage(store, set, page);
+  await savePage(store, set, cursor, page);
   onSaved(page);
 }

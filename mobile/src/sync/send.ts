@@ -53,7 +53,7 @@ async function sendNext({ api, store }: Access): Promise<SendResult | null> {
   } catch (error) {
     if (error instanceof UnauthorisedError) return { kind: 'signedOut' };
     if (error instanceof RefusedError) {
-      await markRefused(store, item, error.message);
+      await markRefused(store, item, error);
       return null;
     }
     return held(error, await markUnanswered(store, item, messageOf(error)));

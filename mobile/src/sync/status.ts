@@ -2,7 +2,7 @@ import type { SyncSet } from '@vanround/domain';
 
 import { observable } from '@/utils/observable';
 
-import { SET_GROUPS } from './setGroups';
+import { SENT_ITEMS, SET_GROUPS, type SetGroup } from './setGroups';
 
 export interface SetProgress {
   name: SyncSet;
@@ -24,6 +24,11 @@ export interface SyncStatus {
   retryAt: Date | null;
   sendError: string | null;
   sets: SetProgress[];
+  sentItems: SetProgress;
+}
+
+function notStarted({ name, label }: SetGroup): SetProgress {
+  return { name, label, state: 'waiting', received: 0, total: 0, error: null };
 }
 
 export type StatusBoard = ReturnType<typeof createStatusBoard>;
@@ -34,14 +39,8 @@ export function createStatusBoard(known: Pick<SyncStatus, 'online' | 'lastSyncAt
     running: false,
     retryAt: null,
     sendError: null,
-    sets: SET_GROUPS.map(({ name, label }) => ({
-      name,
-      label,
-      state: 'waiting',
-      received: 0,
-      total: 0,
-      error: null,
-    })),
+    sets: SET_GROUPS.map(notStarted),
+    sentItems: notStarted(SENT_ITEMS),
   });
 
   function update(change: Partial<SyncStatus>): void {
@@ -49,9 +48,9 @@ export function createStatusBoard(known: Pick<SyncStatus, 'online' | 'lastSyncAt
   }
 
   function updateSet(name: SyncSet, change: Partial<SetProgress>): void {
-    update({
-      sets: status.get().sets.map((set) => (set.name === name ? { ...set, ...change } : set)),
-    });
+    const changed = (set: SetProgress) => (set.name === name ? { ...set, ...change } : set);
+    const { sets, sentItems } = status.get();
+    update({ sets: sets.map(changed), sentItems: changed(sentItems) });
   }
 
   return { status, update, updateSet };

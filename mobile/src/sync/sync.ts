@@ -2,7 +2,9 @@ import { dataChangedSchema, SYNC_SETS, type SyncSet } from '@vanround/domain';
 
 import type { Access } from '@/auth/auth';
 import { readInstallation } from '@/data/account/reads';
+import { discardFailedItem } from '@/data/outbox/discard';
 import { requeue } from '@/data/outbox/requeue';
+import { refreshStock, type StockRefresh } from '@/data/stock/refreshStock';
 import type { Network } from '@/devices/types';
 import type { Observable } from '@/utils/observable';
 
@@ -19,6 +21,10 @@ export interface Sync {
   sendNow(): Promise<void>;
   retrySet(name: SyncSet): Promise<void>;
   retryItem(id: string): Promise<void>;
+  /** Ask for the admin PIN first. */
+  discardItem(id: string): Promise<void>;
+  /** Unlike the others, it doesn't wait for a sync that is under way. */
+  refreshStock(): Promise<StockRefresh>;
   whenIdle(): Promise<void>;
   stop(): void;
 }
@@ -76,6 +82,11 @@ export async function createSync(access: Access, apiUrl: string, network: Networ
       await requeue(access.store, id);
       await runner.request({ urgent: true });
     },
+    async discardItem(id) {
+      await discardFailedItem(access.store, id);
+      await runner.request({ pull: EVERYTHING });
+    },
+    refreshStock: () => refreshStock(access.store, access.api),
     whenIdle: runner.whenIdle,
     stop() {
       stopped = true;

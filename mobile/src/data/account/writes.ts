@@ -1,6 +1,9 @@
 import type { Account } from '@vanround/domain';
 
+import { customers } from '../customers/tables';
+import { dropIncludedMovements } from '../figures/movements';
 import { pullAfresh } from '../pulling/pullAfresh';
+import { stockLevels } from '../stock/tables';
 import type { Store } from '../store';
 import { readInstallation } from './reads';
 import { installation } from './tables';
@@ -22,19 +25,32 @@ export async function saveSeriesCode(store: Store, seriesCode: string): Promise<
 }
 
 export async function saveLastSync(store: Store, lastSyncAt: string): Promise<void> {
-  await store.write((tx) => tx.update(installation).set({ lastSyncAt }));
+  await store.write((tx) =>
+    tx.update(installation).set({ lastSyncAt, stockRefreshedAt: lastSyncAt }),
+  );
 }
 
-/** `moved` says that the rep has another warehouse or department, and so sees other rows. */
-export function saveAccount(store: Store, account: Account): Promise<{ moved: boolean }> {
-  return store.write(async (tx) => {
-    const before = (await readInstallation(tx))?.account?.user ?? account.user;
-    const moved =
-      before.warehouseId !== account.user.warehouseId ||
-      before.departmentId !== account.user.departmentId;
+/**
+ * Stores all but the PIN's hash, which belongs in the secure store. `moved` says that the rep has
+ * another warehouse or department, and so sees other rows.
+ */
+export function saveAccount(
+  store: Store,
+  { user, company, warehouses, cashOnHand, appliedThrough }: Account,
+) {
+  const account = { user, company, warehouses };
 
-    await tx.update(installation).set({ account });
-    if (moved) await pullAfresh(tx);
-    return { moved };
+  return store.write(async (tx) => {
+    const before = (await readInstallation(tx))?.account?.user ?? user;
+    await tx.update(installation).set({ account, cashOnHand });
+    await dropIncludedMovements(tx, ['cash'], appliedThrough);
+
+    const moved =
+      before.warehouseId !== user.warehouseId || before.departmentId !== user.departmentId;
+    if (moved) {
+      await pullAfresh(tx, 'customers', customers.id);
+      await pullAfresh(tx, 'stock', stockLevels.productId);
+    }
+    return { account, moved };
   });
 }

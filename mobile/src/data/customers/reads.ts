@@ -1,9 +1,11 @@
-import { bareTaxId } from '@vanround/domain';
+import { applyMovements, bareTaxId, groupBy, idsOf, toAmount } from '@vanround/domain';
 import { and, eq, or } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 import { contains, containsWords } from '@/db/search';
 
+import { readMovements } from '../figures/movements';
+import { openItemsAfter } from './openItems';
 import { customers } from './tables';
 
 export type StoredCustomer = typeof customers.$inferSelect;
@@ -31,7 +33,7 @@ function hasNameOrTaxId(query: string) {
 }
 
 /** The first matches by name, and how many there are in all. */
-export async function searchCustomers(
+export function searchCustomers(
   db: Db,
   { query = '', routeDay, limit }: CustomerSearch,
 ): Promise<{ matches: ListedCustomer[]; total: number }> {
@@ -39,17 +41,34 @@ export async function searchCustomers(
     hasNameOrTaxId(query),
     routeDay ? eq(customers.routeDay, routeDay) : undefined,
   );
-  const matches = await db
-    .select(listedColumns)
-    .from(customers)
-    .where(isMatch)
-    .orderBy(customers.searchText)
-    .limit(limit);
-
-  return { matches, total: await db.$count(customers, isMatch) };
+  return db.together(async (tx) => {
+    const found = await tx
+      .select(listedColumns)
+      .from(customers)
+      .where(isMatch)
+      .orderBy(customers.searchText)
+      .limit(limit);
+    return { matches: await withBalances(tx, found), total: await tx.$count(customers, isMatch) };
+  });
 }
 
-export async function readCustomer(db: Db, id: string): Promise<StoredCustomer | null> {
-  const [customer] = await db.select().from(customers).where(eq(customers.id, id));
-  return customer ?? null;
+async function withBalances<Row extends ListedCustomer>(tx: Db, rows: Row[]): Promise<Row[]> {
+  const moved = await readMovements(tx, 'balance', idsOf(rows));
+  const byCustomer = groupBy(moved, (movement) => movement.ownerId);
+  return rows.map((row) => ({
+    ...row,
+    balance: toAmount(applyMovements(row.balance, byCustomer.get(row.id) ?? [])),
+  }));
+}
+
+/** Its balance and open items include the work that the server doesn't have yet. */
+export function readCustomer(db: Db, id: string): Promise<StoredCustomer | null> {
+  return db.together(async (tx) => {
+    const found = await tx.select().from(customers).where(eq(customers.id, id));
+    const [customer] = await withBalances(tx, found);
+    if (!customer) return null;
+
+    const moved = await readMovements(tx, 'openItem', [id]);
+    return { ...customer, openItems: openItemsAfter(customer.openItems, moved) };
+  });
 }

@@ -1,3 +1,4 @@
+import type { OpenItem } from '@vanround/domain';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const customers = sqliteTable(
@@ -12,7 +13,10 @@ export const customers = sqliteTable(
     email: text(),
     routeDay: integer(),
     creditLimit: text().notNull(),
+    /** The server's figures. `reads.ts` adds this phone's movements to them. */
     balance: text().notNull(),
+    openItems: text({ mode: 'json' }).$type<OpenItem[]>().notNull(),
+    appliedThrough: integer().notNull(),
     paymentDays: integer().notNull(),
     rebateGroupId: text(),
     /** The name without case or accents. Lists sort by it too, so Łódź stands under L. */

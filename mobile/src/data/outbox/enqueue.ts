@@ -1,7 +1,9 @@
+import type { Movement } from '@vanround/domain';
 import { and, eq, isNotNull } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 
+import { addMovements } from '../figures/movements';
 import { isAbout } from './reads';
 import { outbox, type OutboxItem } from './tables';
 
@@ -18,10 +20,19 @@ export async function endPauses(tx: Db): Promise<void> {
   await tx.update(outbox).set({ pausedUntil: null }).where(isNotNull(outbox.pausedUntil));
 }
 
-/** Queues something new, to be posted at once. */
-export async function enqueue(tx: Db, item: NewOutboxItem, now: Date): Promise<void> {
+/** Queues something new, to be posted at once. Its movements count in the figures from now on. */
+export async function enqueue(
+  tx: Db,
+  item: NewOutboxItem,
+  now: Date,
+  movements: readonly Movement[] = [],
+): Promise<void> {
   await endPauses(tx);
-  await tx.insert(outbox).values({ ...item, method: 'POST', createdAt: now.toISOString() });
+  const [queued] = await tx
+    .insert(outbox)
+    .values({ ...item, method: 'POST', createdAt: now.toISOString() })
+    .returning({ sequence: outbox.sequence });
+  if (queued) await addMovements(tx, item.id, queued.sequence, movements);
 }
 
 /**

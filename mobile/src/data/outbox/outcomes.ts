@@ -1,6 +1,11 @@
 import { and, eq, gt } from 'drizzle-orm';
 
+import type { RefusedError } from '@/api/errors';
+import type { Db } from '@/db/database';
+
+import { cancelMovements, renumberMovements } from '../figures/movements';
 import type { Store } from '../store';
+import { ENTITY_OUTCOMES } from './entityOutcomes';
 import { isAbout, readNextToSend } from './reads';
 import { outbox, type OutboxItem } from './tables';
 
@@ -19,8 +24,11 @@ export function markNextAsTried(store: Store): Promise<OutboxItem | null> {
   });
 }
 
-export async function markSent(store: Store, item: OutboxItem): Promise<void> {
-  await store.write((tx) => tx.delete(outbox).where(isItem(item)));
+export function markSent(store: Store, item: OutboxItem): Promise<void> {
+  return store.write(async (tx) => {
+    await tx.delete(outbox).where(isItem(item));
+    await ENTITY_OUTCOMES[item.entity].sent?.(tx, item.entityId);
+  });
 }
 
 /** Returns how many attempts the item has now had. */
@@ -30,17 +38,26 @@ export async function markUnanswered(store: Store, item: OutboxItem, lastError: 
   return attempts;
 }
 
-/** Keeps the item as failed, unless it is an edit that a newer one has replaced meanwhile. */
-export function markRefused(store: Store, item: OutboxItem, reason: string): Promise<void> {
+async function isReplacedEdit(tx: Db, item: OutboxItem): Promise<boolean> {
+  const isNewer = and(isAbout(item), gt(outbox.sequence, item.sequence));
+  return item.method === 'PATCH' && (await tx.$count(outbox, isNewer)) > 0;
+}
+
+/** Keeps the item as failed, unless its entity is rejected or a newer edit has replaced it. */
+export function markRefused(store: Store, item: OutboxItem, refusal: RefusedError): Promise<void> {
+  const { rejected } = ENTITY_OUTCOMES[item.entity];
+
   return store.write(async (tx) => {
-    const isNewer = and(isAbout(item), gt(outbox.sequence, item.sequence));
-    if (item.method === 'PATCH' && (await tx.$count(outbox, isNewer)) > 0) {
+    if (rejected && refusal.status === 422) {
       await tx.delete(outbox).where(isItem(item));
-      return;
+      await cancelMovements(tx, [item.id]);
+      await rejected(tx, item.entityId, refusal.message);
+    } else if (await isReplacedEdit(tx, item)) {
+      await tx.delete(outbox).where(isItem(item));
+    } else {
+      const failure = { failed: true, attempts: item.attempts + 1, lastError: refusal.message };
+      await tx.update(outbox).set(failure).where(isItem(item));
+      await renumberMovements(tx, item.id, null);
     }
-    await tx
-      .update(outbox)
-      .set({ failed: true, attempts: item.attempts + 1, lastError: reason })
-      .where(isItem(item));
   });
 }

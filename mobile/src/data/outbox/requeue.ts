@@ -1,5 +1,6 @@
 import { eq } from 'drizzle-orm';
 
+import { renumberMovements } from '../figures/movements';
 import type { Store } from '../store';
 import { isAbout } from './reads';
 import { outbox } from './tables';
@@ -15,14 +16,11 @@ export function requeue(store: Store, id: string): Promise<void> {
 
     const items = await tx.delete(outbox).where(isAbout(item)).returning();
     items.sort((a, b) => a.sequence - b.sequence);
-    await tx.insert(outbox).values(
-      items.map((old) => ({
-        ...old,
-        sequence: undefined,
-        failed: false,
-        attempts: 0,
-        lastError: null,
-      })),
-    );
+    const afresh = { sequence: undefined, failed: false, attempts: 0, lastError: null };
+    const queued = await tx
+      .insert(outbox)
+      .values(items.map((old) => ({ ...old, ...afresh })))
+      .returning({ id: outbox.id, sequence: outbox.sequence });
+    for (const each of queued) await renumberMovements(tx, each.id, each.sequence);
   });
 }

@@ -1,22 +1,21 @@
+import type { SyncSet } from '@vanround/domain';
 import { eq, sql } from 'drizzle-orm';
+import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 import type { Db } from '@/db/database';
 
-import { customers } from '../customers/tables';
+import { outbox } from '../outbox/tables';
 import { cursors, unconfirmedRows } from './tables';
 
-/** The sets whose rows depend on the rep's warehouse or department. */
-const SETS_THAT_MOVE = [{ name: 'customers', id: customers.id }];
-
 /**
- * Makes the next pull start from the beginning. The old rows stay usable meanwhile, and those that
- * it doesn't bring again are removed with its last page.
+ * Makes the set's next pull start from the beginning. The old rows, whose ids stand in `id`, stay
+ * usable meanwhile, and those that it doesn't bring again are removed with its last page.
  */
-export async function pullAfresh(tx: Db): Promise<void> {
-  for (const { name, id } of SETS_THAT_MOVE) {
-    await tx.delete(cursors).where(eq(cursors.dataSet, name));
-    await tx.run(
-      sql`insert or ignore into ${unconfirmedRows} select ${name}, ${id} from ${id.table}`,
-    );
-  }
+export async function pullAfresh(tx: Db, name: SyncSet, id: SQLiteColumn): Promise<void> {
+  await tx.delete(cursors).where(eq(cursors.dataSet, name));
+  // The server can't be expected to name a row that is still on its way there.
+  await tx.run(sql`
+    insert or ignore into ${unconfirmedRows} select ${name}, ${id} from ${id.table}
+    where ${id} not in (select ${outbox.entityId} from ${outbox})
+  `);
 }

@@ -12,3 +12,7 @@ export async function readCursor(db: Db, name: SyncSet): Promise<SyncCursor | nu
     .where(eq(cursors.dataSet, name));
   return cursor ?? null;
 }
+
+export function isSameCursor(a: SyncCursor | null, b: SyncCursor | null): boolean {
+  return a?.since === b?.since && a?.afterId === b?.afterId;
+}

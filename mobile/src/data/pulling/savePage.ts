@@ -1,3 +1,4 @@
+import type { SyncCursor } from '@vanround/domain';
 import { and, eq } from 'drizzle-orm';
 
 import { isOneOf, upsertRows } from '@/db/bulk';
@@ -5,11 +6,23 @@ import type { Db } from '@/db/database';
 
 import type { Store } from '../store';
 import type { DataSet, PulledPage } from './dataSet';
+import { isSameCursor, readCursor } from './reads';
 import { cursors, unconfirmedRows } from './tables';
 
-/** The cursor moves in the same transaction as the rows, so a kill can't skip a page. */
-export function savePage(store: Store, set: DataSet, page: PulledPage): Promise<void> {
+/**
+ * Stores the page that follows `cursor`. The cursor moves in the same transaction as the rows, so
+ * a kill can't skip a page.
+ */
+export function savePage(
+  store: Store,
+  set: DataSet,
+  cursor: SyncCursor | null,
+  page: PulledPage,
+): Promise<void> {
   return store.write(async (tx) => {
+    // A pull afresh was asked for while this page was on its way.
+    if (!isSameCursor(cursor, await readCursor(tx, set.name))) return;
+
     const gone = [...page.deleted, ...(await takeRowsLeftBehind(tx, set, page))];
     if (gone.length > 0) await set.remove(tx, gone);
     if (page.items.length > 0) await page.saveItems(tx);

@@ -1,0 +1,61 @@
+import type { FigureKey, Movement } from '@vanround/domain';
+import { and, eq, inArray, lte, sql, type SQLWrapper } from 'drizzle-orm';
+
+import { isOneOf, upsertRows } from '@/db/bulk';
+import type { Db } from '@/db/database';
+
+import { movements } from './tables';
+
+type Figure = FigureKey['figure'];
+
+export type StoredMovement = typeof movements.$inferSelect;
+
+/** In the order in which the server will apply them. */
+export async function readMovements(
+  db: Db,
+  figure: Figure,
+  ownerIds: readonly string[],
+  itemIds?: readonly string[],
+): Promise<StoredMovement[]> {
+  return db
+    .select()
+    .from(movements)
+    .where(
+      and(
+        eq(movements.figure, figure),
+        isOneOf(movements.ownerId, ownerIds),
+        itemIds && isOneOf(movements.itemId, itemIds),
+      ),
+    )
+    .orderBy(sql`${movements.sequence} nulls last`);
+}
+
+export function addMovements(
+  tx: Db,
+  sourceId: string,
+  sequence: number,
+  added: readonly Movement[],
+): Promise<void> {
+  const rows = added.map((movement) => ({ opens: null, ...movement, sourceId, sequence }));
+  return upsertRows(tx, movements, rows);
+}
+
+export async function renumberMovements(tx: Db, sourceId: string, sequence: number | null) {
+  await tx.update(movements).set({ sequence }).where(eq(movements.sourceId, sourceId));
+}
+
+/** For what was rejected or discarded. */
+export async function cancelMovements(tx: Db, sourceIds: readonly string[]): Promise<void> {
+  await tx.delete(movements).where(isOneOf(movements.sourceId, sourceIds));
+}
+
+/** Call it whenever figures are stored. `appliedThrough` may be a subquery about each movement. */
+export async function dropIncludedMovements(
+  tx: Db,
+  figures: Figure[],
+  appliedThrough: number | SQLWrapper,
+): Promise<void> {
+  await tx
+    .delete(movements)
+    .where(and(inArray(movements.figure, figures), lte(movements.sequence, appliedThrough)));
+}

@@ -1,0 +1,24 @@
+import type { Db } from '@/db/database';
+
+import { markDocumentRejected, markDocumentSent } from '../documents/outcomes';
+import { pullAfresh } from '../pulling/pullAfresh';
+import { tasks } from '../tasks/tables';
+import type { OutboxItem } from './tables';
+
+/** What becomes of an entity when its item leaves the outbox. */
+interface EntityOutcomes {
+  sent?(tx: Db, entityId: string): Promise<unknown>;
+  /** An entity that has this is rejected by a 422. Any other stays in the outbox as failed. */
+  rejected?(tx: Db, entityId: string, reason: string): Promise<unknown>;
+  discarded(tx: Db, entityId: string, reason: string): Promise<unknown>;
+}
+
+export const ENTITY_OUTCOMES: Record<OutboxItem['entity'], EntityOutcomes> = {
+  document: {
+    sent: markDocumentSent,
+    rejected: markDocumentRejected,
+    discarded: markDocumentRejected,
+  },
+  // The server's row hasn't changed, so no ordinary pull would undo the discarded work.
+  task: { discarded: (tx) => pullAfresh(tx, 'tasks', tasks.id) },
+};

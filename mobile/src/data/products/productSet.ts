@@ -1,0 +1,44 @@
+import {
+  barcodeKey,
+  idsOf,
+  productSchema,
+  scaleCodeOf,
+  searchTextOf,
+  type Product,
+} from '@vanround/domain';
+
+import { isOneOf, upsertRows } from '@/db/bulk';
+import type { Db } from '@/db/database';
+
+import { defineDataSet } from '../pulling/dataSet';
+import { barcodes, products } from './tables';
+
+function toRow(product: Product) {
+  return {
+    ...product,
+    scaleCode: scaleCodeOf(product),
+    searchText: searchTextOf(product.name, product.sku, ...product.barcodes.map(barcodeKey)),
+  };
+}
+
+function toBarcodeRows(product: Product) {
+  return product.barcodes.map((code) => ({ productId: product.id, code: barcodeKey(code) }));
+}
+
+async function save(tx: Db, items: Product[]): Promise<void> {
+  await upsertRows(tx, products, items.map(toRow));
+  await tx.delete(barcodes).where(isOneOf(barcodes.productId, idsOf(items)));
+  await upsertRows(tx, barcodes, items.flatMap(toBarcodeRows));
+}
+
+async function remove(tx: Db, ids: string[]): Promise<void> {
+  await tx.delete(products).where(isOneOf(products.id, ids));
+  await tx.delete(barcodes).where(isOneOf(barcodes.productId, ids));
+}
+
+export const productSet = defineDataSet({
+  name: 'products',
+  itemSchema: productSchema,
+  save,
+  remove,
+});

@@ -1,0 +1,63 @@
+import { idsOf, termsOf, type Decimal, type LineTerms } from '@vanround/domain';
+
+import { isOneOf } from '@/db/bulk';
+import type { Db } from '@/db/database';
+import { containsWords } from '@/db/search';
+
+import { readRebateRules } from '../prices/reads';
+import { readVanStock } from '../stock/reads';
+import { products, type StoredProduct } from './tables';
+
+/** A product on one customer's terms. Without a customer there is no rebate. */
+export interface OfferedProduct {
+  terms: LineTerms;
+  costPrice: Decimal;
+  inVan: Decimal;
+}
+
+async function offer(
+  db: Db,
+  found: StoredProduct[],
+  customerId: string | null,
+): Promise<OfferedProduct[]> {
+  if (found.length === 0) return [];
+
+  const rebateRules = customerId === null ? [] : await readRebateRules(db, customerId, found);
+  const stock = await readVanStock(db, idsOf(found));
+  return found.map((product) => ({
+    terms: termsOf(product, rebateRules),
+    costPrice: product.costPrice,
+    inVan: stock.get(product.id) ?? '0',
+  }));
+}
+
+/** By product id. A product that the office has deleted has no entry. */
+export async function readProducts(
+  db: Db,
+  ids: readonly string[],
+  customerId: string | null,
+): Promise<Map<string, OfferedProduct>> {
+  const found = await db.select().from(products).where(isOneOf(products.id, ids));
+  const offered = await offer(db, found, customerId);
+  return new Map(offered.map((product) => [product.terms.productId, product]));
+}
+
+interface ProductSearch {
+  query: string;
+  customerId: string | null;
+  limit: number;
+}
+
+/** The first matches of a name, SKU or barcode, in order of name. */
+export async function searchProducts(
+  db: Db,
+  { query, customerId, limit }: ProductSearch,
+): Promise<OfferedProduct[]> {
+  const found = await db
+    .select()
+    .from(products)
+    .where(containsWords(products.searchText, query))
+    .orderBy(products.searchText)
+    .limit(limit);
+  return offer(db, found, customerId);
+}

@@ -1,0 +1,7 @@
+import type { AdminPin } from '@/auth/adminPin';
+
+import { useSession } from './SessionProvider';
+
+export function useAdminPin(): AdminPin {
+  return useSession().adminPin;
+}
