@@ -1,18 +1,25 @@
-import type { CompanySettings, ErpUser, Warehouse } from '@vanround/domain';
+import type { ErpSettings, ErpUser, Warehouse } from '@vanround/domain';
 
-import { NEW_COMPANY_REP, NORTH_REP, SOUTH_REP, type DemoLogin } from './logins';
+import { DEMO_ADMIN_PIN, NEW_COMPANY_REP, NORTH_REP, SOUTH_REP, type DemoLogin } from './logins';
 
-const IN_IRELAND = { currency: 'EUR', locale: 'en-IE', timeZone: 'Europe/Dublin' };
+const SHARED_SETTINGS = {
+  adminPin: DEMO_ADMIN_PIN,
+  currency: 'EUR',
+  locale: 'en-IE',
+  timeZone: 'Europe/Dublin',
+};
 
 export const HARBOUR_SETTINGS = {
-  ...IN_IRELAND,
+  ...SHARED_SETTINGS,
   name: 'Harbour Provisions Ltd',
   address: 'Unit 6, Dock Road, Northquay',
   taxId: 'IE 3104857G',
   bankAccount: 'IE29 AIBK 9311 5212 3456 78',
-} satisfies Partial<CompanySettings>;
+  marginType: 'normal',
+  minMarginPct: '15',
+} satisfies ErpSettings;
 
-export const NEW_COMPANY_SETTINGS = { ...IN_IRELAND, name: 'Newgrove Trading Ltd' };
+export const NEW_COMPANY_SETTINGS = { ...SHARED_SETTINGS, name: 'Newgrove Trading Ltd' };
 
 export interface DemoRep {
   id: string;

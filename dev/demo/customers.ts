@@ -1,4 +1,13 @@
-import { erpCustomerSchema, searchTextOf, type ErpCustomer } from '@vanround/domain';
+import {
+  decimal,
+  erpCustomerSchema,
+  plusDays,
+  searchTextOf,
+  toAmount,
+  type CalendarDate,
+  type OpenItem,
+  type ErpCustomer,
+} from '@vanround/domain';
 import { z } from 'zod';
 
 import { readTable } from './readTable';
@@ -14,3 +23,26 @@ export const CUSTOMERS: ErpCustomer[] = readTable('customers.csv', rowSchema).ma
   phone: `+353 20 910 ${row.id.slice(1)}`,
   email: `orders@${searchTextOf(row.name).replace(/[^a-z]/g, '')}.example`,
 }));
+
+/** The stand-in ERP rejects their orders. */
+export const CUSTOMER_ON_HOLD = 'C1023';
+export const LATE_PAYER = 'C1012';
+
+const LARGEST_INVOICE = '400';
+
+export function customersWithDebts(today: CalendarDate): ErpCustomer[] {
+  return CUSTOMERS.map((customer) => ({ ...customer, openItems: openItemsOf(customer, today) }));
+}
+
+/** The office's invoices that make up the balance: one, or two for a large balance. */
+function openItemsOf({ id, balance = '0' }: ErpCustomer, today: CalendarDate): OpenItem[] {
+  const owed = decimal(balance);
+  const older = toAmount(owed.gt(LARGEST_INVOICE) ? owed.times('0.37') : owed);
+  const amounts = [older, toAmount(owed.minus(older))].filter((amount) => decimal(amount).gt(0));
+  const firstDue = plusDays(today, [CUSTOMER_ON_HOLD, LATE_PAYER].includes(id) ? -19 : 4);
+
+  return amounts.map((amount, index) => {
+    const number = `SI-${2 + index}${id.slice(1)}`;
+    return { id: number, number, amount, dueDate: plusDays(firstDue, index * 7) };
+  });
+}

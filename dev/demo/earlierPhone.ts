@@ -1,6 +1,11 @@
 import { createHash } from 'node:crypto';
 
-import { DEVICE_HEADER, loginReplySchema, SEQUENCE_HEADER } from '@vanround/domain';
+import {
+  DEVICE_HEADER,
+  deviceReplySchema,
+  loginReplySchema,
+  SEQUENCE_HEADER,
+} from '@vanround/domain';
 
 import { callerFor } from '../erp/http';
 import type { DemoRep } from './companies';
@@ -20,10 +25,11 @@ export async function signInEarlierPhone(apiUrl: string, rep: DemoRep, lastSeque
   );
   const call = callerFor(apiUrl, token);
   const deviceId = uuidFor(`phone of ${rep.id}`);
-  await call('PUT', `/devices/${deviceId}`);
+  const { seriesCode } = deviceReplySchema.parse(await call('PUT', `/devices/${deviceId}`));
   let sequence = lastSequence;
 
   return {
+    seriesCode,
     async send(method: string, path: string, body: unknown) {
       sequence += 1;
       await call(method, path, body, {

@@ -1,5 +1,8 @@
+import type { CalendarDate, FeedItem } from '@vanround/domain';
+
 import { bookFeed, keepBooking } from '../erp/bookFeed';
-import { connectOffice, type Office } from '../erp/office';
+import { connectOffice, type ErpData, type Office } from '../erp/office';
+import { PRODUCTS, promotionsAround, REBATE_RULES, vanStock } from './catalogue';
 import {
   DEPOT,
   HARBOUR_REPS,
@@ -9,12 +12,14 @@ import {
   userOf,
   type DemoRep,
 } from './companies';
-import { CUSTOMERS } from './customers';
-import { signInEarlierPhone } from './earlierPhone';
+import { CUSTOMER_ON_HOLD, customersWithDebts } from './customers';
 import { demoErpKey, NEW_COMPANY_REP, NORTH_REP } from './logins';
-import { calendar, followUpsTo, outcomeOf, visitsToReport } from './pastVisits';
+import { calendar } from './pastVisits';
+import { planAndWork } from './planAndWork';
 import { registerCompany } from './registerCompany';
-import { overdueTask, scheduleOf } from './schedule';
+import { overdueTask } from './schedule';
+
+const LOADS_FOR_PAST_SALES = 14;
 
 interface DemoOptions {
   apiUrl: string;
@@ -27,6 +32,7 @@ interface DemoOptions {
  * brings the rounds up to date, so what was done in the app or pushed by hand stays.
  */
 export async function loadDemo({ apiUrl, databaseUrl, now = new Date() }: DemoOptions) {
+  const today = calendar.dateOf(now);
   const harbour = connectOffice(apiUrl, demoErpKey(NORTH_REP.companyCode));
   const newCompany = connectOffice(apiUrl, demoErpKey(NEW_COMPANY_REP.companyCode));
 
@@ -36,38 +42,44 @@ export async function loadDemo({ apiUrl, databaseUrl, now = new Date() }: DemoOp
 
   await registerCompany(databaseUrl, NORTH_REP.companyCode, HARBOUR_SETTINGS);
   const isFirstStart = (await harbour.readFeed()).length === 0;
-  if (isFirstStart) await openForBusiness(harbour, now);
-  for (const rep of HARBOUR_REPS) await planAndWorkRounds(apiUrl, harbour, rep, now);
-  await bookFeed(harbour);
+  if (isFirstStart) await openForBusiness(harbour, today);
+  for (const rep of HARBOUR_REPS) {
+    await planAndWork({ apiUrl, office: harbour, rep, now, withTrade: isFirstStart });
+  }
+  await bookFeed(harbour, findObjection);
+  // The vans have been refilled since those sales, and the older invoices paid.
+  if (isFirstStart) await harbour.pushAll(figuresOn(today));
 
-  const connectors = [keepBooking(harbour), keepBooking(newCompany)];
+  const connectors = [harbour, newCompany].map((office) => keepBooking(office, findObjection));
   return { stop: () => Promise.all(connectors.map((connector) => connector.stop())) };
+}
+
+function findObjection({ kind, body }: FeedItem): string | null {
+  const isHeld =
+    kind === 'document' && body.type === 'order' && body.customerId === CUSTOMER_ON_HOLD;
+  return isHeld ? 'The account is on hold until its overdue invoices are paid.' : null;
 }
 
 function employ(office: Office, reps: DemoRep[]) {
   return office.pushAll({ warehouses: reps.map((rep) => rep.van), users: reps.map(userOf) });
 }
 
-async function openForBusiness(office: Office, now: Date) {
+function figuresOn(today: CalendarDate, vanLoads = 1): ErpData {
+  return {
+    customers: customersWithDebts(today),
+    stock: HARBOUR_REPS.flatMap((rep) => vanStock(rep.van.id, vanLoads)),
+  };
+}
+
+async function openForBusiness(office: Office, today: CalendarDate) {
   await office.updateSettings(HARBOUR_SETTINGS);
   await employ(office, HARBOUR_REPS);
   await office.pushAll({
+    ...figuresOn(today, LOADS_FOR_PAST_SALES),
     warehouses: [DEPOT],
-    customers: CUSTOMERS,
-    tasks: [overdueTask(calendar.dateOf(now))],
+    products: PRODUCTS,
+    'rebate-rules': REBATE_RULES,
+    promotions: promotionsAround(today),
+    tasks: [overdueTask(today)],
   });
-}
-
-async function planAndWorkRounds(apiUrl: string, office: Office, rep: DemoRep, now: Date) {
-  const schedule = scheduleOf(rep, calendar.dateOf(now));
-  await office.pushAll({ plans: schedule.plans, tasks: schedule.tasks });
-
-  const feed = await office.readFeed();
-  const visits = visitsToReport(schedule, feed, now);
-  const phone = await signInEarlierPhone(apiUrl, rep, feed.length);
-  for (const visit of visits) {
-    await phone.send('PATCH', `/tasks/${visit.task.id}`, outcomeOf(visit));
-  }
-  for (const followUp of followUpsTo(visits, now)) await phone.send('POST', '/tasks', followUp);
-  await phone.signOut();
 }

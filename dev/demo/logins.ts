@@ -29,6 +29,8 @@ export const NEW_COMPANY_REP: DemoLogin = {
 
 export const DEMO_LOGINS = [NORTH_REP, SOUTH_REP, NEW_COMPANY_REP] as const;
 
+export const DEMO_ADMIN_PIN = '246810';
+
 export function demoErpKey(companyCode: string): string {
   return `${companyCode.toLowerCase()}-demo-erp-key`;
 }

@@ -8,6 +8,7 @@ import {
 } from '@vanround/domain';
 
 import type { DemoRep } from './companies';
+import { LATE_PAYER } from './customers';
 import { NORTH_REP } from './logins';
 import { customersOnRoute, roundOn, type Round } from './rounds';
 import { CHORES, DEBT_VISIT, inTurn, LAUNCH_VISIT } from './visits';
@@ -64,9 +65,9 @@ function choreOn(dueDate: CalendarDate, rep: DemoRep): ErpTask {
 export function overdueTask(today: CalendarDate): ErpTask {
   return {
     ...DEBT_VISIT,
-    id: 'debt-C1012',
+    id: `debt-${LATE_PAYER}`,
     userId: NORTH_REP.username,
-    customerId: 'C1012',
+    customerId: LATE_PAYER,
     dueDate: plusDays(today, -2),
   };
 }

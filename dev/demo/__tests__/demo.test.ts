@@ -1,4 +1,4 @@
-import { loginReplySchema, syncPageSchema, taskSchema } from '@vanround/domain';
+import { loginReplySchema, readBarcode, syncPageSchema, taskSchema } from '@vanround/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { loadDemo } from '..';
@@ -6,7 +6,9 @@ import { callerFor } from '../../erp/http';
 import { connectOffice } from '../../erp/office';
 import { createScratchDatabase } from '../../postgres/databases';
 import { startBackend } from '../../run/startBackend';
+import { PRODUCTS } from '../catalogue';
 import { HARBOUR_REPS } from '../companies';
+import { CUSTOMER_ON_HOLD } from '../customers';
 import { signInEarlierPhone, uuidFor } from '../earlierPhone';
 import { demoErpKey, NEW_COMPANY_REP, NORTH_REP } from '../logins';
 
@@ -40,6 +42,12 @@ async function pullTasks() {
   return syncPageSchema(taskSchema).parse(await pull('tasks')).items;
 }
 
+test('every barcode in the catalogue can be scanned', () => {
+  const barcodes = PRODUCTS.flatMap((product) => product.barcodes);
+
+  expect(new Set(barcodes.map((code) => readBarcode(code).kind))).toEqual(new Set(['plain']));
+});
+
 describe('first started at dawn on a Sunday', () => {
   test('today has a round under way', async () => {
     const today = (await pullTasks()).filter((task) => task.dueDate === SUNDAY);
@@ -59,10 +67,19 @@ describe('first started at dawn on a Sunday', () => {
     expect(Math.max(...times.map(Date.parse))).toBeLessThanOrEqual(SUNDAY_DAWN.getTime());
   });
 
-  test('the stand-in ERP has accepted the feed', async () => {
+  test('the stand-in ERP has accepted all but the orders of the customer on hold', async () => {
     const feed = await connectOffice(apiUrl, demoErpKey('HARBOUR')).readFeed();
 
-    expect(new Set(feed.map((item) => item.status))).toEqual(new Set(['accepted']));
+    const exceptions = feed
+      .filter(({ status }) => status !== 'accepted')
+      .map(({ status, body }) => `${status} ${body.type} of ${body.customerId}`);
+    expect(new Set(exceptions)).toEqual(new Set([`rejected order of ${CUSTOMER_ON_HOLD}`]));
+  });
+
+  test('the backend finds nothing to flag in the made-up past', async () => {
+    const feed = await connectOffice(apiUrl, demoErpKey('HARBOUR')).readFeed();
+
+    expect(feed.flatMap((item) => item.flags)).toEqual([]);
   });
 
   test('the second company has no customers', async () => {
