@@ -1,5 +1,6 @@
 import type { Devices } from '@/devices/types';
 
+import { browserCamera } from './browserCamera';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserSecureStore } from './browserSecureStore';
 import { openBrowserDatabase } from './openBrowserDatabase';
@@ -9,4 +10,5 @@ export const browserStandIns = {
   openDatabase: openBrowserDatabase,
   secureStore: browserSecureStore,
   DatePicker: BrowserDatePicker,
+  camera: browserCamera,
 } satisfies Partial<Devices>;

@@ -7,13 +7,19 @@ import type { Devices } from '@/devices/types';
 import { AppProvider } from '@/hooks/AppProvider';
 
 import type { TestPhone } from '../phone/testPhone';
+import { testCamera } from './camera';
 import { DatePicker } from './datePicker';
 import { startInForeground } from './system';
 
 /** Opens the real app on the phone, killing it first if it is running. */
 export async function openApp(phone: TestPhone, route = '/'): Promise<void> {
   const { engine, devices: engineDevices } = phone.launch();
-  const devices: Devices = { ...engineDevices, DatePicker };
+  const devices: Devices = {
+    ...engineDevices,
+    DatePicker,
+    camera: testCamera(phone.clock),
+    vibrate: () => {},
+  };
   // Unmounted only once it is dead, the last run can't save anything on its way out.
   await cleanupAsync();
   startInForeground();

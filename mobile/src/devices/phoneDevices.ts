@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { camera } from './camera';
 import { clock } from './clock';
 import { DatePicker } from './DatePicker';
 import { network } from './network';
@@ -7,6 +8,7 @@ import { preferences } from './preferences';
 import { secureStore } from './secureStore';
 import { openDatabase } from './sqlite';
 import type { Devices } from './types';
+import { vibrate } from './vibrate';
 
 export const phoneDevices: Devices = {
   openDatabase,
@@ -16,4 +18,6 @@ export const phoneDevices: Devices = {
   clock,
   newId: randomUUID,
   DatePicker,
+  camera,
+  vibrate,
 };

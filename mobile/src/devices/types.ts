@@ -60,6 +60,22 @@ export interface DatePickerProps {
   onCancel(): void;
 }
 
+export interface ViewfinderProps {
+  torch: boolean;
+  /** Called many times a second for as long as a label is in view. */
+  onBarcode(code: string): void;
+  onFailure(): void;
+}
+
+export interface Camera {
+  isAllowed(): Promise<boolean>;
+  /** Shows the system's question, unless the rep has answered it for good. */
+  askPermission(): Promise<boolean>;
+  openSettings(): Promise<void>;
+  /** Fills its parent. The camera runs for as long as this is mounted. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}
+
 /** What storing and syncing need. None of it draws anything. */
 export interface EngineDevices {
   openDatabase(name: string): Promise<SqliteConnection>;
@@ -74,4 +90,6 @@ export interface EngineDevices {
 export interface Devices extends EngineDevices {
   /** Mounted while it is open, and presents itself. */
   DatePicker: ComponentType<DatePickerProps>;
+  camera: Camera;
+  vibrate(outcome: 'success' | 'error'): void;
 }
