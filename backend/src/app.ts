@@ -10,19 +10,29 @@ import { applyZodSchemas } from './http/routes';
 import { accountRoutes } from './modules/account/routes';
 import { companyRoutes } from './modules/companies/routes';
 import { deviceRoutes } from './modules/devices/routes';
+import { documentRoutes } from './modules/documents/routes';
 import { pushRoutes } from './modules/erp/routes';
 import { feedRoutes } from './modules/feed/routes';
 import { healthRoutes } from './modules/health/routes';
 import { serveLiveNotices } from './modules/live/sockets';
 import { signInRoutes, signOutRoutes } from './modules/sessions/routes';
+import { stockRoutes } from './modules/stock/routes';
 import { syncRoutes } from './modules/sync/routes';
 import { taskRoutes } from './modules/tasks/routes';
 
 const OPEN_ROUTES = [healthRoutes, signInRoutes];
-const REP_ROUTES = [signOutRoutes, accountRoutes, deviceRoutes, syncRoutes, taskRoutes];
+const REP_ROUTES = [
+  signOutRoutes,
+  accountRoutes,
+  deviceRoutes,
+  syncRoutes,
+  stockRoutes,
+  taskRoutes,
+  documentRoutes,
+];
 const ERP_ROUTES = [pushRoutes, companyRoutes, feedRoutes];
 
-const MAX_REQUEST_BYTES = 2 * 1024 * 1024;
+const MAX_REQUEST_BYTES = 4 * 1024 * 1024;
 // An ERP's id has up to 100 characters, and escaping can make nine of each.
 const MAX_PARAM_LENGTH = 900;
 

@@ -5,11 +5,12 @@ import type { Company } from '../modules/companies/company';
 import { findCompanyByErpKey } from '../modules/companies/service';
 import { findRep, type Rep } from '../modules/sessions/service';
 import { Refusal } from '../refusals';
+import { deviceHeadersOf } from './deviceHeaders';
 
 interface Guard {
   /** The heading of these routes at /docs, and the name of their token there. */
   audience: 'Phone' | 'ERP';
-  findCaller(token: string): Promise<Rep | Company | undefined>;
+  findCaller(token: string, request: FastifyRequest): Promise<Rep | Company | undefined>;
   whenUnknown: string;
 }
 
@@ -19,7 +20,7 @@ function guard(scope: FastifyInstance, { audience, findCaller, whenUnknown }: Gu
   // Before parsing, so that a stranger's body is never read.
   scope.addHook('preParsing', async (request) => {
     const token = bearerToken(request.headers.authorization);
-    const caller = token && (await findCaller(token));
+    const caller = token && (await findCaller(token, request));
     if (!caller) throw new Refusal(401, 'unauthorised', whenUnknown);
     request.setDecorator('caller', caller);
   });
@@ -36,7 +37,7 @@ export function bearerToken(authorization: string | undefined): string | undefin
 export function admitReps(scope: FastifyInstance, database: Database): void {
   guard(scope, {
     audience: 'Phone',
-    findCaller: (token) => findRep(database, token),
+    findCaller: (token, request) => findRep(database, token, deviceHeadersOf(request).deviceId),
     whenUnknown: 'Your session has ended. Sign in again.',
   });
 }

@@ -11,6 +11,10 @@ CREATE TABLE "companies" (
 	"currency" text NOT NULL,
 	"locale" text DEFAULT 'en-GB' NOT NULL,
 	"timeZone" text NOT NULL,
+	"defaultPriceMode" text DEFAULT 'net' NOT NULL,
+	"marginType" text DEFAULT 'normal' NOT NULL,
+	"minMarginPct" numeric(26, 4) DEFAULT '0' NOT NULL,
+	"adminPinHash" jsonb,
 	"notDoneReasons" jsonb NOT NULL,
 	CONSTRAINT "companies_signInCode_unique" UNIQUE("signInCode"),
 	CONSTRAINT "companies_erpKeyHash_unique" UNIQUE("erpKeyHash")
@@ -29,12 +33,13 @@ CREATE TABLE "customers" (
 	"email" text,
 	"routeDay" integer,
 	"creditLimit" numeric(24, 2) DEFAULT '0' NOT NULL,
-	"balance" numeric(24, 2) DEFAULT '0' NOT NULL,
 	"paymentDays" integer DEFAULT 0 NOT NULL,
 	"rebateGroupId" text,
 	"userId" text,
 	"departmentId" text,
 	"formerViewers" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"balance" numeric(24, 2) DEFAULT '0' NOT NULL,
+	"openItems" jsonb DEFAULT '[]'::jsonb NOT NULL,
 	CONSTRAINT "customers_companyId_id_pk" PRIMARY KEY("companyId","id")
 );
 --> statement-breakpoint
@@ -47,20 +52,90 @@ CREATE TABLE "devices" (
 	CONSTRAINT "devices_companyId_seriesCode_unique" UNIQUE("companyId","seriesCode")
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"companyId" integer NOT NULL,
+	"id" text NOT NULL,
+	"stamp" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"userId" text NOT NULL,
+	"number" text NOT NULL,
+	"type" text NOT NULL,
+	"state" text NOT NULL,
+	"rejectReason" text,
+	"customerId" text,
+	"buyer" json,
+	"warehouseId" text NOT NULL,
+	"priceMode" text NOT NULL,
+	"paymentMethod" text NOT NULL,
+	"note" text NOT NULL,
+	"createdAt" timestamp(3) with time zone NOT NULL,
+	"issueDate" date NOT NULL,
+	"dueDate" date,
+	"deliveryDate" date,
+	"correctsDocumentId" text,
+	"correctsNumber" text,
+	"replacesDocumentId" text,
+	"fiscalised" boolean NOT NULL,
+	"stockUnverified" boolean NOT NULL,
+	"approvals" json NOT NULL,
+	"totalNet" numeric(24, 2) NOT NULL,
+	"totalVat" numeric(24, 2) NOT NULL,
+	"totalGross" numeric(24, 2) NOT NULL,
+	"lines" json NOT NULL,
+	CONSTRAINT "documents_companyId_id_pk" PRIMARY KEY("companyId","id")
+);
+--> statement-breakpoint
 CREATE TABLE "feed" (
 	"companyId" integer NOT NULL,
-	"id" bigint GENERATED ALWAYS AS IDENTITY (sequence name "feed_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"id" bigint NOT NULL,
 	"kind" text NOT NULL,
-	"itemId" uuid NOT NULL,
+	"itemId" text NOT NULL,
 	"requestHash" text NOT NULL,
 	"entityId" text NOT NULL,
 	"userId" text NOT NULL,
+	"deviceId" text,
+	"sequence" integer,
 	"receivedAt" timestamp(3) with time zone NOT NULL,
 	"status" text DEFAULT 'waiting' NOT NULL,
 	"flags" text[] NOT NULL,
 	"body" json NOT NULL,
 	CONSTRAINT "feed_companyId_id_pk" PRIMARY KEY("companyId","id"),
 	CONSTRAINT "feed_itemId_kind_companyId_unique" UNIQUE("itemId","kind","companyId")
+);
+--> statement-breakpoint
+CREATE TABLE "baselines" (
+	"companyId" integer NOT NULL,
+	"id" text NOT NULL,
+	"stamp" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"value" numeric(26, 4) NOT NULL,
+	"pushedAt" timestamp(3) with time zone NOT NULL,
+	"includesThrough" bigint,
+	CONSTRAINT "baselines_companyId_id_pk" PRIMARY KEY("companyId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "figures" (
+	"companyId" integer NOT NULL,
+	"id" text NOT NULL,
+	"stamp" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"figure" text NOT NULL,
+	"ownerId" text NOT NULL,
+	"itemId" text NOT NULL,
+	"value" numeric(26, 4) NOT NULL,
+	"opens" jsonb,
+	CONSTRAINT "figures_companyId_id_pk" PRIMARY KEY("companyId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "movements" (
+	"companyId" integer NOT NULL,
+	"feedId" bigint NOT NULL,
+	"figure" text NOT NULL,
+	"ownerId" text NOT NULL,
+	"itemId" text NOT NULL,
+	"change" numeric(26, 4) NOT NULL,
+	"opens" jsonb,
+	"acceptedAt" timestamp(3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "plans" (
@@ -75,6 +150,52 @@ CREATE TABLE "plans" (
 	"startDate" date NOT NULL,
 	"endDate" date,
 	CONSTRAINT "plans_companyId_id_pk" PRIMARY KEY("companyId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "products" (
+	"companyId" integer NOT NULL,
+	"id" text NOT NULL,
+	"stamp" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"sku" text,
+	"barcodes" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"unit" text DEFAULT 'pcs' NOT NULL,
+	"vatRate" numeric(26, 4) NOT NULL,
+	"netPrice" numeric(13, 4) NOT NULL,
+	"costPrice" numeric(13, 4) DEFAULT '0' NOT NULL,
+	"weighted" boolean DEFAULT false NOT NULL,
+	"scaleCode" text,
+	"categoryId" text,
+	"packagingId" text,
+	CONSTRAINT "products_companyId_id_pk" PRIMARY KEY("companyId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "promotions" (
+	"companyId" integer NOT NULL,
+	"id" text NOT NULL,
+	"stamp" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"requiredItems" jsonb NOT NULL,
+	"rewardType" text NOT NULL,
+	"rewardValue" numeric NOT NULL,
+	"rewardProductId" text,
+	"validFrom" date NOT NULL,
+	"validTo" date NOT NULL,
+	CONSTRAINT "promotions_companyId_id_pk" PRIMARY KEY("companyId","id")
+);
+--> statement-breakpoint
+CREATE TABLE "rebate_rules" (
+	"companyId" integer NOT NULL,
+	"id" text NOT NULL,
+	"stamp" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"rebateGroupId" text NOT NULL,
+	"productId" text,
+	"categoryId" text,
+	"percent" numeric(26, 4) NOT NULL,
+	CONSTRAINT "rebate_rules_companyId_id_pk" PRIMARY KEY("companyId","id")
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -125,6 +246,7 @@ CREATE TABLE "users" (
 	"warehouseId" text NOT NULL,
 	"departmentId" text,
 	"allDepartmentIds" text[] NOT NULL,
+	"allWarehouseIds" text[] NOT NULL,
 	CONSTRAINT "users_companyId_id_pk" PRIMARY KEY("companyId","id")
 );
 --> statement-breakpoint
@@ -139,14 +261,31 @@ CREATE TABLE "warehouses" (
 --> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed" ADD CONSTRAINT "feed_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "baselines" ADD CONSTRAINT "baselines_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "figures" ADD CONSTRAINT "figures_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "movements" ADD CONSTRAINT "movements_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "products" ADD CONSTRAINT "products_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "promotions" ADD CONSTRAINT "promotions_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "rebate_rules" ADD CONSTRAINT "rebate_rules_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "warehouses" ADD CONSTRAINT "warehouses_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "customers_companyId_stamp_id_index" ON "customers" USING btree ("companyId","stamp","id");--> statement-breakpoint
+CREATE INDEX "documents_userId_companyId_stamp_id_index" ON "documents" USING btree ("userId","companyId","stamp","id");--> statement-breakpoint
+CREATE INDEX "documents_number_companyId_index" ON "documents" USING btree ("number","companyId");--> statement-breakpoint
+CREATE INDEX "feed_deviceId_companyId_userId_sequence_index" ON "feed" USING btree ("deviceId","companyId","userId","sequence");--> statement-breakpoint
+CREATE INDEX "figures_by_owner" ON "figures" USING btree ("ownerId","companyId","figure","stamp","id");--> statement-breakpoint
+CREATE INDEX "movements_feedId_companyId_index" ON "movements" USING btree ("feedId","companyId");--> statement-breakpoint
+CREATE INDEX "movements_ownerId_itemId_companyId_index" ON "movements" USING btree ("ownerId","itemId","companyId");--> statement-breakpoint
+CREATE INDEX "movements_not_accepted" ON "movements" USING btree ("companyId") WHERE "movements"."acceptedAt" is null;--> statement-breakpoint
 CREATE INDEX "plans_companyId_stamp_id_index" ON "plans" USING btree ("companyId","stamp","id");--> statement-breakpoint
+CREATE INDEX "products_companyId_stamp_id_index" ON "products" USING btree ("companyId","stamp","id");--> statement-breakpoint
+CREATE INDEX "promotions_companyId_stamp_id_index" ON "promotions" USING btree ("companyId","stamp","id");--> statement-breakpoint
+CREATE INDEX "rebate_rules_companyId_stamp_id_index" ON "rebate_rules" USING btree ("companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "sessions_companyId_userId_index" ON "sessions" USING btree ("companyId","userId");--> statement-breakpoint
 CREATE INDEX "sessions_expiresAt_index" ON "sessions" USING btree ("expiresAt");--> statement-breakpoint
 CREATE INDEX "sign_in_attempts_expiresAt_index" ON "sign_in_attempts" USING btree ("expiresAt");--> statement-breakpoint

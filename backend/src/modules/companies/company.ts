@@ -1,7 +1,9 @@
+import type { DataChanged } from '@vanround/domain';
 import { eq, sql } from 'drizzle-orm';
 
 import type { Database, Db } from '../../db/database';
 import { onlyRow } from '../../db/sql';
+import { sendNotices, type Notice } from '../live/notices';
 import { companies } from './tables';
 
 /** Where to read one company's rows: the pool, or a write's transaction. */
@@ -13,6 +15,8 @@ export interface Scope {
 export interface Write extends Scope {
   /** Goes on every row that this write changes. */
   stamp: string;
+  /** Once the write has committed, tells the company's phones, or one user's, to pull a set. */
+  announce(set: DataChanged['set'], userId?: string): void;
 }
 
 export interface Company extends Scope {
@@ -26,13 +30,20 @@ export function openCompany(database: Database, companyId: number): Company {
     companyId,
     // Writers queue before they take a connection, or one long import would drain the pool.
     write: (work) =>
-      database.inTurn(companyId, () =>
-        database.transaction(async (tx) => {
-          const stamp = await advanceClock(tx, companyId);
-          return work({ db: tx, companyId, stamp });
-        }),
-      ),
+      database.inTurn(companyId, () => database.transaction((tx) => runWrite(tx, companyId, work))),
   };
+}
+
+async function runWrite<T>(tx: Db, companyId: number, work: (write: Write) => Promise<T>) {
+  const notices: Notice[] = [];
+  const result = await work({
+    db: tx,
+    companyId,
+    stamp: await advanceClock(tx, companyId),
+    announce: (set, userId) => notices.push({ kind: 'dataChanged', companyId, userId, set }),
+  });
+  await sendNotices(tx, notices);
+  return result;
 }
 
 /**

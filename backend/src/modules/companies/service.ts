@@ -4,6 +4,7 @@ import {
   requiredTextField,
   type CompanySettings,
   type ErpSettings,
+  type PinHash,
 } from '@vanround/domain';
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -12,8 +13,8 @@ import type { Database, Db } from '../../db/database';
 import { onlyRow } from '../../db/sql';
 import { conflict, parseOrRefuse } from '../../refusals';
 import { newSecret, sha256 } from '../../secrets';
-import { announceChange } from '../live/notices';
 import { toSignInName } from '../sessions/signInName';
+import { hashPin } from './adminPin';
 import { openCompany, type Company, type Scope } from './company';
 import { companies } from './tables';
 
@@ -61,6 +62,9 @@ export async function readSettings({ db, companyId }: Scope): Promise<CompanySet
       currency: companies.currency,
       locale: companies.locale,
       timeZone: companies.timeZone,
+      defaultPriceMode: companies.defaultPriceMode,
+      marginType: companies.marginType,
+      minMarginPct: companies.minMarginPct,
       notDoneReasons: companies.notDoneReasons,
     })
     .from(companies)
@@ -68,11 +72,29 @@ export async function readSettings({ db, companyId }: Scope): Promise<CompanySet
   return onlyRow(rows);
 }
 
-export function changeSettings(company: Company, changes: ErpSettings): Promise<CompanySettings> {
+export async function readAdminPinHash({ db, companyId }: Scope): Promise<PinHash | null> {
+  const rows = await db
+    .select({ adminPinHash: companies.adminPinHash })
+    .from(companies)
+    .where(eq(companies.id, companyId));
+  return onlyRow(rows).adminPinHash;
+}
+
+export async function changeSettings(
+  company: Company,
+  { adminPin, ...changes }: ErpSettings,
+): Promise<CompanySettings> {
+  const adminPinHash = adminPin
+    ? await hashPin(adminPin, await readAdminPinHash(company))
+    : undefined;
+
   return company.write(async (write) => {
     const settings = { ...(await readSettings(write)), ...changes };
-    await write.db.update(companies).set(settings).where(eq(companies.id, write.companyId));
-    await announceChange(write, ['account']);
+    await write.db
+      .update(companies)
+      .set({ ...settings, adminPinHash })
+      .where(eq(companies.id, write.companyId));
+    write.announce('account');
     return settings;
   });
 }

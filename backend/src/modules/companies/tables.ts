@@ -1,7 +1,8 @@
+import type { CompanySettings, PinHash } from '@vanround/domain';
 import { sql } from 'drizzle-orm';
 import { integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/sql';
+import { exact, instant } from '../../db/columns';
 
 export const companies = pgTable('companies', {
   id: integer().primaryKey().generatedAlwaysAsIdentity(),
@@ -20,6 +21,10 @@ export const companies = pgTable('companies', {
   currency: text().notNull(),
   locale: text().notNull().default('en-GB'),
   timeZone: text().notNull(),
+  defaultPriceMode: text().$type<CompanySettings['defaultPriceMode']>().notNull().default('net'),
+  marginType: text().$type<CompanySettings['marginType']>().notNull().default('normal'),
+  minMarginPct: exact().notNull().default('0'),
+  adminPinHash: jsonb().$type<PinHash>(),
   notDoneReasons: jsonb().$type<string[]>().notNull(),
 });
 

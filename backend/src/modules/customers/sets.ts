@@ -1,23 +1,37 @@
-import { customerSchema, erpCustomerSchema, type ErpCustomer } from '@vanround/domain';
+import { customerSchema, erpCustomerSchema, idsOf, type ErpCustomer } from '@vanround/domain';
 
-import { storeBatch, type PushedSet } from '../erp/batches';
+import type { Write } from '../companies/company';
+import { storeBatch, type Batch, type PushedSet } from '../erp/batches';
+import { appliedThrough } from '../feed/appliedThrough';
+import { pushFigures } from '../figures/baselines';
+import { readCustomerFigures, toCustomerFields } from '../figures/customerFigures';
 import type { PulledSet } from '../sync/pages';
 import { noteFormerViewers, wasSeenBy } from '../sync/viewers';
+import { figuresIn } from './pushedFigures';
 import { customers } from './tables';
 import { isCustomerOf } from './visibility';
 
 export const pulledCustomers: PulledSet = {
   table: customers,
   itemSchema: customerSchema,
+  computedFields: (rep) => ({ appliedThrough: appliedThrough(rep) }),
   isVisibleTo: isCustomerOf,
   wasVisibleTo: (rep) => wasSeenBy(customers, rep),
 };
 
 export const pushedCustomers: PushedSet<ErpCustomer> = {
   itemSchema: erpCustomerSchema,
-  store: (company, batch) =>
-    company.write(async (write) => {
-      const items = await noteFormerViewers(write, customers, batch.items);
-      return storeBatch(write, customers, { ...batch, items }, 'customers');
-    }),
+  store: (company, batch) => company.write((write) => storeCustomers(write, batch)),
 };
+
+async function storeCustomers(write: Write, batch: Batch<ErpCustomer>) {
+  await pushFigures(write, await figuresIn(write, batch), batch.includesThrough);
+
+  const figures = await readCustomerFigures(write, idsOf(batch.items));
+  const withFigures = batch.items.map((item) => ({
+    ...item,
+    ...toCustomerFields(figures.get(item.id)),
+  }));
+  const items = await noteFormerViewers(write, customers, withFigures);
+  return storeBatch(write, customers, { ...batch, items }, 'customers');
+}

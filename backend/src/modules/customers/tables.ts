@@ -1,6 +1,7 @@
-import { integer, pgTable, text } from 'drizzle-orm/pg-core';
+import type { OpenItem } from '@vanround/domain';
+import { integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { amount } from '../../db/sql';
+import { amount } from '../../db/columns';
 import { syncedColumns, syncedKeys } from '../sync/columns';
 import { formerViewersColumn } from '../sync/viewers';
 
@@ -16,12 +17,16 @@ export const customers = pgTable(
     email: text(),
     routeDay: integer(),
     creditLimit: amount().notNull().default('0'),
-    balance: amount().notNull().default('0'),
     paymentDays: integer().notNull().default(0),
     rebateGroupId: text(),
     userId: text(),
     departmentId: text(),
     formerViewers: formerViewersColumn(),
+    // Copies of the customer's figures, so that a page of customers is one plain read.
+    balance: amount().notNull().default('0'),
+    openItems: jsonb().$type<OpenItem[]>().notNull().default([]),
   },
   syncedKeys,
 );
+
+export type CustomerRow = typeof customers.$inferSelect;

@@ -31,15 +31,15 @@ export interface Visit {
 
 /**
  * A task that reaches or leaves a rep can bring its customer into their view, or take it out.
- * Stamping the customer makes the phone ask again. Returns whether there was any to stamp.
+ * Stamping the customer makes the phone ask again.
  */
-export async function stampVisitedCustomers(write: Write, visits: Visit[]): Promise<boolean> {
+export async function stampVisitedCustomers(write: Write, visits: Visit[]): Promise<void> {
   const visitors = new Map<string, Viewers>();
   for (const { userId, customerId } of visits) {
     if (customerId === null) continue;
     visitors.set(customerId, { ...visitors.get(customerId), ...viewersOf({ userId }) });
   }
-  if (visitors.size === 0) return false;
+  if (visitors.size === 0) return;
 
   const visitorsJson = JSON.stringify(Object.fromEntries(visitors));
   await write.db
@@ -49,5 +49,5 @@ export async function stampVisitedCustomers(write: Write, visits: Visit[]): Prom
       formerViewers: sql`${customers.formerViewers} || (${visitorsJson}::jsonb -> ${customers.id})`,
     })
     .where(withIds(write, customers, [...visitors.keys()]));
-  return true;
+  write.announce('customers');
 }

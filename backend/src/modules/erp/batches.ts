@@ -1,16 +1,16 @@
-import type { DataChanged } from '@vanround/domain';
+import { distinct, idsOf, type DataChanged } from '@vanround/domain';
 import { z } from 'zod';
 
-import { distinct, idsOf } from '../../lists';
 import { invalid, type Problem } from '../../refusals';
 import type { Company, Scope, Write } from '../companies/company';
-import { announceChange } from '../live/notices';
+import { readLastFeedId } from '../feed/reads';
 import type { SyncedTable } from '../sync/columns';
 import { deleteRows, saveRows, withIds, type RowChange } from '../sync/rows';
 
 export interface Batch<Item> {
   items: Item[];
   deleted: string[];
+  includesThrough?: number;
 }
 
 export const pushCountsSchema = z.object({
@@ -21,10 +21,12 @@ export const pushCountsSchema = z.object({
 });
 export type PushCounts = z.infer<typeof pushCountsSchema>;
 
-type PushedItem = { id: string } & Record<string, unknown>;
+type PushedItem = Record<string, unknown>;
 
-interface Reference {
+interface Reference<Item> {
   field: string;
+  /** For a field that holds more than a plain id. */
+  idsIn?(item: Item): string[];
   table: SyncedTable;
   noun: string;
 }
@@ -32,8 +34,10 @@ interface Reference {
 /** A data set as the ERP pushes it. */
 export interface PushedSet<Item extends PushedItem = PushedItem> {
   itemSchema: z.ZodType<Item>;
+  /** What tells two items apart, where that is not `id`. */
+  keyFields?: [string, ...string[]];
   /** Fields that must name a row which the company has, or once had. */
-  references?: Reference[];
+  references?: Reference<Item>[];
   store(company: Company, batch: Batch<Item>): Promise<PushCounts>;
 }
 
@@ -46,7 +50,11 @@ export async function pushBatch(
   const unknownIds = await Promise.all(
     (set.references ?? []).map((reference) => findUnknownIds(company, batch.items, reference)),
   );
-  const problems = [...findRepeatedIds(batch), ...unknownIds.flat()];
+  const problems = [
+    ...findRepeats(set, batch),
+    ...unknownIds.flat(),
+    ...(await findFeedIdProblems(company, batch)),
+  ];
   if (problems.length > 0) throw invalid(problems);
   return set.store(company, batch);
 }
@@ -55,12 +63,18 @@ export function itemProblem(index: number, field: string, message: string): Prob
   return { path: ['items', index, field], message };
 }
 
-function findRepeatedIds({ items, deleted }: Batch<PushedItem>): Problem[] {
+function findRepeats(
+  { keyFields = ['id'] }: PushedSet,
+  { items, deleted }: Batch<PushedItem>,
+): Problem[] {
+  const [field] = keyFields;
   const seen = new Set(deleted);
   const problems = [];
-  for (const [index, { id }] of items.entries()) {
-    if (seen.has(id)) problems.push(itemProblem(index, 'id', `"${id}" appears twice`));
-    seen.add(id);
+  for (const [index, item] of items.entries()) {
+    // No id holds a NUL.
+    const key = keyFields.map((keyField) => item[keyField]).join('\0');
+    if (seen.has(key)) problems.push(itemProblem(index, field, `"${item[field]}" appears twice`));
+    seen.add(key);
   }
   return problems;
 }
@@ -68,17 +82,30 @@ function findRepeatedIds({ items, deleted }: Batch<PushedItem>): Problem[] {
 async function findUnknownIds(
   scope: Scope,
   items: PushedItem[],
-  { field, table, noun }: Reference,
+  { field, idsIn, table, noun }: Reference<PushedItem>,
 ): Promise<Problem[]> {
-  const ids = items.map((item) => (typeof item[field] === 'string' ? item[field] : null));
+  const idsPerItem = items.map(
+    (item) => idsIn?.(item) ?? [item[field]].filter((id) => typeof id === 'string'),
+  );
   const rows = await scope.db
     .select({ id: table.id })
     .from(table)
-    .where(withIds(scope, table, distinct(ids)));
+    .where(withIds(scope, table, distinct(idsPerItem.flat())));
   const known = new Set(idsOf(rows));
-  return ids.flatMap((id, index) =>
-    id === null || known.has(id) ? [] : itemProblem(index, field, `There is no ${noun} "${id}"`),
+  return idsPerItem.flatMap((ids, index) =>
+    ids
+      .filter((id) => !known.has(id))
+      .map((id) => itemProblem(index, field, `There is no ${noun} "${id}"`)),
   );
+}
+
+/** Otherwise the figures would claim to include sales that haven't been made yet. */
+async function findFeedIdProblems(
+  scope: Scope,
+  { includesThrough }: Batch<PushedItem>,
+): Promise<Problem[]> {
+  if (!includesThrough || includesThrough <= (await readLastFeedId(scope))) return [];
+  return [{ path: ['includesThrough'], message: `The feed has no item ${includesThrough}` }];
 }
 
 /** Writes a batch to its table and, if that changed anything, tells phones to pull `set`. */
@@ -90,6 +117,6 @@ export async function storeBatch<Table extends SyncedTable>(
 ): Promise<PushCounts> {
   const { added, changed } = await saveRows(write, table, batch.items);
   const deleted = await deleteRows(write, table, batch.deleted);
-  if (added + changed + deleted > 0) await announceChange(write, [set]);
+  if (added + changed + deleted > 0) write.announce(set);
   return { added, changed, unchanged: batch.items.length - added - changed, deleted };
 }

@@ -1,5 +1,9 @@
 import { pushedCustomers } from '../customers/sets';
 import { pushedPlans } from '../plans/sets';
+import { pushedProducts } from '../products/sets';
+import { pushedPromotions } from '../promotions/sets';
+import { pushedRebateRules } from '../rebates/sets';
+import { pushedStock } from '../stock/sets';
 import { pushedTasks } from '../tasks/sets';
 import { pushedUsers } from '../users/sets';
 import { pushedWarehouses } from '../warehouses/sets';
@@ -10,6 +14,10 @@ export const PUSHED_SETS: Record<string, PushedSet> = {
   warehouses: pushedWarehouses,
   users: pushedUsers,
   customers: pushedCustomers,
+  products: pushedProducts,
+  'rebate-rules': pushedRebateRules,
+  promotions: pushedPromotions,
+  stock: pushedStock,
   plans: pushedPlans,
   tasks: pushedTasks,
 };

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { configure } from 'safe-stable-stringify';
 
 import { repOf } from '../../http/access';
+import { deviceHeadersOf } from '../../http/deviceHeaders';
 import { bodyAsSent } from '../../http/routes';
 import { sha256 } from '../../secrets';
 import type { Rep } from '../sessions/service';
@@ -12,6 +13,7 @@ const stringify = configure({ maximumDepth: 20 });
 /** How an outbox item arrived. */
 export interface Envelope {
   rep: Rep;
+  sequence: number | null;
   /** The same for a repeat of the request, even after a release has added a field with a default. */
   requestHash: string;
 }
@@ -19,5 +21,5 @@ export interface Envelope {
 export function envelopeOf(request: FastifyRequest): Envelope {
   const rep = repOf(request);
   const sent = [rep.user.id, request.params, bodyAsSent(request)];
-  return { rep, requestHash: sha256(stringify(sent)) };
+  return { rep, sequence: deviceHeadersOf(request).sequence, requestHash: sha256(stringify(sent)) };
 }

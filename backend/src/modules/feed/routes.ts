@@ -1,9 +1,10 @@
-import { feedItemSchema, feedPageSchema } from '@vanround/domain';
+import { feedItemSchema, feedPageSchema, rejectionSchema } from '@vanround/domain';
 import { z } from 'zod';
 
 import { companyOf } from '../../http/access';
 import type { Routes } from '../../http/routes';
-import { acceptFeedItem, readFeed } from './service';
+import { readFeed } from './reads';
+import { acceptFeedItem, rejectFeedItem } from './verdicts';
 
 const feedIdParam = z.coerce.number('Must be the id of a feed item').int().min(0);
 
@@ -39,6 +40,22 @@ export const feedRoutes: Routes = async (app) => {
     async (request) => {
       await acceptFeedItem(companyOf(request), request.params.id);
       return { id: request.params.id, status: 'accepted' } as const;
+    },
+  );
+
+  app.post(
+    '/erp/feed/:id/reject',
+    {
+      schema: {
+        summary: 'Reject a document, which undoes its effects',
+        params: z.object({ id: feedIdParam }),
+        body: rejectionSchema,
+        response: { 200: verdictSchema },
+      },
+    },
+    async (request) => {
+      await rejectFeedItem(companyOf(request), request.params.id, request.body.reason);
+      return { id: request.params.id, status: 'rejected' } as const;
     },
   );
 };

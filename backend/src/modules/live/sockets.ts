@@ -26,10 +26,11 @@ export function serveLiveNotices(app: FastifyInstance, database: Database): void
     onNotice(notice) {
       if (notice.kind === 'sessionsEnded') {
         checkSessions();
-        return;
+      } else {
+        io.to(roomOf(notice.companyId, notice.userId)).emit(DATA_CHANGED_EVENT, {
+          set: notice.set,
+        });
       }
-      const room = roomOf(notice.companyId, notice.userId);
-      for (const set of notice.sets) io.to(room).emit(DATA_CHANGED_EVENT, { set });
     },
     onGap() {
       checkSessions();

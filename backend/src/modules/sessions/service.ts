@@ -6,7 +6,7 @@ import { isAnyOf } from '../../db/sql';
 import { newSecret, sha256 } from '../../secrets';
 import { openCompany, type Company, type Scope } from '../companies/company';
 import { companies } from '../companies/tables';
-import { announceEndedSessions } from '../live/notices';
+import { sendNotices } from '../live/notices';
 import { users } from '../users/tables';
 import { sessions } from './tables';
 
@@ -14,6 +14,8 @@ import { sessions } from './tables';
 export interface Rep {
   user: User;
   allDepartmentIds: string[];
+  allWarehouseIds: string[];
+  deviceId: string | null;
   company: Company;
   tokenHash: string;
   /** The company's clock when the request began. Every write up to it had committed by then. */
@@ -45,13 +47,18 @@ export async function startSession({ db, companyId }: Scope, userId: string): Pr
   return token;
 }
 
-export async function findRep(database: Database, token: string): Promise<Rep | undefined> {
+export async function findRep(
+  database: Database,
+  token: string,
+  deviceId: string | null = null,
+): Promise<Rep | undefined> {
   const tokenHash = sha256(token);
   const hasToken = eq(sessions.tokenHash, tokenHash);
   const [session] = await database.db
     .select({
       user: userFields,
       allDepartmentIds: users.allDepartmentIds,
+      allWarehouseIds: users.allWarehouseIds,
       companyId: companies.id,
       clock: companies.clock,
       isDueForRenewal,
@@ -65,8 +72,9 @@ export async function findRep(database: Database, token: string): Promise<Rep | 
   if (session.isDueForRenewal) {
     await database.db.update(sessions).set({ expiresAt: newExpiry }).where(hasToken);
   }
-  const { user, allDepartmentIds, companyId, clock } = session;
-  return { user, allDepartmentIds, company: openCompany(database, companyId), tokenHash, clock };
+  const { user, allDepartmentIds, allWarehouseIds, clock } = session;
+  const company = openCompany(database, session.companyId);
+  return { user, allDepartmentIds, allWarehouseIds, deviceId, company, tokenHash, clock };
 }
 
 export async function findLiveSessions(db: Db, tokenHashes: string[]): Promise<Set<string>> {
@@ -79,12 +87,12 @@ export async function findLiveSessions(db: Db, tokenHashes: string[]): Promise<S
 
 export async function endSession({ company, tokenHash }: Rep): Promise<void> {
   await company.db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
-  await announceEndedSessions(company.db);
+  await sendNotices(company.db, [{ kind: 'sessionsEnded' }]);
 }
 
 export async function endSessionsOf({ db, companyId }: Scope, userIds: string[]): Promise<void> {
   const { rowCount } = await db
     .delete(sessions)
     .where(and(eq(sessions.companyId, companyId), isAnyOf(sessions.userId, userIds)));
-  if (rowCount) await announceEndedSessions(db);
+  if (rowCount) await sendNotices(db, [{ kind: 'sessionsEnded' }]);
 }

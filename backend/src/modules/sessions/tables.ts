@@ -1,6 +1,6 @@
 import { index, integer, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/sql';
+import { instant } from '../../db/columns';
 import { companyIdColumn } from '../companies/tables';
 
 export const sessions = pgTable(

@@ -8,7 +8,7 @@ import {
   type PgTable,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/sql';
+import { instant } from '../../db/columns';
 import { companyIdColumn } from '../companies/tables';
 
 export type ColumnOf<Data> = AnyPgColumn<{ data: Data; notNull: true }>;
@@ -35,9 +35,13 @@ export type SyncedTable = PgTable & {
   deleted: ColumnOf<boolean>;
 };
 
-export function syncedKeys(table: Record<'companyId' | 'id' | 'stamp', ExtraConfigColumn>) {
-  return [
-    primaryKey({ columns: [table.companyId, table.id] }),
-    index().on(table.companyId, table.stamp, table.id),
-  ];
+type KeyColumns = Record<'companyId' | 'id' | 'stamp', ExtraConfigColumn>;
+
+export function syncedKey(table: KeyColumns) {
+  return primaryKey({ columns: [table.companyId, table.id] });
+}
+
+/** For a table that is paged through company-wide. */
+export function syncedKeys(table: KeyColumns) {
+  return [syncedKey(table), index().on(table.companyId, table.stamp, table.id)];
 }

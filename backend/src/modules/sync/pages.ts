@@ -14,8 +14,13 @@ export interface PulledSet {
   /** Each of its fields is read from the column of that name, unless it is computed. */
   itemSchema: z.ZodObject;
   computedFields?(rep: Rep): SelectedFieldsFlat;
+  pageSize?: number;
   isVisibleTo(rep: Rep): SQL;
   wasVisibleTo?(rep: Rep): SQL;
+}
+
+export function everyRep(): SQL {
+  return sql`true`;
 }
 
 export async function readPage(
@@ -24,7 +29,7 @@ export async function readPage(
   cursor: Partial<SyncCursor>,
 ): Promise<SyncPage<Record<string, unknown>>> {
   const { db, companyId } = rep.company;
-  const { table } = set;
+  const { table, pageSize = PAGE_SIZE } = set;
   const isPresent = sql<boolean>`(not ${table.deleted} and ${set.isVisibleTo(rep)})`;
   // A phone without a cursor holds no rows, so it needs no deletions.
   const isNews = cursor.since
@@ -40,8 +45,8 @@ export async function readPage(
     .from(table)
     .where(changes)
     .orderBy(table.stamp, table.id)
-    .limit(PAGE_SIZE + 1);
-  const rows = found.slice(0, PAGE_SIZE);
+    .limit(pageSize + 1);
+  const rows = found.slice(0, pageSize);
   const hasMore = found.length > rows.length;
 
   return {

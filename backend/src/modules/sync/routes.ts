@@ -3,14 +3,24 @@ import { syncPageSchema, syncQuerySchema, type SyncSet } from '@vanround/domain'
 import { repOf } from '../../http/access';
 import type { Routes } from '../../http/routes';
 import { pulledCustomers } from '../customers/sets';
+import { pulledDocuments } from '../documents/sets';
 import { pulledPlans } from '../plans/sets';
+import { pulledProducts } from '../products/sets';
+import { pulledPromotions } from '../promotions/sets';
+import { pulledRebateRules } from '../rebates/sets';
+import { pulledStock } from '../stock/sets';
 import { pulledTasks } from '../tasks/sets';
 import { readPage, type PulledSet } from './pages';
 
 const PULLED_SETS: Record<SyncSet, PulledSet> = {
   customers: pulledCustomers,
+  products: pulledProducts,
+  prices: pulledRebateRules,
+  promotions: pulledPromotions,
+  stock: pulledStock,
   plans: pulledPlans,
   tasks: pulledTasks,
+  documents: pulledDocuments,
 };
 
 export const syncRoutes: Routes = async (app) => {

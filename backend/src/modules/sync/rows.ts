@@ -1,8 +1,11 @@
+import { groupBy } from '@vanround/domain';
 import { and, eq, not, sql, type InferSelectModel, type SQL } from 'drizzle-orm';
 
 import { isAnyOf, onlyRow } from '../../db/sql';
 import type { Scope, Write } from '../companies/company';
 import type { SyncedTable } from './columns';
+
+const MANY_ROWS = 4000;
 
 export type RowChange<Table extends SyncedTable> = Partial<InferSelectModel<Table>> & {
   id: string;
@@ -16,37 +19,40 @@ export function withIds({ companyId }: Scope, table: SyncedTable, ids: readonly 
 
 /**
  * Adds, changes or restores rows. A field that is left out keeps its stored value, or its default
- * on a new row. A row that would stay the same keeps its stamp, so phones don't pull it again.
+ * on a new row. A row that would stay the same keeps its stamp, so phones don't pull it again,
+ * unless `restamp` is set.
  */
 export async function saveRows<Table extends SyncedTable>(
   write: Write,
   table: Table,
   rows: RowChange<Table>[],
+  { restamp = false } = {},
 ): Promise<SaveCounts> {
   const total = { added: 0, changed: 0 };
-  for (const [fields, group] of groupByFields(rows)) {
-    const { added, changed } = await upsert(write, table, fields.split(','), group);
+  // Rows that carry the same fields are written in one statement. Most batches make one group.
+  for (const [fields, group] of groupBy(rows, fieldsOf)) {
+    const { added, changed } = await upsert(write, table, fields.split(','), group, restamp);
     total.added += added;
     total.changed += changed;
   }
+  // Phones pull at once, before autovacuum has told the planner that the table has grown.
+  if (total.added > MANY_ROWS) await write.db.execute(sql`analyze (skip_locked) ${table}`);
   return total;
 }
 
-/** Rows that carry the same fields are written in one statement. Most batches make one group. */
-function groupByFields(rows: Record<string, unknown>[]): Map<string, object[]> {
-  const groups = new Map<string, object[]>();
-  for (const row of rows) {
-    const fields = Object.keys(row)
-      .filter((field) => row[field] !== undefined)
-      .join(',');
-    const group = groups.get(fields) ?? [];
-    group.push(row);
-    groups.set(fields, group);
-  }
-  return groups;
+function fieldsOf(row: Record<string, unknown>): string {
+  return Object.keys(row)
+    .filter((field) => row[field] !== undefined)
+    .join(',');
 }
 
-async function upsert(write: Write, table: SyncedTable, fields: string[], rows: object[]) {
+async function upsert(
+  write: Write,
+  table: SyncedTable,
+  fields: string[],
+  rows: object[],
+  restamp: boolean,
+) {
   const columns = sql.join(
     fields.map((field) => sql.identifier(field)),
     sql`, `,
@@ -65,7 +71,7 @@ async function upsert(write: Write, table: SyncedTable, fields: string[], rows: 
       from json_populate_recordset(null::${table}, ${JSON.stringify(rows)})
       on conflict ("companyId", id) do update
       set (stamp, deleted, ${columns}) = (excluded.stamp, false, ${columnsOf(sql`excluded`)})
-      where stored.deleted
+      where ${restamp} or stored.deleted
         or (${columnsOf(sql`stored`)}) is distinct from (${columnsOf(sql`excluded`)})
       returning xmax = 0 as "isNew"
     )

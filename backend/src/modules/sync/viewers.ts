@@ -1,7 +1,7 @@
+import { byId, idsOf } from '@vanround/domain';
 import { sql, type SQL } from 'drizzle-orm';
 import { jsonb, type AnyPgColumn } from 'drizzle-orm/pg-core';
 
-import { byId, idsOf } from '../../lists';
 import type { Scope } from '../companies/company';
 import type { Rep } from '../sessions/service';
 import type { ColumnOf, SyncedTable } from './columns';
@@ -17,6 +17,8 @@ interface Assignment {
   userId?: string | null;
   departmentId?: string | null;
 }
+
+type AssignedRow = Assignment & { formerViewers: Viewers };
 
 type AssignedTable = SyncedTable & {
   userId: AnyPgColumn<{ data: string }>;
@@ -36,14 +38,33 @@ export function viewersOf({ userId, departmentId }: Assignment): Viewers {
   return viewers;
 }
 
+function keysOf(userId: string, departmentIds: (string | null)[]): string[] {
+  const assignments = [{}, { userId }, ...departmentIds.map((departmentId) => ({ departmentId }))];
+  return assignments.flatMap((assignment) => Object.keys(viewersOf(assignment)));
+}
+
 export function wasSeenBy(table: AssignedTable, { user, allDepartmentIds }: Rep): SQL {
-  const assignments = [
-    {},
-    { userId: user.id },
-    ...allDepartmentIds.map((departmentId) => ({ departmentId })),
-  ];
-  const keys = assignments.flatMap((assignment) => Object.keys(viewersOf(assignment)));
-  return sql`${table.formerViewers} ?| ${sql.param(keys)}`;
+  return sql`${table.formerViewers} ?| ${sql.param(keysOf(user.id, allDepartmentIds))}`;
+}
+
+export function isAssignedTo(row: Assignment, { user }: Rep): boolean {
+  const viewers = viewersOf(row);
+  return keysOf(user.id, [user.departmentId]).some((key) => viewers[key]);
+}
+
+function viewersEverOf(row: AssignedRow): Viewers {
+  return { ...row.formerViewers, ...viewersOf(row) };
+}
+
+export function wasEverSeenBy(row: AssignedRow, { user, allDepartmentIds }: Rep): boolean {
+  const viewers = viewersEverOf(row);
+  return keysOf(user.id, allDepartmentIds).some((key) => viewers[key]);
+}
+
+/** The row's rep, if nobody else has ever seen it. */
+export function soleViewerOf(row: AssignedRow): string | undefined {
+  const hasOneViewer = Object.keys(viewersEverOf(row)).length === 1;
+  return hasOneViewer && row.userId ? row.userId : undefined;
 }
 
 /** Adds `formerViewers` to each item that moves its stored row to someone else. */
@@ -66,7 +87,7 @@ export async function noteFormerViewers<Item extends Assignment & { id: string }
   return items.map((item) => {
     const stored = storedById.get(item.id);
     if (!stored || !isMoved(stored, item)) return item;
-    return { ...item, formerViewers: { ...stored.formerViewers, ...viewersOf(stored) } };
+    return { ...item, formerViewers: viewersEverOf(stored) };
   });
 }
 

@@ -1,6 +1,4 @@
-import type { ErpTask, Step, Task, TaskChange } from '@vanround/domain';
-
-import { byId } from '../../lists';
+import { byId, type ErpTask, type Step, type Task, type TaskChange } from '@vanround/domain';
 
 // The office owns what a task asks for and the rep owns what was done. Neither undoes the other.
 

@@ -3,9 +3,13 @@ import { z } from 'zod';
 
 import type { Routes } from '../../http/routes';
 import { envelopeOf } from '../feed/envelope';
-import { addTask, changeTask } from './service';
+import { createIntake, oneByOne } from '../feed/intake';
+import { bookNewTask, bookTaskChange } from './service';
 
 export const taskRoutes: Routes = async (app) => {
+  const takeNewTask = createIntake('task', oneByOne(bookNewTask));
+  const takeChange = createIntake('task', oneByOne(bookTaskChange));
+
   app.post(
     '/tasks',
     {
@@ -15,7 +19,7 @@ export const taskRoutes: Routes = async (app) => {
         response: { 200: acknowledgementSchema },
       },
     },
-    (request) => addTask(envelopeOf(request), request.body),
+    (request) => takeNewTask({ ...envelopeOf(request), id: request.body.id, item: request.body }),
   );
 
   app.patch(
@@ -28,6 +32,11 @@ export const taskRoutes: Routes = async (app) => {
         response: { 200: acknowledgementSchema },
       },
     },
-    (request) => changeTask(envelopeOf(request), request.params.id, request.body),
+    (request) =>
+      takeChange({
+        ...envelopeOf(request),
+        id: request.body.changeId,
+        item: { taskId: request.params.id, change: request.body },
+      }),
   );
 };

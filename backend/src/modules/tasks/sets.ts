@@ -1,12 +1,10 @@
-import { erpTaskSchema, taskSchema, type ErpTask } from '@vanround/domain';
+import { byId, erpTaskSchema, idsOf, taskSchema, type ErpTask } from '@vanround/domain';
 import { eq } from 'drizzle-orm';
 
-import { byId, idsOf } from '../../lists';
 import type { Write } from '../companies/company';
 import { customers } from '../customers/tables';
 import { stampVisitedCustomers, type Visit } from '../customers/visibility';
 import { storeBatch, type Batch, type PushedSet } from '../erp/batches';
-import { announceChange } from '../live/notices';
 import { plans } from '../plans/tables';
 import type { PulledSet } from '../sync/pages';
 import { withIds } from '../sync/rows';
@@ -41,9 +39,7 @@ async function storeTasks(write: Write, batch: Batch<ErpTask>) {
       .where(withIds(write, tasks, ids)),
   );
 
-  if (await stampVisitedCustomers(write, findChangedVisits(batch, storedById))) {
-    await announceChange(write, ['customers']);
-  }
+  await stampVisitedCustomers(write, findChangedVisits(batch, storedById));
 
   const merged = batch.items.map(({ checklist, ...task }) => ({
     ...task,

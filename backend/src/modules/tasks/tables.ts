@@ -1,7 +1,7 @@
 import type { Step, TaskState } from '@vanround/domain';
 import { date, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/sql';
+import { instant } from '../../db/columns';
 import { syncedColumns, syncedKeys } from '../sync/columns';
 import { formerViewersColumn } from '../sync/viewers';
 

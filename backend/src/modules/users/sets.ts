@@ -1,11 +1,12 @@
 import { hash, verify } from '@node-rs/argon2';
-import { erpUserSchema, type ErpUser } from '@vanround/domain';
+import { byId, distinct, erpUserSchema, idsOf, type ErpUser } from '@vanround/domain';
 import { eq } from 'drizzle-orm';
 
-import { byId, distinct, idsOf } from '../../lists';
 import { invalid, type Problem } from '../../refusals';
 import type { Scope } from '../companies/company';
 import { itemProblem, storeBatch, type Batch, type PushedSet } from '../erp/batches';
+import { pushFigures } from '../figures/baselines';
+import type { Figure } from '../figures/values';
 import { endSessionsOf } from '../sessions/service';
 import { toSignInName } from '../sessions/signInName';
 import { warehouses } from '../warehouses/tables';
@@ -31,10 +32,17 @@ export const pushedUsers: PushedSet<ErpUser> = {
       if (problems.length > 0) throw invalid(problems);
 
       await endSessionsOf(write, [...idsOf(withNewPassword), ...batch.deleted]);
+      await pushFigures(write, batch.items.flatMap(cashOf), batch.includesThrough);
       return storeBatch(write, users, { ...batch, items }, 'account');
     });
   },
 };
+
+function cashOf({ id, cashOnHand }: ErpUser): Figure[] {
+  return cashOnHand === undefined
+    ? []
+    : [{ figure: 'cash', ownerId: id, itemId: '', value: cashOnHand }];
+}
 
 function readUsers({ db, companyId }: Scope): Promise<StoredUser[]> {
   return db.select().from(users).where(eq(users.companyId, companyId));
@@ -45,16 +53,21 @@ async function toRows(items: ErpUser[], stored: StoredUser[]) {
   const storedById = byId(stored);
   const rows = [];
   // One at a time, which leaves Node's worker threads free for reps who are signing in.
-  for (const { password, ...user } of items) {
-    const before = storedById.get(user.id);
+  for (const { id, username, name, warehouseId, departmentId, password } of items) {
+    const before = storedById.get(id);
     const storedHash = before?.passwordHash;
     const isKept = !password || (storedHash && (await verify(storedHash, password)));
     const passwordHash = isKept ? undefined : await hash(password);
     rows.push({
-      ...user,
-      signInName: toSignInName(user.username),
+      id,
+      username,
+      name,
+      warehouseId,
+      departmentId,
       passwordHash,
-      allDepartmentIds: distinct([...(before?.allDepartmentIds ?? []), user.departmentId]),
+      signInName: toSignInName(username),
+      allDepartmentIds: distinct([...(before?.allDepartmentIds ?? []), departmentId]),
+      allWarehouseIds: distinct([...(before?.allWarehouseIds ?? []), warehouseId]),
     });
   }
   return rows;

@@ -13,8 +13,9 @@ export const users = pgTable(
     name: text(),
     warehouseId: text().notNull(),
     departmentId: text(),
-    /** Every department they have been in. Work done offline may name its customers. */
+    // Past ones too, since work done offline may date from before a move.
     allDepartmentIds: text().array().notNull(),
+    allWarehouseIds: text().array().notNull(),
   },
   syncedKeys,
 );

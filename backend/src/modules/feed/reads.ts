@@ -1,8 +1,8 @@
 import type { FeedPage } from '@vanround/domain';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, max } from 'drizzle-orm';
 
-import { notFound } from '../../refusals';
-import type { Company, Scope } from '../companies/company';
+import { onlyRow } from '../../db/sql';
+import type { Scope } from '../companies/company';
 import { feed } from './tables';
 
 export async function readFeed(
@@ -29,12 +29,10 @@ export async function readFeed(
   return { items, next: items.at(-1)?.id ?? after, hasMore: found.length > items.length };
 }
 
-export function acceptFeedItem(company: Company, id: number): Promise<void> {
-  return company.write(async ({ db, companyId }) => {
-    const { rowCount } = await db
-      .update(feed)
-      .set({ status: 'accepted' })
-      .where(and(eq(feed.companyId, companyId), eq(feed.id, id)));
-    if (rowCount === 0) throw notFound(`The feed has no item ${id}.`);
-  });
+export async function readLastFeedId({ db, companyId }: Scope): Promise<number> {
+  const rows = await db
+    .select({ id: max(feed.id) })
+    .from(feed)
+    .where(eq(feed.companyId, companyId));
+  return onlyRow(rows).id ?? 0;
 }

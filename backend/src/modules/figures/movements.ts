@@ -1,0 +1,116 @@
+import {
+  applyMovements,
+  byId,
+  decimal,
+  distinct,
+  groupBy,
+  toQuantity,
+  type Movement,
+} from '@vanround/domain';
+import { and, eq, isNull } from 'drizzle-orm';
+
+import { insertRows, isAnyOf } from '../../db/sql';
+import type { Write } from '../companies/company';
+import { withIds } from '../sync/rows';
+import { includes, valueOver } from './baselines';
+import { restampCustomers } from './customerFigures';
+import { baselines, figureIdOf, figures, movements } from './tables';
+import { saveFigures, type Figure } from './values';
+
+type FedMovement = Movement & { feedId: number };
+
+/** Applies new movements in order. Returns the feed ids of those that took more than the van held. */
+export async function addMovements(write: Write, added: FedMovement[]): Promise<Set<number>> {
+  const { db, companyId } = write;
+  const short = new Set<number>();
+  if (added.length === 0) return short;
+
+  const stored = byId(
+    await db
+      .select({ id: figures.id, value: figures.value })
+      .from(figures)
+      .where(withIds(write, figures, added.map(figureIdOf))),
+  );
+
+  const moved: Figure[] = [];
+  for (const [id, group] of groupBy(added, figureIdOf)) {
+    let value = stored.get(id)?.value ?? '0';
+    for (const movement of group) {
+      value = toQuantity(applyMovements(value, [movement]));
+      if (takesStock(movement) && decimal(value).lt(0)) short.add(movement.feedId);
+    }
+    moved.push({ ...group[0], value, opens: group.find((movement) => movement.opens)?.opens });
+  }
+
+  await insertRows(
+    db,
+    movements,
+    added.map((movement) => ({ ...movement, companyId })),
+  );
+  await saveMoved(write, moved);
+  return short;
+}
+
+function takesStock({ figure, change }: Movement): boolean {
+  return figure === 'stock' && decimal(change).lt(0);
+}
+
+export async function acceptMovements(
+  { db, companyId, stamp }: Write,
+  feedIds: number[],
+): Promise<void> {
+  await db
+    .update(movements)
+    .set({ acceptedAt: stamp })
+    .where(
+      and(
+        eq(movements.companyId, companyId),
+        isAnyOf(movements.feedId, feedIds),
+        isNull(movements.acceptedAt),
+      ),
+    );
+}
+
+/** Works out the figures that a feed item had moved again, as if it had never been sent. */
+export async function removeMovements(write: Write, feedId: number): Promise<void> {
+  const { db, companyId } = write;
+  const removed = await db
+    .delete(movements)
+    .where(and(eq(movements.companyId, companyId), eq(movements.feedId, feedId)))
+    .returning();
+
+  const baselineById = byId(
+    await db
+      .select()
+      .from(baselines)
+      .where(withIds(write, baselines, removed.map(figureIdOf))),
+  );
+  const remaining = await db
+    .select()
+    .from(movements)
+    .where(
+      and(
+        eq(movements.companyId, companyId),
+        isAnyOf(movements.ownerId, distinct(removed.map((key) => key.ownerId))),
+        isAnyOf(movements.itemId, distinct(removed.map((key) => key.itemId))),
+      ),
+    )
+    .orderBy(movements.feedId);
+  const history = groupBy(remaining, figureIdOf);
+
+  const moved = removed.map(({ figure, ownerId, itemId }) => {
+    const key = { figure, ownerId, itemId };
+    const baseline = baselineById.get(figureIdOf(key));
+    const pending = history
+      .get(figureIdOf(key))
+      ?.filter((movement) => !includes(baseline, movement));
+    return { ...key, value: valueOver(baseline?.value ?? '0', pending) };
+  });
+  await saveMoved(write, moved);
+}
+
+/** A phone learns from the restamped row that its movement has arrived, even if it came to nothing. */
+async function saveMoved(write: Write, moved: Figure[]) {
+  await saveFigures(write, moved, { restamp: true });
+  await restampCustomers(write, moved);
+}

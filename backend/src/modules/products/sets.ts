@@ -1,0 +1,19 @@
+import { erpProductSchema, productSchema, type ErpProduct } from '@vanround/domain';
+import { sql } from 'drizzle-orm';
+
+import { storeBatch, type PushedSet } from '../erp/batches';
+import { everyRep, type PulledSet } from '../sync/pages';
+import { products } from './tables';
+
+export const pulledProducts: PulledSet = {
+  table: products,
+  itemSchema: productSchema,
+  computedFields: () => ({ sku: sql`coalesce(${products.sku}, ${products.id})` }),
+  isVisibleTo: everyRep,
+};
+
+export const pushedProducts: PushedSet<ErpProduct> = {
+  itemSchema: erpProductSchema,
+  store: (company, batch) =>
+    company.write((write) => storeBatch(write, products, batch, 'products')),
+};

@@ -1,0 +1,27 @@
+import { erpPromotionSchema, promotionSchema, type ErpPromotion } from '@vanround/domain';
+
+import { storeBatch, type PushedSet } from '../erp/batches';
+import { products } from '../products/tables';
+import { everyRep, type PulledSet } from '../sync/pages';
+import { promotions } from './tables';
+
+export const pulledPromotions: PulledSet = {
+  table: promotions,
+  itemSchema: promotionSchema,
+  isVisibleTo: everyRep,
+};
+
+export const pushedPromotions: PushedSet<ErpPromotion> = {
+  itemSchema: erpPromotionSchema,
+  references: [
+    { field: 'rewardProductId', table: products, noun: 'product' },
+    {
+      field: 'requiredItems',
+      idsIn: (promotion) => promotion.requiredItems.map((item) => item.productId),
+      table: products,
+      noun: 'product',
+    },
+  ],
+  store: (company, batch) =>
+    company.write((write) => storeBatch(write, promotions, batch, 'promotions')),
+};
