@@ -2,39 +2,64 @@
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import Check from 'lucide-react-native/icons/check';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Copy from 'lucide-react-native/icons/copy';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileText from 'lucide-react-native/icons/file-text';
+import Flashlight from 'lucide-react-native/icons/flashlight';
+import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
+import Keyboard from 'lucide-react-native/icons/keyboard';
+import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
+import ListFilter from 'lucide-react-native/icons/list-filter';
+import Lock from 'lucide-react-native/icons/lock';
+import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Minus from 'lucide-react-native/icons/minus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import Package from 'lucide-react-native/icons/package';
+import Percent from 'lucide-react-native/icons/percent';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
+import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Route from 'lucide-react-native/icons/route';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Store from 'lucide-react-native/icons/store';
+import Tag from 'lucide-react-native/icons/tag';
+import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
+import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
@@ -43,39 +68,64 @@ export const icons = {
   'arrow-right': ArrowRight,
   calendar: Calendar,
   'calendar-check': CalendarCheck,
+  'camera-off': CameraOff,
   check: Check,
+  'chevron-down': ChevronDown,
   'chevron-left': ChevronLeft,
   'chevron-right': ChevronRight,
   'circle-check': CircleCheck,
   'circle-x': CircleX,
+  'clipboard-list': ClipboardList,
   clock: Clock,
   'clock-alert': ClockAlert,
   'cloud-check': CloudCheck,
   'cloud-download': CloudDownload,
   'cloud-upload': CloudUpload,
+  copy: Copy,
   'corner-down-right': CornerDownRight,
   'corner-up-left': CornerUpLeft,
   ellipsis: Ellipsis,
   eye: Eye,
   'eye-off': EyeOff,
+  'file-text': FileText,
+  flashlight: Flashlight,
+  'flashlight-off': FlashlightOff,
+  history: History,
   info: Info,
+  keyboard: Keyboard,
+  link: Link,
   'list-checks': ListChecks,
+  'list-filter': ListFilter,
+  lock: Lock,
+  'lock-keyhole': LockKeyhole,
   'log-out': LogOut,
   mail: Mail,
   'map-pin': MapPin,
+  minus: Minus,
   'notebook-pen': NotebookPen,
+  package: Package,
+  percent: Percent,
   phone: Phone,
   plus: Plus,
+  receipt: Receipt,
+  'receipt-text': ReceiptText,
   'refresh-cw': RefreshCw,
   'rotate-ccw': RotateCcw,
   route: Route,
+  'scan-barcode': ScanBarcode,
   search: Search,
   'search-x': SearchX,
   settings: Settings,
+  'shield-check': ShieldCheck,
   store: Store,
+  tag: Tag,
+  trash: Trash,
+  'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
   truck: Truck,
+  'undo-2': Undo2,
   user: User,
+  'user-round-pen': UserRoundPen,
   wifi: Wifi,
   'wifi-off': WifiOff,
   x: X,

@@ -1,11 +1,10 @@
 import { router } from 'expo-router';
 
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { readCustomer } from '@/data/customers/reads';
-import { useRead, type Read } from '@/hooks/useRead';
+import { useRead } from '@/hooks/useRead';
+import { WhenRead } from '@/widgets/WhenRead';
 
 import { CustomerDetail } from './components/CustomerDetail';
 
@@ -15,22 +14,14 @@ export function CustomerScreen({ id }: { id: string }) {
 
   return (
     <Screen title="Customer">
-      <NoCustomer read={read} />
+      <WhenRead read={read} subject="The customer">
+        <EmptyState
+          icon="store"
+          title="No longer on your list"
+          message="The office has removed this customer, or moved them to another rep."
+          action={{ label: 'See your customers', onPress: () => router.dismissTo('/customers') }}
+        />
+      </WhenRead>
     </Screen>
-  );
-}
-
-function NoCustomer({ read }: { read: Read<unknown> }) {
-  if (read.error)
-    return <ErrorState title="This customer could not be read" onRetry={read.retry} />;
-  if (read.data === undefined) return <LoadingState label="Opening the customer" />;
-
-  return (
-    <EmptyState
-      icon="store"
-      title="No longer on your list"
-      message="The office has removed this customer, or moved them to another rep."
-      action={{ label: 'See your customers', onPress: () => router.dismissTo('/customers') }}
-    />
   );
 }

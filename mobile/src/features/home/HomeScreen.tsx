@@ -1,8 +1,9 @@
 import { Logo } from '@/components/Logo';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import { readOutboxCounts } from '@/data/outbox/reads';
+import { readOutbox } from '@/data/outbox/reads';
 import { useRead } from '@/hooks/useRead';
 import { useSync } from '@/hooks/useSync';
+import { RejectionsBanner } from '@/widgets/documents/RejectionsBanner';
 import { TodayTasksCard } from '@/widgets/tasks/TodayTasksCard';
 
 import { DayHeading } from './components/DayHeading';
@@ -12,7 +13,7 @@ import { UnsentBanner } from './components/UnsentBanner';
 
 export function HomeScreen() {
   const sync = useSync();
-  const outbox = useRead(['outboxCounts'], readOutboxCounts).data;
+  const outbox = useRead(['outbox'], (db) => readOutbox(db)).data;
 
   return (
     <ScrollScreen
@@ -22,9 +23,10 @@ export function HomeScreen() {
       band={<DayHeading />}
       onRefresh={sync.syncNow}
     >
-      {outbox && <UnsentBanner {...outbox} />}
+      {outbox && <UnsentBanner outbox={outbox} />}
+      <RejectionsBanner />
       <TodayTasksCard />
-      <HomeTiles unsent={outbox?.unsent} />
+      <HomeTiles unsent={outbox?.length} />
     </ScrollScreen>
   );
 }

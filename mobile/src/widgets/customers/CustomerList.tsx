@@ -5,6 +5,7 @@ import type { ListedCustomer } from '@/data/customers/reads';
 import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
 
+import { WhenRead } from '../WhenRead';
 import { CustomerRow } from './CustomerRow';
 import { NoCustomers } from './NoCustomers';
 import type { CustomerSearch } from './useCustomerSearch';
@@ -43,7 +44,11 @@ export function CustomerList({ search, onPress }: Props) {
       sections={[{ key: 'customers', data: search.read.data?.matches ?? [] }]}
       keyOf={(customer) => customer.id}
       renderItem={(customer) => <CustomerRow customer={customer} onPress={onPress} />}
-      empty={<NoCustomers search={search} />}
+      empty={
+        <WhenRead read={search.read} subject="Customers">
+          <NoCustomers search={search} />
+        </WhenRead>
+      }
       onEndReached={search.showMore}
       onRefresh={sync.syncNow}
     />

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
 
@@ -21,10 +19,7 @@ export function NoCustomers({
     router.navigate('/sync');
   }
 
-  if (read.error) return <ErrorState title="Customers could not be read" onRetry={read.retry} />;
-  if (!read.data) return <LoadingState label="Reading customers" />;
-
-  const { query, routeDay } = read.data;
+  const { query, routeDay } = read.data ?? {};
 
   if (routeDay) {
     return (

@@ -8,6 +8,7 @@ export function HomeTiles({ unsent }: { unsent?: number }) {
     <Cluster>
       <Tile icon="store" label="Customers" onPress={() => router.navigate('/customers')} />
       <Tile icon="list-checks" label="Tasks" onPress={() => router.navigate('/tasks')} />
+      <Tile icon="file-text" label="Documents" onPress={() => router.navigate('/documents')} />
       <Tile
         icon="refresh-cw"
         label="Sync"

@@ -1,13 +1,16 @@
-import { aCustomer, aTask, startDay } from '@vanround/dev/testing';
-import { openApp, screen, see, seeNo, tap } from '@vanround/dev/testing/screens';
+import { aCustomer, ADMIN_PIN, aTask, startDay } from '@vanround/dev/testing';
+import { openApp, screen, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
 
 import { markDone } from '@/data/tasks/markDone';
 
 const REFUSAL = { status: 422, body: { code: 'invalid', reason: 'The notes are too long' } };
 const OUTAGE = { status: 503, body: { code: 'unavailable', reason: 'The database is down' } };
 
-async function open(route) {
-  const day = await startDay({ tasks: [aTask({ id: 'chiller', title: 'Check chiller' })] });
+async function open(route, settings = {}) {
+  const day = await startDay({
+    settings,
+    tasks: [aTask({ id: 'chiller', title: 'Check chiller' })],
+  });
   await openApp(day.phone, route);
   await day.phone.sync.whenIdle();
   return day;
@@ -64,6 +67,45 @@ describe('an outbox item', () => {
     await markDone(phone.store, 'chiller');
 
     await see('1 unsent item, waiting for signal');
+  });
+});
+
+describe('discarding a refused item', () => {
+  async function startDiscarding(settings = { adminPin: ADMIN_PIN }) {
+    const { phone } = await open('/sync', settings);
+    phone.network.answerWith('PATCH /tasks', REFUSAL);
+    await markDone(phone.store, 'chiller');
+    await tap(/The notes are too long/);
+    await tap('Discard');
+  }
+
+  async function enterPin(pin) {
+    await typeInto('Admin PIN', pin);
+    await tap('Discard');
+  }
+
+  test('takes the admin PIN', async () => {
+    await startDiscarding();
+
+    await enterPin(ADMIN_PIN);
+
+    await see('Everything is sent');
+  });
+
+  test('with a wrong PIN says how many attempts are left', async () => {
+    await startDiscarding();
+
+    await enterPin('000000');
+
+    await see('Wrong PIN. 4 attempts left.');
+  });
+
+  test('says so when the office has set no PIN', async () => {
+    await startDiscarding({});
+
+    await enterPin('000000');
+
+    await see(/hasn’t set an admin PIN/);
   });
 });
 

@@ -1,18 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
-import { ErrorState } from '@/components/ErrorState';
-import { LoadingState } from '@/components/LoadingState';
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeading } from '@/components/SectionHeading';
-import type { Read } from '@/hooks/useRead';
 import { spacing } from '@/theme/metrics';
 
-export function EmptyOutbox({ read }: { read: Read<unknown> }) {
-  if (read.error) return <ErrorState title="The outbox could not be read" onRetry={read.retry} />;
-  if (!read.data) return <LoadingState label="Reading the outbox" />;
-
+export function EmptyOutbox() {
   return (
     <View style={styles.section}>
       <SectionHeading icon="cloud-upload" title="Outbox" detail={0} />

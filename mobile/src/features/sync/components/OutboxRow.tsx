@@ -1,5 +1,4 @@
 import { Badge } from '@/components/Badge';
-import type { IconName } from '@/components/icons';
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import type { OutboxEntry } from '@/data/outbox/reads';
@@ -7,18 +6,15 @@ import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
-import { openTask } from '@/widgets/tasks/openTask';
 
-const entities: Record<OutboxEntry['entity'], { icon: IconName; open(id: string): void }> = {
-  task: { icon: 'list-checks', open: openTask },
-};
+import { entities } from '../entities';
 
-export function OutboxRow({ entry }: { entry: OutboxEntry }) {
+export function OutboxRow({ entry, onPress }: { entry: OutboxEntry; onPress: () => void }) {
   const sync = useSync();
   const format = useFormat();
   const { online, retryAt } = useSyncStatus();
   const retry = useAction(() => sync.retryItem(entry.id));
-  const { icon, open } = entities[entry.entity];
+  const { icon } = entities[entry.entity];
 
   function describeSetback(): (string | null)[] {
     if (entry.failed) return [entry.lastError];
@@ -33,7 +29,7 @@ export function OutboxRow({ entry }: { entry: OutboxEntry }) {
         title={entry.title}
         subtitle={entry.subtitle}
         trailing={<Badge label="Waiting" />}
-        onPress={() => open(entry.entityId)}
+        onPress={onPress}
       />
     );
   }
@@ -45,7 +41,7 @@ export function OutboxRow({ entry }: { entry: OutboxEntry }) {
       subtitle={[entry.subtitle, ...describeSetback()].filter(Boolean).join('\n')}
       subtitleTone={entry.failed ? 'bad' : 'third'}
       action={{ label: 'Retry', onPress: retry.run }}
-      onPress={() => open(entry.entityId)}
+      onPress={onPress}
     />
   );
 }

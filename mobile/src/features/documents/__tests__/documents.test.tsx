@@ -1,0 +1,182 @@
+import { aCustomer, aProduct, draftOf, inVan, issue, startDay } from '@vanround/dev/testing';
+import { openApp, pressBack, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
+
+const SALE = { customerId: 'larder', paymentMethod: 'cash', lines: { coffee: '2', bread: '1' } };
+const ORDER = { type: 'order', customerId: 'deli', lines: { coffee: '1' } };
+
+function startSelling() {
+  return startDay({
+    customers: [
+      aCustomer({ id: 'larder', name: 'Corner Larder' }),
+      aCustomer({ id: 'deli', name: 'Quay Deli' }),
+    ],
+    products: [
+      aProduct({ id: 'coffee' }),
+      aProduct({ id: 'bread', name: 'Soda bread', netPrice: '3.00', vatRate: '0' }),
+    ],
+    stock: inVan({ coffee: '10', bread: '10' }),
+  });
+}
+
+describe('the list', () => {
+  async function openList() {
+    const { phone } = await startSelling();
+    await issue(phone, SALE);
+    await issue(phone, ORDER);
+    await draftOf(phone, { type: 'receipt', lines: { bread: '1' } });
+    await openApp(phone, '/documents');
+    await see('Corner Larder');
+  }
+
+  test('is searched by customer', async () => {
+    await openList();
+
+    await typeInto('Search documents', 'quay');
+
+    await seeNo('Corner Larder');
+    await see('Quay Deli');
+  });
+
+  test('is filtered by type', async () => {
+    await openList();
+
+    await tap('Filter by type');
+    await tap('Order');
+
+    await seeNo('Corner Larder');
+    await see('Quay Deli');
+  });
+
+  test('is filtered by state', async () => {
+    await openList();
+
+    await tap('Draft 1');
+
+    await seeNo('Corner Larder');
+    await see('Receipt');
+  });
+
+  test('opens a draft in the editor', async () => {
+    await openList();
+
+    await tap('Receipt');
+
+    await see('Register');
+  });
+});
+
+describe('a sale', () => {
+  async function openSale() {
+    const { phone } = await startSelling();
+    const sale = await issue(phone, SALE);
+    await openApp(phone, `/documents/${sale.id}`);
+  }
+
+  test('sums up each VAT rate', async () => {
+    await openSale();
+
+    await see('Net €20.00 · VAT €4.60');
+    await see('Net €3.00 · VAT €0.00');
+  });
+
+  test('starts a return of only the chosen lines', async () => {
+    await openSale();
+
+    await tap('Return goods');
+    await tap('Soda bread');
+    await tap('Return 1 line');
+
+    await see('Register');
+    await see('Soda bread');
+    await seeNo('Ground coffee');
+  });
+
+  test('is copied to a new draft with its lines', async () => {
+    await openSale();
+
+    await tap('Copy to new draft');
+
+    await see('Register');
+    await see('€27.60');
+  });
+});
+
+test('an order has no goods to return', async () => {
+  const { phone } = await startSelling();
+  const order = await issue(phone, ORDER);
+
+  await openApp(phone, `/documents/${order.id}`);
+
+  await see(order.number);
+  await seeNo('Return goods');
+});
+
+test('Home counts unsent documents', async () => {
+  const { phone } = await startSelling();
+  phone.network.goOffline();
+  await issue(phone, SALE);
+
+  await openApp(phone, '/');
+
+  await see('1 unsent document, waiting for signal');
+});
+
+describe('a customer', () => {
+  test('starts a sale document in their name', async () => {
+    const { phone } = await startSelling();
+    await openApp(phone, '/customers/larder');
+
+    await tap('New sale document');
+    await tap('Delivery note');
+
+    await see('Register');
+    await see('Corner Larder');
+  });
+
+  test('lists only their own documents', async () => {
+    const { phone } = await startSelling();
+    const sale = await issue(phone, SALE);
+    const order = await issue(phone, ORDER);
+
+    await openApp(phone, '/customers/larder');
+
+    await see(sale.number);
+    await seeNo(order.number);
+  });
+});
+
+describe('a sale that the office rejects', () => {
+  async function openAfterRejection(route) {
+    const { phone, office } = await startSelling();
+    await issue(phone, SALE);
+    await phone.syncNow();
+    const [item] = await office.readFeed();
+    await office.reject(item.id, 'Account is on hold');
+    await openApp(phone, route);
+  }
+
+  test('is explained on Home by what no longer counts', async () => {
+    await openAfterRejection('/');
+
+    await see('No longer counted in van stock or cash on hand.');
+  });
+
+  test('needs attention on Sync, with its reason', async () => {
+    await openAfterRejection('/sync');
+
+    await see(/Rejected: Account is on hold/);
+  });
+
+  test('leaves Home once the rep confirms that it was undone', async () => {
+    await openAfterRejection('/');
+    await tap(/^Invoice .* rejected$/);
+
+    await tap('Mark as undone');
+    await tap('It was undone');
+    await see('You marked it as undone.');
+    pressBack();
+
+    await see('Good morning');
+    await seeNo(/rejected/);
+  });
+});

@@ -1,0 +1,43 @@
+import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES, type RegisteredDocument } from '@vanround/domain';
+import { router } from 'expo-router';
+
+import { BandButton } from '@/components/BandButton';
+import { BandHeading } from '@/components/BandHeading';
+import { BandPill } from '@/components/BandPill';
+import { Cluster } from '@/components/Cluster';
+import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
+import { stateLooks } from '@/widgets/documents/documentLooks';
+
+export function DocumentBand({ document }: { document: RegisteredDocument }) {
+  const format = useFormat();
+  const today = useToday();
+  const { type, state, number, customerId, buyer, issueDate, createdAt } = document;
+
+  return (
+    <>
+      <BandHeading
+        overline={DOCUMENT_TYPES[type].label}
+        title={number}
+        subtitle={customerId ? undefined : buyer?.name}
+      />
+      <Cluster>
+        <BandPill label={DOCUMENT_STATE_LABELS[state]} {...stateLooks[state]} />
+        <BandPill label={`${format.relativeDay(issueDate, today)}, ${format.time(createdAt)}`} />
+        {document.stockUnverified && <BandPill icon="wifi-off" label="Stock unverified" />}
+      </Cluster>
+      {customerId && buyer ? (
+        <Cluster>
+          <BandButton
+            link
+            icon="store"
+            label={buyer.name}
+            onPress={() =>
+              router.navigate({ pathname: '/customers/[id]', params: { id: customerId } })
+            }
+          />
+        </Cluster>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,117 @@
+import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES, groupBy } from '@vanround/domain';
+
+import { EmptyState } from '@/components/EmptyState';
+import { FilterChips } from '@/components/FilterChips';
+import { RowList } from '@/components/RowList';
+import { SearchField } from '@/components/SearchField';
+import type { ListSection } from '@/components/SectionedList';
+import type { DocumentSummary } from '@/data/documents/lists';
+import type { DraftSummary } from '@/data/drafts/listDrafts';
+import { useFormat } from '@/hooks/useFormat';
+import { useSync } from '@/hooks/useSync';
+import { useToday } from '@/hooks/useToday';
+import { DocumentRow } from '@/widgets/documents/DocumentRow';
+import { DraftRow } from '@/widgets/documents/DraftRow';
+import { WhenRead } from '@/widgets/WhenRead';
+
+import type { DocumentSearch } from '../useDocumentSearch';
+
+type Listed = DraftSummary | DocumentSummary;
+
+// A document is queued the moment it is registered, so none rests in that state.
+const STATES = ['draft', 'queued', 'sent', 'rejected'] as const;
+
+function renderRow(item: Listed) {
+  if (!('number' in item)) return <DraftRow draft={item} buyerName={item.buyerName} />;
+
+  const { label } = DOCUMENT_TYPES[item.type];
+  const subtitle = item.buyerName ? `${label} · ${item.number}` : item.number;
+  return <DocumentRow document={item} title={item.buyerName ?? label} subtitle={subtitle} />;
+}
+
+export function DocumentList({ search }: { search: DocumentSearch }) {
+  const format = useFormat();
+  const sync = useSync();
+  const today = useToday();
+  const { drafts = [], documents = [], counts } = search.read.data ?? {};
+
+  const sections: ListSection<Listed>[] = [
+    {
+      key: 'drafts',
+      heading: { icon: 'notebook-pen', tone: 'waiting', title: 'Drafts', detail: drafts.length },
+      data: drafts,
+    },
+  ];
+  for (const [day, data] of groupBy(documents, (document) => document.issueDate)) {
+    const title = format.relativeDay(day, today);
+    const tone = day === today ? 'action' : 'neutral';
+    sections.push({
+      key: day,
+      heading: { icon: 'calendar', tone, title, detail: data.length },
+      data,
+    });
+  }
+
+  const stateOptions = [
+    {
+      value: null,
+      label: 'All',
+      count: counts && Object.values(counts).reduce((sum, count) => sum + count),
+    },
+    ...STATES.map((state) => ({
+      value: state,
+      label: DOCUMENT_STATE_LABELS[state],
+      count: counts?.[state],
+    })),
+  ];
+
+  return (
+    <RowList
+      header={
+        <>
+          <SearchField
+            label="Search documents"
+            placeholder="Customer or number"
+            value={search.query}
+            onChangeText={(query) => search.filter({ query })}
+          />
+          <FilterChips
+            options={stateOptions}
+            value={search.state}
+            onChange={(state) => search.filter({ state })}
+          />
+        </>
+      }
+      sections={sections}
+      keyOf={(item) => item.id}
+      renderItem={renderRow}
+      empty={
+        <WhenRead read={search.read} subject="Documents">
+          <NoDocuments search={search} />
+        </WhenRead>
+      }
+      onEndReached={search.showMore}
+      onRefresh={sync.syncNow}
+    />
+  );
+}
+
+function NoDocuments({ search: { read, clear } }: { search: DocumentSearch }) {
+  if (read.data?.isFiltered) {
+    return (
+      <EmptyState
+        icon="search-x"
+        title="No document matches"
+        message="Try part of the name or number, or another type or state."
+        action={{ label: 'Show all documents', onPress: clear }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="file-text"
+      title="No documents yet"
+      message="Start a sale or an order from a customer, or with New document."
+    />
+  );
+}

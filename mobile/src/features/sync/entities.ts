@@ -1,0 +1,13 @@
+import type { IconName } from '@/components/icons';
+import type { OutboxEntry } from '@/data/outbox/reads';
+import { openDocument } from '@/widgets/documents/openDocument';
+import { openTask } from '@/widgets/tasks/openTask';
+
+export const entities: Record<OutboxEntry['entity'], { icon: IconName; open(id: string): void }> = {
+  task: { icon: 'list-checks', open: openTask },
+  document: { icon: 'file-text', open: (id) => openDocument({ id }) },
+};
+
+export function openEntry({ entity, entityId }: OutboxEntry): void {
+  entities[entity].open(entityId);
+}

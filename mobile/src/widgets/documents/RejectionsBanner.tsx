@@ -1,0 +1,31 @@
+import { DOCUMENT_TYPES } from '@vanround/domain';
+import { router } from 'expo-router';
+
+import { Banner } from '@/components/Banner';
+import { readUnsettledRejections } from '@/data/documents/lists';
+import { useRead } from '@/hooks/useRead';
+
+import { openDocument } from './openDocument';
+import { whatNoLongerCounts } from './rejectionCaptions';
+
+/** Explains why the figures beside it differ from what is in the van and the pouch. */
+export function RejectionsBanner() {
+  const rejections = useRead(['unsettledRejections'], readUnsettledRejections).data ?? [];
+  const [first] = rejections;
+  if (!first) return null;
+
+  const isAlone = rejections.length === 1;
+  return (
+    <Banner
+      tone="bad"
+      icon="triangle-alert"
+      title={
+        isAlone
+          ? `${DOCUMENT_TYPES[first.type].label} ${first.number} rejected`
+          : `${rejections.length} documents rejected`
+      }
+      message={whatNoLongerCounts(rejections)}
+      onPress={() => (isAlone ? openDocument(first) : router.navigate('/sync'))}
+    />
+  );
+}

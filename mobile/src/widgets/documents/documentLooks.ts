@@ -1,0 +1,28 @@
+import type { DocumentState, DocumentType } from '@vanround/domain';
+
+import type { IconName } from '@/components/icons';
+import type { Tone } from '@/theme/colors';
+
+export const documentIcons: Record<DocumentType, IconName> = {
+  order: 'clipboard-list',
+  invoice: 'file-text',
+  receipt: 'receipt-text',
+  delivery: 'truck',
+  return: 'undo-2',
+};
+
+export const documentPurposes: Record<DocumentType, string> = {
+  order: 'For delivery on another day',
+  invoice: 'Sell from the van to a business',
+  receipt: 'Sell from the van at gross prices',
+  delivery: 'Hand over goods with a note',
+  return: 'Take back goods without their sale',
+};
+
+export const stateLooks: Record<DocumentState, { icon: IconName; tone: Tone }> = {
+  draft: { icon: 'notebook-pen', tone: 'neutral' },
+  registered: { icon: 'lock-keyhole', tone: 'waiting' },
+  queued: { icon: 'cloud-upload', tone: 'waiting' },
+  sent: { icon: 'cloud-check', tone: 'good' },
+  rejected: { icon: 'circle-x', tone: 'bad' },
+};
