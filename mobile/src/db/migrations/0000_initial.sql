@@ -70,8 +70,7 @@ CREATE TABLE `draftLines` (
 	`qty` text NOT NULL,
 	`discountPct` text NOT NULL,
 	`originLineId` text,
-	`seenTerms` text NOT NULL,
-	`seenPromotions` text NOT NULL,
+	`seenQuote` text NOT NULL,
 	FOREIGN KEY (`draftId`) REFERENCES `drafts`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint

@@ -1,0 +1,26 @@
+import { documentSchema, idsOf, searchTextOf, type RegisteredDocument } from '@vanround/domain';
+
+import { cancelMovements } from '@/data/figures/movements';
+import { defineDataSet } from '@/data/pulling/dataSet';
+import { isOneOf, upsertRows } from '@/db/bulk';
+import type { Db } from '@/db/database';
+
+import { documents } from './tables';
+
+export function saveDocuments(tx: Db, items: RegisteredDocument[]): Promise<void> {
+  const rows = items.map((document) => ({
+    ...document,
+    searchText: searchTextOf(document.number, document.buyer?.name ?? null),
+  }));
+  return upsertRows(tx, documents, rows);
+}
+
+export const documentSet = defineDataSet({
+  name: 'documents',
+  itemSchema: documentSchema,
+  async save(tx, items) {
+    await saveDocuments(tx, items);
+    await cancelMovements(tx, idsOf(items.filter((document) => document.state === 'rejected')));
+  },
+  remove: (tx, ids) => tx.delete(documents).where(isOneOf(documents.id, ids)),
+});

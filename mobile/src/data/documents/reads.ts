@@ -1,0 +1,78 @@
+import {
+  decimal,
+  DOCUMENT_TYPE_NAMES,
+  DOCUMENT_TYPES,
+  groupBy,
+  isStanding,
+  originsOf,
+  quantityLeft,
+  type DocumentLine,
+  type LineOrigin,
+  type RegisteredDocument,
+} from '@vanround/domain';
+import { and, desc, eq, getTableColumns, ne } from 'drizzle-orm';
+
+import { outbox } from '@/data/outbox/tables';
+import { isOneOf } from '@/db/bulk';
+import type { Db } from '@/db/database';
+
+import { isItsFailedItem } from './conditions';
+import { documents } from './tables';
+
+const RECENT_PURCHASES = 5;
+
+const stands = ne(documents.state, 'rejected');
+
+export interface StoredDocument extends RegisteredDocument {
+  undone: boolean;
+  /** Why the server wouldn't take it, while it waits for a Retry. */
+  sendError: string | null;
+}
+
+export async function readDocument(db: Db, id: string): Promise<StoredDocument | null> {
+  const [document] = await db
+    .select({ ...getTableColumns(documents), sendError: outbox.lastError })
+    .from(documents)
+    .leftJoin(outbox, isItsFailedItem)
+    .where(eq(documents.id, id));
+  return document ?? null;
+}
+
+/** Each line of a sale, with what has been returned of it. */
+export async function readOriginsOf(db: Db, sale: RegisteredDocument): Promise<LineOrigin[]> {
+  const returns = await db
+    .select({ lines: documents.lines })
+    .from(documents)
+    .where(and(eq(documents.correctsDocumentId, sale.id), stands));
+  return originsOf(
+    sale.lines,
+    returns.flatMap((earlier) => earlier.lines),
+  );
+}
+
+/** The lines that can still be returned. None for a document that isn't a standing sale. */
+export async function readReturnable(db: Db, saleId: string): Promise<LineOrigin[]> {
+  const sale = await readDocument(db, saleId);
+  if (!sale || !isStanding(sale) || DOCUMENT_TYPES[sale.type].money !== 'charge') return [];
+
+  const origins = await readOriginsOf(db, sale);
+  return origins.filter((origin) => decimal(quantityLeft(origin)).gt(0));
+}
+
+/** What is on the customer's last few sales and orders, with each product's latest quantity. */
+export async function readBoughtLast(
+  db: Db,
+  customerId: string,
+): Promise<Pick<DocumentLine, 'productId' | 'qty'>[]> {
+  const sellingTypes = DOCUMENT_TYPE_NAMES.filter((type) => DOCUMENT_TYPES[type].lines === 'sold');
+  const purchases = await db
+    .select({ lines: documents.lines })
+    .from(documents)
+    .where(and(eq(documents.customerId, customerId), isOneOf(documents.type, sellingTypes), stands))
+    .orderBy(desc(documents.issueDate), desc(documents.createdAt))
+    .limit(RECENT_PURCHASES);
+
+  const paidLines = purchases.flatMap(({ lines }) => lines).filter((line) => !line.isFree);
+  const byProduct = groupBy(paidLines, (line) => line.productId);
+  return [...byProduct].map(([productId, [latest]]) => ({ productId, qty: latest.qty }));
+}

@@ -1,0 +1,54 @@
+import type {
+  Approval,
+  Buyer,
+  DocumentLine,
+  DocumentType,
+  PaymentMethod,
+  PriceMode,
+  RegisteredDocument,
+} from '@vanround/domain';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** Registered documents. Each holds its own copy of the buyer and the lines, which never change. */
+export const documents = sqliteTable(
+  'documents',
+  {
+    id: text().primaryKey(),
+    number: text().notNull(),
+    type: text().$type<DocumentType>().notNull(),
+    state: text().$type<RegisteredDocument['state']>().notNull(),
+    rejectReason: text(),
+    /** After a rejection, the rep has confirmed that the goods and the money went back. */
+    undone: integer({ mode: 'boolean' }).notNull().default(false),
+    customerId: text(),
+    buyer: text({ mode: 'json' }).$type<Buyer>(),
+    warehouseId: text().notNull(),
+    priceMode: text().$type<PriceMode>().notNull(),
+    paymentMethod: text().$type<PaymentMethod>().notNull(),
+    fiscalised: integer({ mode: 'boolean' }).notNull(),
+    stockUnverified: integer({ mode: 'boolean' }).notNull(),
+    createdAt: text().notNull(),
+    issueDate: text().notNull(),
+    dueDate: text(),
+    deliveryDate: text(),
+    correctsDocumentId: text(),
+    correctsNumber: text(),
+    replacesDocumentId: text(),
+    totalNet: text().notNull(),
+    totalVat: text().notNull(),
+    totalGross: text().notNull(),
+    /** The number and the buyer's name, without case or accents. */
+    searchText: text().notNull(),
+    note: text().notNull(),
+    approvals: text({ mode: 'json' }).$type<Approval[]>().notNull(),
+    // Last, because SQLite has to read through a long value to reach the columns after it.
+    lines: text({ mode: 'json' }).$type<DocumentLine[]>().notNull(),
+  },
+  (table) => [
+    index('documentsByDate').on(table.issueDate, table.createdAt),
+    index('documentsByCustomer').on(table.customerId, table.issueDate, table.createdAt),
+    index('documentsByState').on(table.state, table.issueDate, table.createdAt),
+    index('documentsBySale').on(table.correctsDocumentId),
+    index('documentsByReplaced').on(table.replacesDocumentId),
+  ],
+);

@@ -1,0 +1,100 @@
+import {
+  decimal,
+  DOCUMENT_LIMITS,
+  toQuantity,
+  type Decimal,
+  type DocumentLine,
+  type LineOrigin,
+} from '@vanround/domain';
+import { and, eq } from 'drizzle-orm';
+
+import { readToday } from '@/data/account/today';
+import type { Store } from '@/data/store';
+import type { Db } from '@/db/database';
+
+import { checkQuantity, fitsOrigin } from './quantities';
+import { lineAtEarlierPrice, lineAtTodaysPrice, readQuotes, type LineChoice } from './quotes';
+import { refuse } from './refuse';
+import { readHeader, readSource } from './stored';
+import { draftLines, type DraftHeader } from './tables';
+import type { LineRefusal } from './types';
+
+interface Addition {
+  draftId: string;
+  productId: string;
+  qty?: Decimal;
+}
+
+type AddedLine = Pick<DocumentLine, 'id' | 'name' | 'qty' | 'unit' | 'weighted'>;
+
+/** A line that the product could go on, still without a quantity. */
+interface Place {
+  blank: LineChoice;
+  origin?: LineOrigin;
+}
+
+/** On the return of a sale, each of the sale's lines of that product. Otherwise one, at today's price. */
+async function readPlaces(
+  tx: Db,
+  header: DraftHeader,
+  productId: string,
+  now: Date,
+): Promise<Place[]> {
+  if (header.correctsDocumentId) {
+    const sale = await readSource(tx, header);
+    return [...(sale?.origins.values() ?? [])]
+      .filter((origin) => origin.line.productId === productId)
+      .map((origin) => ({ origin, blank: lineAtEarlierPrice(origin.line, '0') }));
+  }
+  const today = await readToday(tx, now);
+  const products = await readQuotes(tx, {
+    productIds: [productId],
+    customerId: header.customerId,
+    today,
+  });
+  return [...products.values()].map(({ quote }) => ({ blank: lineAtTodaysPrice(quote, '0') }));
+}
+
+/** Adds a line for the product, or raises the quantity of the one that it has. */
+export function addProduct(
+  store: Store,
+  { draftId, productId, qty: added = '1' }: Addition,
+): Promise<{ ok: true; line: AddedLine } | LineRefusal> {
+  return store.write(async (tx) => {
+    const header = await readHeader(tx, draftId);
+    const isOnDraft = eq(draftLines.draftId, draftId);
+    const present = await tx
+      .select()
+      .from(draftLines)
+      .where(and(isOnDraft, eq(draftLines.productId, productId)));
+
+    const places = await readPlaces(tx, header, productId, store.clock.now());
+    const options = places.map(({ blank, origin }) => {
+      const existing = present.find((line) => line.originLineId === blank.originLineId);
+      const qty = toQuantity(decimal(added).plus(existing?.qty ?? '0'));
+      return { blank, origin, existing, qty };
+    });
+    const option =
+      options.find(({ qty, origin }) => origin && fitsOrigin(qty, origin)) ?? options[0];
+    if (!option) {
+      return header.correctsDocumentId
+        ? refuse('notOnSale', 'This product was not on the sale')
+        : refuse('unknownProduct', 'The office has withdrawn this product');
+    }
+
+    const { blank, origin, existing, qty } = option;
+    const { name, unit, weighted } = blank.seenQuote.terms;
+    const refusal = checkQuantity(qty, { weighted }, origin);
+    if (refusal) return refusal;
+
+    const id = existing?.id ?? store.newId();
+    if (existing) {
+      await tx.update(draftLines).set({ qty }).where(eq(draftLines.id, id));
+    } else if ((await tx.$count(draftLines, isOnDraft)) < DOCUMENT_LIMITS.lines) {
+      await tx.insert(draftLines).values({ ...blank, id, draftId, qty });
+    } else {
+      return refuse('tooManyLines', 'A document holds up to 1,000 lines');
+    }
+    return { ok: true, line: { id, name, qty, unit, weighted } };
+  });
+}

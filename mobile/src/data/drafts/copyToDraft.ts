@@ -1,0 +1,114 @@
+import { byId, groupBy, sum, toQuantity, type RegisteredDocument } from '@vanround/domain';
+import { and, eq } from 'drizzle-orm';
+
+import { readToday } from '@/data/account/today';
+import { isUnsettledRejection } from '@/data/documents/conditions';
+import { readDocument } from '@/data/documents/reads';
+import { documents } from '@/data/documents/tables';
+import type { Store } from '@/data/store';
+import type { Db } from '@/db/database';
+
+import {
+  lineAtEarlierPrice,
+  lineAtTodaysPrice,
+  quoteFrom,
+  readQuotes,
+  type LineChoice,
+} from './quotes';
+import { insertDraft } from './startDraft';
+import { drafts } from './tables';
+
+/** The copy of a return is priced from the sale, and held to what is left of it, like any return. */
+async function linesFromSale(
+  tx: Db,
+  { lines }: RegisteredDocument,
+  saleId: string,
+): Promise<LineChoice[]> {
+  const soldLines = byId((await readDocument(tx, saleId))?.lines ?? []);
+  return lines.flatMap(({ correctsLineId, qty }) => {
+    const sold = soldLines.get(correctsLineId ?? '');
+    return sold ? lineAtEarlierPrice(sold, qty) : [];
+  });
+}
+
+/** One line a product. Free goods are left for today's promotions to add. */
+async function linesForToday(
+  tx: Db,
+  original: RegisteredDocument,
+  now: Date,
+): Promise<LineChoice[]> {
+  const paidLines = original.lines.filter((line) => !line.isFree);
+  const byProduct = groupBy(paidLines, (line) => line.productId);
+  const products = await readQuotes(tx, {
+    productIds: [...byProduct.keys()],
+    customerId: original.customerId,
+    today: await readToday(tx, now),
+  });
+
+  return [...byProduct].map(([productId, lines]) => {
+    const [first] = lines;
+    // A product deleted since stays on the copy, where the rep is told about it.
+    const quote = products.get(productId)?.quote ?? quoteFrom(first);
+    return lineAtTodaysPrice(
+      quote,
+      toQuantity(sum(lines.map((line) => line.qty))),
+      first.discountPct,
+    );
+  });
+}
+
+async function draftReplacement(tx: Db, store: Store, rejected: RegisteredDocument) {
+  const [begun] = await tx.select().from(drafts).where(eq(drafts.replacesDocumentId, rejected.id));
+  if (begun) return begun.id;
+
+  const { id, buyer, note, approvals, deliveryDate, correctsDocumentId } = rejected;
+  const lines = correctsDocumentId
+    ? await linesFromSale(tx, rejected, correctsDocumentId)
+    : rejected.lines.map((line) => lineAtEarlierPrice(line, line.qty));
+  const opening = {
+    ...sameDeal(rejected),
+    replacesDocumentId: id,
+    buyer,
+    note,
+    approvals,
+    deliveryDate,
+  };
+  return insertDraft(tx, store, opening, lines);
+}
+
+async function draftRepeat(tx: Db, store: Store, original: RegisteredDocument) {
+  const { customerId, correctsDocumentId } = original;
+  const lines = correctsDocumentId
+    ? await linesFromSale(tx, original, correctsDocumentId)
+    : await linesForToday(tx, original, store.clock.now());
+  // A new sale needs the customer to be listed still, so their old details don't come along.
+  const buyer = customerId && !correctsDocumentId ? null : original.buyer;
+  return insertDraft(tx, store, { ...sameDeal(original), buyer }, lines);
+}
+
+function sameDeal({
+  type,
+  customerId,
+  priceMode,
+  paymentMethod,
+  correctsDocumentId,
+}: RegisteredDocument) {
+  return { type, customerId, priceMode, paymentMethod, correctsDocumentId };
+}
+
+/**
+ * Returns the id of a draft like the document. The copy of a rejected one takes its place, once, at
+ * the same prices. Any other copy is new business at today's prices.
+ */
+export function copyToDraft(store: Store, documentId: string): Promise<string> {
+  return store.write(async (tx) => {
+    const original = await readDocument(tx, documentId);
+    if (!original) throw new Error('This document is no longer on the phone');
+
+    const unsettled = await tx.$count(
+      documents,
+      and(eq(documents.id, documentId), isUnsettledRejection),
+    );
+    return unsettled > 0 ? draftReplacement(tx, store, original) : draftRepeat(tx, store, original);
+  });
+}

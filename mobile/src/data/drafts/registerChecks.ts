@@ -1,0 +1,97 @@
+import {
+  decimal,
+  DOCUMENT_TYPES,
+  findBuyerProblem,
+  findRefundProblem,
+  findShortages,
+  isCashRefund,
+  isStanding,
+  type CalendarDate,
+} from '@vanround/domain';
+
+import { readCashOnHand } from '@/data/account/reads';
+import { readDocument } from '@/data/documents/reads';
+import type { Db } from '@/db/database';
+
+import { refuse } from './refuse';
+import type { Draft, RegisterRefusal } from './types';
+
+type Verdict = RegisterRefusal | null;
+
+const REFUND_PROBLEMS = {
+  saleUnpaid:
+    'The sale is not paid yet, so this return lowers the debt. Choose Transfer or Credit.',
+  notEnoughCash: 'The refund is more than your cash on hand',
+};
+
+function checkHeader(draft: Draft, today: CalendarDate): Verdict {
+  const buyerProblem = findBuyerProblem(draft);
+  if (buyerProblem) return refuse('buyer', buyerProblem);
+  if (draft.customerId && !draft.buyer) {
+    return refuse('buyer', 'This customer is no longer on your list. Choose another.');
+  }
+  if (draft.deliveryDate && draft.deliveryDate < today) {
+    return refuse('deliveryDate', 'The delivery date has passed. Choose a new one.');
+  }
+  return null;
+}
+
+function checkLines({ lines, priceChange }: Draft): Verdict {
+  if (lines.length === 0) return refuse('noLines', 'Add at least one line');
+
+  for (const { name, qty, maxQty, isDiscontinued } of lines) {
+    if (isDiscontinued) {
+      return refuse('productGone', `The office has withdrawn ${name}. Remove its line.`);
+    }
+    if (maxQty !== null && decimal(qty).gt(maxQty)) {
+      return refuse(
+        'tooMuchReturned',
+        `${name} has been returned since: ${maxQty} left to return.`,
+      );
+    }
+  }
+  return priceChange && refuse('pricesChanged', 'Prices have changed since you began this draft');
+}
+
+/** What is wrong with the draft itself, whatever the stock and the cash are. */
+export function checkDraft(draft: Draft, today: CalendarDate): Verdict {
+  return checkLines(draft) ?? checkHeader(draft, today);
+}
+
+export function needsStockCheck({ type }: Pick<Draft, 'type'>): boolean {
+  return DOCUMENT_TYPES[type].stock === 'down';
+}
+
+export function checkStock(draft: Draft, stockUnverified: boolean): Verdict {
+  if (!needsStockCheck(draft)) return null;
+
+  const stock = new Map(draft.lines.map((line) => [line.productId, line.inVan]));
+  const shortages = findShortages(draft.lines, stock);
+  if (shortages.length === 0) return null;
+  return { ...refuse('shortage', 'There is not enough in the van'), shortages, stockUnverified };
+}
+
+export async function checkReturn(db: Db, draft: Draft): Promise<Verdict> {
+  const saleId = draft.correctsDocumentId;
+  if (saleId) {
+    const sale = await readDocument(db, saleId);
+    if (!sale || !isStanding(sale)) {
+      return refuse(
+        'saleRejected',
+        'The office rejected the sale, so nothing can be returned from it',
+      );
+    }
+  }
+  if (!isCashRefund(draft)) return null;
+
+  const problem = findRefundProblem(draft, {
+    cashOnHand: await readCashOnHand(db),
+    owedOnSale: draft.customer?.openItems.find((item) => item.id === saleId)?.amount ?? '0',
+  });
+  return problem && refuse(problem, REFUND_PROBLEMS[problem]);
+}
+
+export function checkPin({ missingApprovals: requests }: Draft): Verdict {
+  if (requests.length === 0) return null;
+  return { ...refuse('pinNeeded', 'This needs the admin PIN'), requests };
+}

@@ -1,0 +1,44 @@
+import { originsOf, type LineOrigin } from '@vanround/domain';
+import { eq } from 'drizzle-orm';
+
+import { readDocument, readOriginsOf, type StoredDocument } from '@/data/documents/reads';
+import type { Db } from '@/db/database';
+
+import { draftLines, drafts, type DraftHeader, type StoredLine } from './tables';
+
+export async function findHeader(db: Db, draftId: string): Promise<DraftHeader | null> {
+  const [header] = await db.select().from(drafts).where(eq(drafts.id, draftId));
+  return header ?? null;
+}
+
+export async function readHeader(db: Db, draftId: string): Promise<DraftHeader> {
+  const header = await findHeader(db, draftId);
+  if (!header) throw new Error('This draft has been registered or deleted');
+  return header;
+}
+
+export async function readStoredLines(db: Db, draftId: string): Promise<StoredLine[]> {
+  return db
+    .select()
+    .from(draftLines)
+    .where(eq(draftLines.draftId, draftId))
+    .orderBy(draftLines.position);
+}
+
+/** The sale that a draft returns from, or else the rejected document that it replaces. */
+export interface Source {
+  document: StoredDocument;
+  /** By the id of the earlier line. */
+  origins: Map<string | null, LineOrigin>;
+}
+
+export async function readSource(db: Db, header: DraftHeader): Promise<Source | null> {
+  const sourceId = header.correctsDocumentId ?? header.replacesDocumentId;
+  const document = sourceId === null ? null : await readDocument(db, sourceId);
+  if (!document) return null;
+
+  const origins = header.correctsDocumentId
+    ? await readOriginsOf(db, document)
+    : originsOf(document.lines, []);
+  return { document, origins: new Map(origins.map((origin) => [origin.line.id, origin])) };
+}
