@@ -1,3 +1,5 @@
+import { pbkdf2Sync } from 'node:crypto';
+
 import { accountSchema } from '@vanround/domain';
 import { expect, test } from 'vitest';
 
@@ -20,6 +22,25 @@ test('changing one setting keeps the others', async () => {
   await office.patch('/erp/settings', { notDoneReasons: ['Flooded'] });
   const { company } = (await (await signIn()).get('/account')).body;
   expect(company).toMatchObject({ name: 'Acme Foods', notDoneReasons: ['Flooded'] });
+});
+
+async function setPin({ office, signIn }, adminPin) {
+  await office.patch('/erp/settings', { adminPin });
+  return (await (await signIn()).get('/account')).body.adminPinHash;
+}
+
+test('the admin PIN reaches the phone as a salted hash', async () => {
+  const { salt, iterations, hash } = await setPin(await addCompany(), '246810');
+  expect(
+    pbkdf2Sync('246810', Buffer.from(salt, 'hex'), iterations, 32, 'sha256').toString('hex'),
+  ).toBe(hash);
+});
+
+test('the hash changes only when the PIN does', async () => {
+  const company = await addCompany();
+  const first = await setPin(company, '246810');
+  expect(await setPin(company, '246810')).toEqual(first);
+  expect(await setPin(company, '135790')).not.toEqual(first);
 });
 
 test('a device gets the same series code each time it asks', async () => {

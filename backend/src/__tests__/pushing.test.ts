@@ -1,13 +1,25 @@
-import { customerSchema, planSchema, taskSchema } from '@vanround/domain';
+import { customerSchema, planSchema, productSchema, taskSchema } from '@vanround/domain';
 import { describe, expect, test } from 'vitest';
 
 import { startBackend } from './support/backend';
-import { aCustomer, aPlan, aTask, aUser } from './support/builders';
+import { aCustomer, aPlan, aProduct, aTask, aUser } from './support/builders';
 
 const { addCompany } = await startBackend();
 
+const threeColas = {
+  id: 'm1',
+  name: 'Three colas',
+  requiredItems: [{ productId: 'cola', qty: '3' }],
+  rewardType: 'percent',
+  rewardValue: '10',
+  rewardProductId: null,
+  validFrom: '2027-01-01',
+  validTo: '2027-01-31',
+};
+
 test.each([
   ['customers', aCustomer(), customerSchema, { address: '', creditLimit: '0.00', routeDay: null }],
+  ['products', aProduct(), productSchema, { sku: 'cola', costPrice: '0.00', barcodes: [] }],
   ['plans', aPlan(), planSchema, { note: '', endDate: aPlan().startDate }],
   ['tasks', aTask(), taskSchema, { state: 'open', checklist: [], notes: '' }],
 ])('new %s get a default for each field left out', async (set, item, schema, defaults) => {
@@ -60,6 +72,31 @@ test('any text comes back as it was pushed', async () => {
   expect((await (await signIn()).pull('customers')).items).toMatchObject([customer]);
 });
 
+test('prices keep two places or all that they have, and rates need none', async () => {
+  const { office, signIn } = await addCompany();
+  await office.push(
+    'products',
+    aProduct({ netPrice: '100', costPrice: '1.0050', vatRate: '20.00' }),
+  );
+  expect((await (await signIn()).pull('products')).items).toMatchObject([
+    { netPrice: '100.00', costPrice: '1.005', vatRate: '20' },
+  ]);
+});
+
+test('a rebate rule is pulled with the prices', async () => {
+  const { office, signIn } = await addCompany();
+  const rule = { id: 'r1', rebateGroupId: 'pubs', categoryId: 'drinks', percent: '7.5' };
+  await office.push('rebate-rules', rule);
+  expect((await (await signIn()).pull('prices')).items).toEqual([{ ...rule, productId: null }]);
+});
+
+test('a promotion is pulled as it was pushed', async () => {
+  const { office, signIn } = await addCompany();
+  await office.push('products', aProduct());
+  await office.push('promotions', threeColas);
+  expect((await (await signIn()).pull('promotions')).items).toEqual([threeColas]);
+});
+
 describe('a refused batch', () => {
   test('names each bad item and field', async () => {
     const { office } = await addCompany();
@@ -83,6 +120,11 @@ describe('a refused batch', () => {
       set: 'customers',
       items: [aCustomer(), aCustomer()],
       reason: 'items.1.id: "c1" appears twice.',
+    },
+    {
+      set: 'promotions',
+      items: [threeColas],
+      reason: 'items.0.requiredItems: There is no product "cola".',
     },
     {
       set: 'tasks',

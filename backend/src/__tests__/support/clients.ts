@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export function httpClient(url, token?) {
+export function httpClient(url, token?, fixedHeaders = {}) {
   async function send(method, path, text?, headers = {}) {
     const reply = await fetch(url + path, {
       method,
@@ -8,6 +8,7 @@ export function httpClient(url, token?) {
       headers: {
         'content-type': 'application/json',
         ...(token && { authorization: `Bearer ${token}` }),
+        ...fixedHeaders,
         ...headers,
       },
     });
@@ -40,12 +41,15 @@ export function officeClient(url, erpKey) {
     push: (set, ...items) => http.post(`/erp/${set}`, { items }).then(bodyOf),
     delete: (set, ...deleted) => http.post(`/erp/${set}`, { deleted }).then(bodyOf),
     feed: async () => bodyOf(await http.get('/erp/feed')).items,
+    accept: (item) => http.post(`/erp/feed/${item.id}/accept`),
+    reject: (item, reason = 'Not allowed') => http.post(`/erp/feed/${item.id}/reject`, { reason }),
   };
 }
 
 export function phoneClient(url, token) {
-  const http = httpClient(url, token);
+  const http = httpClient(url, token, { 'vanround-device': randomUUID() });
   const cursors = {};
+  let sequence = 0;
 
   return {
     ...http,
@@ -55,6 +59,7 @@ export function phoneClient(url, token) {
       cursors[set] = page.next;
       return { ...page, ids: page.items.map((item) => item.id) };
     },
+    sendItem: (path, body) => http.post(path, body, { 'vanround-sequence': ++sequence }),
     changeTask: (id, change) =>
       http.patch(`/tasks/${encodeURIComponent(id)}`, { changeId: randomUUID(), ...change }),
   };
