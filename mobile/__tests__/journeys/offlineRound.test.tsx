@@ -34,7 +34,7 @@ test('tasks finished offline survive a restart and reach the office once each, i
   await restartApp(phone);
   await see('3 unsent items, waiting for signal');
   phone.network.goOnline();
-  await see('No unsent items');
+  await see('No unsent documents');
 
   expect(await office.readFeed()).toMatchObject([
     {
