@@ -38,16 +38,28 @@ export async function readDocument(db: Db, id: string): Promise<StoredDocument |
   return document ?? null;
 }
 
-/** Each line of a sale, with what has been returned of it. */
-export async function readOriginsOf(db: Db, sale: RegisteredDocument): Promise<LineOrigin[]> {
+/** What was returned from a sale before its rejection counts against the copy that replaced it. */
+async function readReturnedLines(db: Db, sale: RegisteredDocument): Promise<DocumentLine[]> {
   const returns = await db
     .select({ lines: documents.lines })
     .from(documents)
     .where(and(eq(documents.correctsDocumentId, sale.id), stands));
-  return originsOf(
-    sale.lines,
-    returns.flatMap((earlier) => earlier.lines),
-  );
+
+  const replaced = sale.replacesDocumentId && (await readDocument(db, sale.replacesDocumentId));
+  const earlier = replaced ? await readReturnedLines(db, replaced) : [];
+  const carriedOver = earlier.map((returned) => {
+    const { productId, isFree } = returned;
+    const copied = sale.lines.find(
+      (line) => line.productId === productId && line.isFree === isFree,
+    );
+    return { ...returned, correctsLineId: copied?.id ?? null };
+  });
+  return [...carriedOver, ...returns.flatMap(({ lines }) => lines)];
+}
+
+/** Each line of a sale, with what has been returned of it. */
+export async function readOriginsOf(db: Db, sale: RegisteredDocument): Promise<LineOrigin[]> {
+  return originsOf(sale.lines, await readReturnedLines(db, sale));
 }
 
 /** The lines that can still be returned. None for a document that isn't a standing sale. */

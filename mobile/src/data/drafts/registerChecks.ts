@@ -7,6 +7,8 @@ import {
   isCashRefund,
   isStanding,
   type CalendarDate,
+  type Decimal,
+  type RegisteredDocument,
 } from '@vanround/domain';
 
 import { readCashOnHand } from '@/data/account/reads';
@@ -71,22 +73,27 @@ export function checkStock(draft: Draft, stockUnverified: boolean): Verdict {
   return { ...refuse('shortage', 'There is not enough in the van'), shortages, stockUnverified };
 }
 
+function amountOwedOn(sale: RegisteredDocument, customer: Draft['customer']): Decimal {
+  if (sale.paymentMethod === 'cash') return '0';
+  // Once the customer has left the phone, nothing shows that they paid.
+  if (!customer) return sale.totalGross;
+  return customer.openItems.find((item) => item.id === sale.id)?.amount ?? '0';
+}
+
 export async function checkReturn(db: Db, draft: Draft): Promise<Verdict> {
   const saleId = draft.correctsDocumentId;
-  if (saleId) {
-    const sale = await readDocument(db, saleId);
-    if (!sale || !isStanding(sale)) {
-      return refuse(
-        'saleRejected',
-        'The office rejected the sale, so nothing can be returned from it',
-      );
-    }
+  const sale = saleId === null ? null : await readDocument(db, saleId);
+  if (saleId !== null && !(sale && isStanding(sale))) {
+    return refuse(
+      'saleRejected',
+      'The office rejected the sale, so nothing can be returned from it',
+    );
   }
   if (!isCashRefund(draft)) return null;
 
   const problem = findRefundProblem(draft, {
     cashOnHand: await readCashOnHand(db),
-    owedOnSale: draft.customer?.openItems.find((item) => item.id === saleId)?.amount ?? '0',
+    owedOnSale: sale ? amountOwedOn(sale, draft.customer) : '0',
   });
   return problem && refuse(problem, REFUND_PROBLEMS[problem]);
 }
