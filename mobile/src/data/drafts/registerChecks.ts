@@ -10,12 +10,15 @@ import {
   type Decimal,
   type RegisteredDocument,
 } from '@vanround/domain';
+import { eq } from 'drizzle-orm';
 
 import { readCashOnHand } from '@/data/account/reads';
 import { readDocument } from '@/data/documents/reads';
 import type { Db } from '@/db/database';
 
 import { refuse } from './refuse';
+import { findHeader } from './stored';
+import { draftLines } from './tables';
 import type { Draft, RegisterRefusal } from './types';
 
 type Verdict = RegisterRefusal | null;
@@ -62,6 +65,13 @@ export function checkDraft(draft: Draft, today: CalendarDate): Verdict {
 
 export function needsStockCheck({ type }: Pick<Draft, 'type'>): boolean {
   return DOCUMENT_TYPES[type].stock === 'down';
+}
+
+/** A draft that still lacks its buyer or its lines is refused without waiting for the network. */
+export async function isWorthRefreshingStock(db: Db, draftId: string): Promise<boolean> {
+  const header = await findHeader(db, draftId);
+  if (!header || !needsStockCheck(header) || findBuyerProblem(header)) return false;
+  return (await db.$count(draftLines, eq(draftLines.draftId, draftId))) > 0;
 }
 
 export function checkStock(draft: Draft, stockUnverified: boolean): Verdict {

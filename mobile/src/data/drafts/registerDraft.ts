@@ -21,7 +21,14 @@ import type { Db } from '@/db/database';
 
 import { readDraft } from './readDraft';
 import { refuse } from './refuse';
-import { checkDraft, checkPin, checkReturn, checkStock, needsStockCheck } from './registerChecks';
+import {
+  checkDraft,
+  checkPin,
+  checkReturn,
+  checkStock,
+  isWorthRefreshingStock,
+  needsStockCheck,
+} from './registerChecks';
 import { drafts } from './tables';
 import type { Draft, RegisterRefusal } from './types';
 
@@ -95,13 +102,14 @@ async function register(
   tx: Db,
   store: Store,
   draftId: string,
-  stockUnverified: boolean,
+  isStockFresh: boolean,
 ): Promise<Registration> {
   const now = store.clock.now();
   const today = await readToday(tx, now);
   const draft = await readDraft(tx, draftId, today);
   if (!draft) return readEarlierAnswer(tx, draftId);
 
+  const stockUnverified = needsStockCheck(draft) && !isStockFresh;
   const refusal =
     checkDraft(draft, today) ??
     checkStock(draft, stockUnverified) ??
@@ -127,13 +135,7 @@ export async function registerDraft(
   draftId: string,
   refreshStock: () => Promise<{ ok: boolean }>,
 ): Promise<Registration> {
-  const today = await readToday(store.db, store.clock.now());
-  const draft = await readDraft(store.db, draftId, today);
-
-  // What the rep can put right at once doesn't wait for the network.
-  const refusal = draft && checkDraft(draft, today);
-  if (refusal) return refusal;
-
-  const stockUnverified = draft !== null && needsStockCheck(draft) && !(await refreshStock()).ok;
-  return store.write((tx) => register(tx, store, draftId, stockUnverified));
+  const isStockFresh =
+    (await isWorthRefreshingStock(store.db, draftId)) && (await refreshStock()).ok;
+  return store.write((tx) => register(tx, store, draftId, isStockFresh));
 }
