@@ -12,6 +12,6 @@ function figuresMovedBy({ type, paymentMethod }: Rejected): string[] {
 /** "No longer counted in van stock or cash on hand." */
 export function whatNoLongerCounts(documents: readonly Rejected[]): string {
   const figures = distinct(documents.flatMap(figuresMovedBy));
-  if (figures.length === 0) return 'Nothing will be delivered.';
+  if (figures.length === 0) return 'What was ordered won’t be delivered.';
   return `No longer counted in ${figures.join(' or ')}.`;
 }

@@ -1,14 +1,11 @@
-import { StyleSheet, View } from 'react-native';
-
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeading } from '@/components/SectionHeading';
-import { spacing } from '@/theme/metrics';
 
 export function EmptyOutbox() {
   return (
-    <View style={styles.section}>
+    <>
       <SectionHeading icon="cloud-upload" title="Outbox" detail={0} />
       <RowGroup>
         <Row
@@ -17,10 +14,6 @@ export function EmptyOutbox() {
           subtitle="Work done without signal waits here"
         />
       </RowGroup>
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  section: { gap: spacing.md, paddingTop: spacing.md },
-});

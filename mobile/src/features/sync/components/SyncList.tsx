@@ -15,15 +15,21 @@ import { EmptyOutbox } from './EmptyOutbox';
 import { OutboxRow } from './OutboxRow';
 import { RejectedRow } from './RejectedRow';
 
-async function readSections(db: Db): Promise<ListSection<OutboxEntry | DocumentSummary>[]> {
+async function readUnfinished(db: Db) {
   const entries = await readOutbox(db);
-  const waiting = entries.filter((entry) => !entry.failed);
-  const stuck = [
-    ...entries.filter((entry) => entry.failed),
-    ...(await readUnsettledRejections(db)),
-  ];
+  const failed = entries.filter((entry) => entry.failed);
 
-  return [
+  return {
+    stuck: [...failed, ...(await readUnsettledRejections(db))],
+    waiting: entries.filter((entry) => !entry.failed),
+  };
+}
+
+export function SyncList({ onPressEntry }: { onPressEntry: (entry: OutboxEntry) => void }) {
+  const read = useRead(['unfinished'], readUnfinished);
+  const { stuck = [], waiting = [] } = read.data ?? {};
+
+  const sections: ListSection<OutboxEntry | DocumentSummary>[] = [
     {
       key: 'stuck',
       heading: {
@@ -40,15 +46,11 @@ async function readSections(db: Db): Promise<ListSection<OutboxEntry | DocumentS
       data: waiting,
     },
   ];
-}
-
-export function SyncList({ onPressEntry }: { onPressEntry: (entry: OutboxEntry) => void }) {
-  const read = useRead(['syncSections'], readSections);
 
   return (
     <RowList
       header={<FromTheOffice />}
-      sections={read.data ?? []}
+      sections={sections}
       keyOf={(item) => item.id}
       renderItem={(item) =>
         'entity' in item ? (
@@ -57,10 +59,13 @@ export function SyncList({ onPressEntry }: { onPressEntry: (entry: OutboxEntry) 
           <RejectedRow document={item} />
         )
       }
-      empty={
-        <WhenRead read={read} subject="The outbox">
-          <EmptyOutbox />
-        </WhenRead>
+      empty={null}
+      footer={
+        waiting.length === 0 && (
+          <WhenRead read={read} subject="The outbox">
+            <EmptyOutbox />
+          </WhenRead>
+        )
       }
     />
   );
