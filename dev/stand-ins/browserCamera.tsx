@@ -20,7 +20,7 @@ async function readProductLabel(db: Db) {
     .select({ name: products.name, code: barcodes.code })
     .from(barcodes)
     .innerJoin(products, eq(products.id, barcodes.productId))
-    .orderBy(products.searchText)
+    .orderBy(barcodes.code)
     .limit(1);
 }
 

@@ -20,7 +20,7 @@ test('a task finished without signal reaches the office when the signal returns'
 
   await rep.regainSignal();
 
-  await expect(rep.text('No unsent items')).toBeVisible();
+  await expect(rep.text('No unsent documents')).toBeVisible();
   expect((await office.readFeed()).at(-1)?.body).toMatchObject({
     title: 'Collect overdue invoice',
     state: 'done',

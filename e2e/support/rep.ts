@@ -30,6 +30,26 @@ export function repOn(page: Page) {
     while (!(await button('Settings').isVisible())) await tap('Back');
   }
 
+  async function openCustomer(name: string) {
+    await tap('Customers');
+    await type('Search customers', name);
+    await tap(new RegExp(name));
+  }
+
+  async function startSale(customer: string, documentType: string) {
+    await openCustomer(customer);
+    await tap('New sale document');
+    await page.getByRole('dialog').getByText(documentType, { exact: true }).click();
+  }
+
+  async function addProduct(name: string, quantity: number) {
+    await tap('Add product');
+    await type('Search products', name);
+    await tap(`Add ${name}`);
+    for (let added = 1; added < quantity; added++) await tap(`One more ${name}`);
+    await tap('Done');
+  }
+
   return {
     button,
     field,
@@ -39,6 +59,9 @@ export function repOn(page: Page) {
     tick: (name: Name) => page.getByRole('checkbox', { name }).click(),
     signIn,
     goHome,
+    openCustomer,
+    startSale,
+    addProduct,
     loseSignal: () => page.context().setOffline(true),
     regainSignal: () => page.context().setOffline(false),
     restartApp: () => page.goto('/'),
