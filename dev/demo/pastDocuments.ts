@@ -20,13 +20,11 @@ import { inTurn } from './visits';
 
 type Deal = Pick<SentDocument, 'type' | 'paymentMethod'>;
 
-const ORDER: Deal = { type: 'order', paymentMethod: 'credit' };
-
 /** What comes of each kind of visit. The others end without a document. */
 const DEALS: Record<string, Deal> = {
   'Deliver and collect payment': { type: 'receipt', paymentMethod: 'cash' },
   'Restock shelves': { type: 'invoice', paymentMethod: 'cash' },
-  'Review the standing order': ORDER,
+  'Review the standing order': { type: 'order', paymentMethod: 'credit' },
   'Check chiller and take order': { type: 'invoice', paymentMethod: 'credit' },
   'Set up seasonal display': { type: 'delivery', paymentMethod: 'transfer' },
 };
@@ -64,7 +62,7 @@ export function documentsMadeAt(
 
 function dealAt(visit: PastVisit, customer: ErpCustomer): Deal | undefined {
   if (outcomeOf(visit).state !== 'done') return undefined;
-  if (customer.id === CUSTOMER_ON_HOLD) return ORDER;
+  if (customer.id === CUSTOMER_ON_HOLD) return undefined;
   const deal = DEALS[visit.task.title];
   return deal && customer.paymentDays === 0 ? { ...deal, paymentMethod: 'cash' } : deal;
 }

@@ -38,6 +38,10 @@ async function pull(set: string, login = NORTH_REP) {
   return callerFor(apiUrl, token)('GET', `/sync/${set}`);
 }
 
+function readFeed() {
+  return connectOffice(apiUrl, demoErpKey('HARBOUR')).readFeed();
+}
+
 async function pullTasks() {
   return syncPageSchema(taskSchema).parse(await pull('tasks')).items;
 }
@@ -67,17 +71,14 @@ describe('first started at dawn on a Sunday', () => {
     expect(Math.max(...times.map(Date.parse))).toBeLessThanOrEqual(SUNDAY_DAWN.getTime());
   });
 
-  test('the stand-in ERP has accepted all but the orders of the customer on hold', async () => {
-    const feed = await connectOffice(apiUrl, demoErpKey('HARBOUR')).readFeed();
+  test('the stand-in ERP has accepted the feed', async () => {
+    const feed = await readFeed();
 
-    const exceptions = feed
-      .filter(({ status }) => status !== 'accepted')
-      .map(({ status, body }) => `${status} ${body.type} of ${body.customerId}`);
-    expect(new Set(exceptions)).toEqual(new Set([`rejected order of ${CUSTOMER_ON_HOLD}`]));
+    expect(new Set(feed.map((item) => item.status))).toEqual(new Set(['accepted']));
   });
 
   test('the backend finds nothing to flag in the made-up past', async () => {
-    const feed = await connectOffice(apiUrl, demoErpKey('HARBOUR')).readFeed();
+    const feed = await readFeed();
 
     expect(feed.flatMap((item) => item.flags)).toEqual([]);
   });
@@ -89,11 +90,14 @@ describe('first started at dawn on a Sunday', () => {
 
 describe('started again two days later', () => {
   const begunTaskId = `van07-${SUNDAY}-C1005`;
+  const heldOrder = { id: uuidFor('order'), number: 'ORD/1', customerId: CUSTOMER_ON_HOLD };
 
   beforeAll(async () => {
     const phone = await signInEarlierPhone(apiUrl, { ...HARBOUR_REPS[0], id: 'someone' }, 0);
     const note = { changeId: uuidFor('note'), notes: 'Back at two' };
     await phone.send('PATCH', `/tasks/${begunTaskId}`, note);
+    const order = (await readFeed()).find((item) => item.body.type === 'order');
+    await phone.send('POST', '/documents', { ...order?.body, ...heldOrder });
     await runDemo(new Date(`${TUESDAY}T11:00:00Z`));
   });
 
@@ -101,6 +105,12 @@ describe('started again two days later', () => {
     const task = (await pullTasks()).find(({ id }) => id === begunTaskId);
 
     expect(task).toMatchObject({ state: 'open', notes: 'Back at two' });
+  });
+
+  test('an order of the customer on hold is rejected', async () => {
+    const item = (await readFeed()).find(({ entityId }) => entityId === heldOrder.id);
+
+    expect(item?.status).toBe('rejected');
   });
 
   test('the days in between leave no pile of overdue tasks', async () => {
