@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
-import { Button } from '@/components/Button';
 import { FullScreenSheet } from '@/components/FullScreenSheet';
 import { countOf } from '@/utils/countOf';
 
 import { CameraArea } from './CameraArea';
 import { ScanBanner } from './ScanBanner';
-import { TypedCodeField } from './TypedCodeField';
+import { TypedCodeForm } from './TypedCodeForm';
 import { useCameraState } from './useCameraState';
 import { useScanning, type AddScanned } from './useScanning';
 
@@ -44,8 +43,7 @@ export function Scanner({ onScan, onSearch, onClose }: Props) {
       footer={
         <>
           {scanning.outcome && <ScanBanner outcome={scanning.outcome} onSearch={onSearch} />}
-          <TypedCodeField onSubmit={scanning.take} />
-          <Button label="Done" onPress={onClose} />
+          <TypedCodeForm onSubmit={scanning.take} onDone={onClose} />
         </>
       }
     >

@@ -1,15 +1,16 @@
 import { useState } from 'react';
 
-import { IconButton } from '@/components/IconButton';
+import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
 
 interface Props {
   /** Tells whether the code added a product. */
   onSubmit: (code: string) => Promise<boolean>;
+  onDone: () => void;
 }
 
-export function TypedCodeField({ onSubmit }: Props) {
+export function TypedCodeForm({ onSubmit, onDone }: Props) {
   const [typed, setTyped] = useState('');
   // A label prints its digits in groups, and a rep may copy the gaps.
   const code = typed.replace(/\s/g, '');
@@ -19,18 +20,22 @@ export function TypedCodeField({ onSubmit }: Props) {
   });
 
   return (
-    <TextField
-      label="Type a barcode"
-      placeholder="The digits under the bars"
-      keyboardType="number-pad"
-      autoCorrect={false}
-      submitBehavior="submit"
-      value={typed}
-      onChangeText={setTyped}
-      onSubmitEditing={submit.run}
-      trailing={
-        code ? <IconButton icon="arrow-right" label="Add by code" onPress={submit.run} /> : null
-      }
-    />
+    <>
+      <TextField
+        label="Type a barcode"
+        placeholder="The digits under the bars"
+        keyboardType="number-pad"
+        autoCorrect={false}
+        submitBehavior="submit"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit.run}
+      />
+      {code ? (
+        <Button label="Add by code" onPress={submit.run} />
+      ) : (
+        <Button label="Done" onPress={onDone} />
+      )}
+    </>
   );
 }
