@@ -4,29 +4,32 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { makeStyles } from '@/theme/makeStyles';
-import { CARD_PADDING, spacing, TOUCH_SIZE } from '@/theme/metrics';
+import { CARD_PADDING, radius, spacing, TOUCH_SIZE } from '@/theme/metrics';
 
 interface Props {
   title: string;
-  subtitle: string;
+  subtitle?: string;
+  /** A radio is round, and one of a list from which only one is chosen. */
+  role?: 'checkbox' | 'radio';
   checked: boolean;
   onToggle: () => void;
 }
 
-/** A row of a list from which several can be chosen. */
-export function CheckRow({ title, subtitle, checked, onToggle }: Props) {
+export function CheckRow({ title, subtitle, role = 'checkbox', checked, onToggle }: Props) {
   const styles = useStyles();
 
   return (
-    <Touchable role="checkbox" aria-checked={checked} onPress={onToggle} style={styles.row}>
-      <View style={[styles.box, checked && styles.checked]}>
+    <Touchable role={role} aria-checked={checked} onPress={onToggle} style={styles.row}>
+      <View style={[styles.box, styles[role], checked && styles.checked]}>
         {checked && <Icon name="check" tone="onAction" size={16} />}
       </View>
       <View style={styles.texts}>
         <Text variant="rowTitle">{title}</Text>
-        <Text variant="caption" tone="third">
-          {subtitle}
-        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="third">
+            {subtitle}
+          </Text>
+        ) : null}
       </View>
     </Touchable>
   );
@@ -47,9 +50,10 @@ const useStyles = makeStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
     borderWidth: 2,
-    borderRadius: spacing.sm,
     borderColor: colors.borderStrong,
   },
+  checkbox: { borderRadius: spacing.sm },
+  radio: { borderRadius: radius.round },
   checked: { borderColor: colors.action, backgroundColor: colors.action },
   texts: { flex: 1 },
 }));

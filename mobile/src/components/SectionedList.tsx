@@ -53,7 +53,13 @@ export function SectionedList<Item>({
           </View>
         ) : null
       }
-      ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {/* The gap after this stands in for padding, which a header that draws nothing would keep. */}
+          <View />
+          {header}
+        </View>
+      }
       ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
       ListFooterComponent={
         <>
@@ -74,6 +80,7 @@ export function SectionedList<Item>({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg, paddingTop: spacing.xs },
+  header: { gap: spacing.md },
   block: { gap: spacing.md, paddingTop: spacing.md },
   empty: { flexGrow: 1 },
 });

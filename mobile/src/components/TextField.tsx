@@ -21,6 +21,10 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   variant?: keyof typeof looks;
   hint?: string;
   error?: string | null;
+  /** The unit of what is typed. */
+  suffix?: string;
+  /** For fields that share a row. */
+  grow?: boolean;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
 }
@@ -31,6 +35,8 @@ export function TextField({
   variant = 'boxed',
   hint,
   error,
+  suffix,
+  grow,
   trailing,
   onFocus,
   onBlur,
@@ -53,7 +59,7 @@ export function TextField({
   }
 
   return (
-    <View ref={fieldRef} onLayout={followGrowth} style={styles.field}>
+    <View ref={fieldRef} onLayout={followGrowth} style={[styles.field, grow && styles.grow]}>
       {!hideLabel && <Text {...looks[variant].label}>{label}</Text>}
       <View
         style={[
@@ -85,6 +91,11 @@ export function TextField({
           ]}
           {...inputProps}
         />
+        {suffix ? (
+          <Text tone="third" numberOfLines={1} style={styles.suffix}>
+            {suffix}
+          </Text>
+        ) : null}
         {trailing}
       </View>
       <FieldError message={error} />
@@ -99,6 +110,8 @@ export function TextField({
 
 const useStyles = makeStyles((colors) => ({
   field: { gap: 6 },
+  grow: { flex: 1 },
+  suffix: { maxWidth: '50%', paddingRight: spacing.md },
   frame: { flexDirection: 'row', alignItems: 'center', borderColor: colors.border },
   boxed: { borderWidth: 1, borderRadius: radius.control, backgroundColor: colors.card },
   underlined: { borderBottomWidth: 2, marginTop: -spacing.xs },

@@ -30,7 +30,6 @@ import Keyboard from 'lucide-react-native/icons/keyboard';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
-import Lock from 'lucide-react-native/icons/lock';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
@@ -96,7 +95,6 @@ export const icons = {
   link: Link,
   'list-checks': ListChecks,
   'list-filter': ListFilter,
-  lock: Lock,
   'lock-keyhole': LockKeyhole,
   'log-out': LogOut,
   mail: Mail,

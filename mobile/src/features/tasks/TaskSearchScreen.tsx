@@ -2,12 +2,12 @@ import { useState } from 'react';
 
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
-import { ErrorState } from '@/components/ErrorState';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
 import { searchTasks } from '@/data/tasks/lists';
 import { usePaging } from '@/hooks/usePaging';
 import { useRead } from '@/hooks/useRead';
+import { WhenRead } from '@/widgets/WhenRead';
 
 import { TaskCard } from './components/TaskCard';
 
@@ -20,25 +20,19 @@ export function TaskSearchScreen() {
   );
   const found = read.data ?? [];
 
-  function renderEmpty() {
-    if (read.error) return <ErrorState title="The tasks could not be read" onRetry={read.retry} />;
-    if (!read.data) {
-      return (
-        <EmptyState
-          icon="search"
-          title="Find a task on any day"
-          message="Type part of its title or of the customer’s name."
-        />
-      );
-    }
-    return (
-      <EmptyState
-        icon="search-x"
-        title="No task matches"
-        message="Check the spelling, or try fewer words."
-      />
-    );
-  }
+  const nothingFound = read.data ? (
+    <EmptyState
+      icon="search-x"
+      title="No task matches"
+      message="Check the spelling, or try fewer words."
+    />
+  ) : (
+    <EmptyState
+      icon="search"
+      title="Find a task on any day"
+      message="Type part of its title or of the customer’s name."
+    />
+  );
 
   return (
     <Screen title="Search tasks" subtitle="All dates">
@@ -66,7 +60,11 @@ export function TaskSearchScreen() {
         ]}
         keyOf={(task) => task.id}
         renderItem={(task) => <TaskCard task={task} mark="dueDate" />}
-        empty={renderEmpty()}
+        empty={
+          <WhenRead read={read} subject="The tasks">
+            {nothingFound}
+          </WhenRead>
+        }
         onEndReached={() => readPast(found.length)}
       />
     </Screen>

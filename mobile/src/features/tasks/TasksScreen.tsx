@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
-import { ErrorState } from '@/components/ErrorState';
 import { FloatingButton } from '@/components/FloatingButton';
-import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { useDevices } from '@/hooks/useDevices';
 import { useFormat } from '@/hooks/useFormat';
+import { WhenRead } from '@/widgets/WhenRead';
 
 import { DayList } from './components/DayList';
 import { WeekStrip } from './components/WeekStrip';
@@ -18,12 +17,6 @@ export function TasksScreen() {
   const { DatePicker } = useDevices();
   const { day, showDay, read } = useDay();
   const [isPickingDay, setIsPickingDay] = useState(false);
-
-  function renderList() {
-    if (read.error) return <ErrorState title="The tasks could not be read" onRetry={read.retry} />;
-    if (!read.data) return <LoadingState label="Loading tasks" />;
-    return <DayList day={read.data.day} tasks={read.data.tasks} onShowDay={showDay} />;
-  }
 
   return (
     <>
@@ -49,7 +42,9 @@ export function TasksScreen() {
           />
         }
       >
-        {renderList()}
+        <WhenRead read={read} subject="The tasks">
+          {read.data && <DayList day={read.data.day} tasks={read.data.tasks} onShowDay={showDay} />}
+        </WhenRead>
       </Screen>
       {isPickingDay && (
         <DatePicker

@@ -1,0 +1,79 @@
+import { act } from '@testing-library/react-native';
+import { ADMIN_PIN, TODAY } from '@vanround/dev/testing';
+import { see, seeNo, tap, typeInto, waitFor } from '@vanround/dev/testing/screens';
+
+import { readDraft } from '@/data/drafts/readDraft';
+
+import { coffee, openDraft, openShop } from './openDraft';
+
+describe('a draft', () => {
+  test('that is left empty leaves nothing behind', async () => {
+    const { phone, id } = await openDraft({ lines: {} });
+
+    await tap('Back');
+
+    await waitFor(async () => expect(await readDraft(phone.store.db, id, TODAY)).toBeNull());
+  });
+
+  test('is deleted after a question', async () => {
+    const { phone, id } = await openDraft();
+    await tap('More');
+    await tap('Delete draft');
+    await see('Delete this draft?');
+
+    await tap('Delete draft');
+    await seeNo('Delete this draft?');
+
+    expect(await readDraft(phone.store.db, id, TODAY)).toBeNull();
+  });
+});
+
+describe('registering', () => {
+  test('with no lines says so', async () => {
+    await openDraft({ lines: {} });
+
+    await tap('Register');
+
+    expect(await see(/^Add at least one line/)).toBeVisible();
+  });
+
+  test('with no buyer says so', async () => {
+    await openDraft({ customerId: undefined });
+
+    await tap('Register');
+
+    expect(await see(/^Choose a customer, or enter a one-off buyer/)).toBeVisible();
+  });
+
+  test('below the minimum price asks for the PIN and names the price', async () => {
+    await openDraft();
+    await typeOnLine('Discount', '50');
+
+    await tap('Register');
+
+    expect(await see(/^€5.00 net, below the minimum/)).toBeVisible();
+  });
+
+  test('over the credit limit goes through with the PIN', async () => {
+    await openDraft({}, await openShop({ settings: { adminPin: ADMIN_PIN } }));
+    await tap('Payment: Cash');
+    await tap('Credit');
+    await tap('Register');
+    await see('Exceeded by €4.60');
+
+    await typeInto('Admin PIN', ADMIN_PIN);
+    await tap('Approve and register');
+
+    expect(await see(/^INV\/.+\/00001$/)).toBeVisible();
+  });
+
+  test('after a price change shows the old and the new total first', async () => {
+    const { office, phone } = await openDraft();
+    await office.push('products', [{ ...coffee, netPrice: '11.00' }]);
+    await act(() => phone.sync.syncNow());
+
+    await tap('Register');
+
+    expect(await see('The total was €24.60 and is now €27.06.')).toBeVisible();
+  });
+});

@@ -1,0 +1,38 @@
+import { DOCUMENT_TYPES, PAYMENT_METHOD_LABELS, PRICE_MODE_LABELS } from '@vanround/domain';
+
+import { BandSelect } from '@/components/BandSelect';
+import { Cluster } from '@/components/Cluster';
+import type { Draft } from '@/data/drafts/types';
+
+import type { SheetName } from '../sheets/EditorSheet';
+
+interface Props {
+  draft: Draft;
+  onOpen: (sheet: SheetName) => void;
+}
+
+export function EditorBand({ draft, onOpen }: Props) {
+  const nobody = DOCUMENT_TYPES[draft.type].customer === 'optional' ? 'None' : 'Choose';
+  const followsSale = draft.correctsDocumentId !== null;
+
+  return (
+    <Cluster>
+      <BandSelect
+        wide
+        label="Customer"
+        value={draft.buyer?.name ?? nobody}
+        onPress={followsSale ? undefined : () => onOpen('customer')}
+      />
+      <BandSelect
+        label="Prices"
+        value={PRICE_MODE_LABELS[draft.priceMode]}
+        onPress={followsSale ? undefined : () => onOpen('priceMode')}
+      />
+      <BandSelect
+        label="Payment"
+        value={PAYMENT_METHOD_LABELS[draft.paymentMethod]}
+        onPress={() => onOpen('payment')}
+      />
+    </Cluster>
+  );
+}

@@ -1,0 +1,40 @@
+import { DOCUMENT_TYPES } from '@vanround/domain';
+
+import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { readStockRefreshedAt } from '@/data/stock/reads';
+import { useFormat } from '@/hooks/useFormat';
+import { useRead } from '@/hooks/useRead';
+import { useStockRefresh } from '@/hooks/useStockRefresh';
+
+import type { DraftSheetProps } from './types';
+
+interface Props extends DraftSheetProps {
+  onNote: () => void;
+  onDelete: () => void;
+}
+
+export function DraftMenu({ draft, onNote, onDelete, onClose }: Props) {
+  const { shortDay, dateOf, time } = useFormat();
+  const refresh = useStockRefresh();
+  const { data: refreshedAt } = useRead(['stockRefreshedAt'], readStockRefreshedAt);
+  const rules = DOCUMENT_TYPES[draft.type];
+
+  const items: MenuItem[] = [
+    { icon: 'notebook-pen', label: draft.note ? 'Change the note' : 'Add a note', onPress: onNote },
+    { icon: 'trash', label: 'Delete draft', destructive: true, onPress: onDelete },
+  ];
+  if (rules.stock !== 'none') {
+    items.unshift({
+      icon: 'refresh-cw',
+      label: 'Synchronise stock',
+      description: refreshedAt
+        ? `Refreshed ${shortDay(dateOf(refreshedAt))} at ${time(refreshedAt)}`
+        : 'Get the van’s figures from the office',
+      onPress: refresh.run,
+    });
+  }
+
+  return (
+    <MenuSheet title={rules.label} subtitle={draft.buyer?.name} items={items} onClose={onClose} />
+  );
+}

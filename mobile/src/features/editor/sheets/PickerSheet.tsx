@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/Button';
+import { FullScreenSheet } from '@/components/FullScreenSheet';
+import { useFormat } from '@/hooks/useFormat';
+import { countOf } from '@/utils/countOf';
+
+import type { DraftSheetProps } from './types';
+
+interface Props extends DraftSheetProps {
+  children: ReactNode;
+}
+
+/** Stays open while several products are added, with the draft's running total. */
+export function PickerSheet({ draft, onClose, children }: Props) {
+  const format = useFormat();
+
+  return (
+    <FullScreenSheet
+      title="Add products"
+      subtitle={`${countOf(draft.lines.length, 'line')} · ${format.money(draft.totalGross)}`}
+      footer={<Button label="Done" onPress={onClose} />}
+      onClose={onClose}
+    >
+      {children}
+    </FullScreenSheet>
+  );
+}

@@ -1,0 +1,6 @@
+import type { Draft } from '@/data/drafts/types';
+
+export interface DraftSheetProps {
+  draft: Draft;
+  onClose: () => void;
+}

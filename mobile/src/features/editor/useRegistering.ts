@@ -1,0 +1,32 @@
+import { DOCUMENT_TYPES } from '@vanround/domain';
+import { router, useNavigation } from 'expo-router';
+import { useState } from 'react';
+
+import { registerDraft } from '@/data/drafts/registerDraft';
+import type { Draft, RegisterRefusal } from '@/data/drafts/types';
+import { useAction } from '@/hooks/useAction';
+import { useNotices } from '@/hooks/useNotices';
+import { useStore } from '@/hooks/useStore';
+import { useSync } from '@/hooks/useSync';
+
+export type Registering = ReturnType<typeof useRegistering>;
+
+export function useRegistering({ id, type }: Draft) {
+  const store = useStore();
+  const sync = useSync();
+  const navigation = useNavigation();
+  const { show } = useNotices();
+  const [refusal, setRefusal] = useState<RegisterRefusal | null>(null);
+
+  const { run, busy } = useAction(async () => {
+    setRefusal(null);
+    const outcome = await registerDraft(store, id, sync.refreshStock);
+    if (!outcome.ok) return setRefusal(outcome);
+
+    show(`${DOCUMENT_TYPES[type].label} registered`);
+    // The rep may have left while the stock was being checked.
+    if (navigation.isFocused()) router.replace({ pathname: '/documents/[id]', params: { id } });
+  });
+
+  return { register: run, busy, refusal, dismissRefusal: () => setRefusal(null) };
+}
