@@ -32,7 +32,7 @@ export function readBarcode(text: string): Barcode {
   return { kind: 'weighted', productCode, qty: kilograms.toFixed(3) };
 }
 
-/** The form in which barcodes are stored and compared. An iPhone reports UPC-A with a leading 0. */
+/** How barcodes are stored and compared. Scanners give UPC-A with or without a leading 0. */
 export function barcodeKey(text: string): string {
   const code = text.trim();
   return /^\d{12}$/.test(code) ? `0${code}` : code;
