@@ -128,6 +128,16 @@ describe('when the office changes a task', () => {
     expect(await pulledTask(await signIn('ben'))).toMatchObject({ state: 'open' });
   });
 
+  test('a tick on a step since removed reaches the feed, flagged', async () => {
+    const { office, phone } = await phoneWithTask();
+    const tick = { id: 'shelf', done: true, doneAt: AT_NINE };
+    await office.push('tasks', aTask({ checklist: [poster] }));
+    await phone.changeTask('t1', { checklist: [tick] });
+    expect(await office.feed()).toMatchObject([
+      { flags: ['stepsRemoved'], body: { removedSteps: [tick] } },
+    ]);
+  });
+
   test('a task finished before a required step arrived is taken, flagged', async () => {
     const { office, phone } = await phoneWithTask();
     await office.push('tasks', aTask({ checklist: [{ ...poster, required: true }] }));

@@ -5,6 +5,7 @@ export type Flag =
   | 'taskDeleted'
   | 'taskReassigned'
   | 'requiredStepsOpen'
+  | 'stepsRemoved'
   | 'productDeleted'
   | 'priceDiffers'
   | 'stockShort'

@@ -10,7 +10,7 @@ import type { Arrival, Booking } from '../feed/intake';
 import type { Rep } from '../sessions/service';
 import { withIds } from '../sync/rows';
 import { isAssignedTo, wasSeenBy } from '../sync/viewers';
-import { mergeRepChange } from './merge';
+import { mergeRepChange, ticksOnRemovedSteps } from './merge';
 import { tasks, type TaskRow } from './tables';
 
 export async function bookNewTask(write: Write, arrival: Arrival<NewTask>): Promise<Booking> {
@@ -60,13 +60,20 @@ export async function bookTaskChange(
     write.announce('tasks', rep.user.id);
   }
   const worked = { ...stored, ...work };
-  const body = toFeedBody({ ...worked, userId: rep.user.id }, change.changeId);
-  return { arrival, entityId: taskId, body, flags: flagsOf(worked, rep), movements: [] };
+  const removedSteps = ticksOnRemovedSteps(stored, change);
+  const body = toFeedBody({ ...worked, userId: rep.user.id }, change.changeId, removedSteps);
+  const flags = flagsOf(worked, rep);
+  if (removedSteps.length > 0) flags.push('stepsRemoved');
+  return { arrival, entityId: taskId, body, flags, movements: [] };
 }
 
 /** Parsing leaves out the columns that are the backend's own. */
-function toFeedBody(row: TaskRow, changeId: string | null) {
-  return { ...taskSchema.parse(row), changeId };
+function toFeedBody(
+  row: TaskRow,
+  changeId: string | null,
+  removedSteps: TaskChange['checklist'] = [],
+) {
+  return { ...taskSchema.parse(row), changeId, removedSteps };
 }
 
 function flagsOf(task: TaskRow, { user }: Rep): Flag[] {
