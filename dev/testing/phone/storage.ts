@@ -19,8 +19,23 @@ export function testStorage() {
     return database;
   }
 
+  /** Like an iPhone's backup, it holds the databases and leaves out the preferences. */
+  function backUp() {
+    const copies = [...databases].map(([name, database]) => ({
+      name,
+      bytes: database.serialize(),
+    }));
+    return {
+      restore() {
+        for (const { name, bytes } of copies) databases.set(name, new Sqlite(bytes));
+        preferences.clear();
+      },
+    };
+  }
+
   return {
     secrets,
+    backUp,
     devicesFor: (app: AppProcess) => ({
       openDatabase: (name: string) => app.call(() => connect(app, databaseNamed(name))),
       secureStore: keyValueStore(app, secrets),

@@ -5,12 +5,13 @@ import { fetchAccount, logIn, logOut, registerDevice } from '@/api/calls';
 import { createClient, type ApiClient } from '@/api/client';
 import { readInstallation } from '@/data/account/reads';
 import type { StoredAccount } from '@/data/account/tables';
-import { ensureDeviceId, saveAccount, saveSeriesCode } from '@/data/account/writes';
+import { saveAccount, saveSeriesCode } from '@/data/account/writes';
 import type { Store } from '@/data/store';
 import type { EngineDevices } from '@/devices/types';
 import { observable, type Observable } from '@/utils/observable';
 
 import { createAdminPin, type AdminPin } from './adminPin';
+import { ensureDeviceId, wasMadeHere } from './deviceId';
 import { createRepStores } from './repStores';
 import { secret } from './secret';
 
@@ -61,6 +62,7 @@ export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
     const installation = await readInstallation(store.db);
     // An iPhone's keychain outlives the app, so after a reinstall a session has no data.
     if (!installation?.account) return null;
+    if (!(await wasMadeHere(devices.preferences, installation.deviceId))) return null;
 
     const connection = connect(session, store, installation.deviceId);
     return { ...connection, account: observable(installation.account) };
@@ -71,7 +73,7 @@ export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
     const session = { token, companyCode: user.companyCode, userId: user.id };
 
     const store = await stores.open(session);
-    const deviceId = await ensureDeviceId(store);
+    const deviceId = await ensureDeviceId(store, devices.preferences);
     const connection = connect(session, store, deviceId);
     const { seriesCode } = await registerDevice(connection.api, deviceId);
     await saveSeriesCode(store, seriesCode);

@@ -8,18 +8,6 @@ import type { Store } from '../store';
 import { readInstallation } from './reads';
 import { installation } from './tables';
 
-/** The id lives and dies with this database, as do the counters that the server knows it by. */
-export function ensureDeviceId(store: Store): Promise<string> {
-  return store.write(async (tx) => {
-    const existing = await readInstallation(tx);
-    if (existing) return existing.deviceId;
-
-    const deviceId = store.newId();
-    await tx.insert(installation).values({ deviceId });
-    return deviceId;
-  });
-}
-
 export async function saveSeriesCode(store: Store, seriesCode: string): Promise<void> {
   await store.write((tx) => tx.update(installation).set({ seriesCode }));
 }
