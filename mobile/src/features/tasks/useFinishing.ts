@@ -1,5 +1,6 @@
 import { missingSteps, type Task } from '@vanround/domain';
 import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 
 import { markDone } from '@/data/tasks/markDone';
 import { useAction } from '@/hooks/useAction';
@@ -27,7 +28,10 @@ export function useFinishing(task: Task, notes: Notes) {
   }
 
   const done = useAction(async () => {
-    if (await storeNotes()) setWasBlocked((await markDone(store, task.id)) === 'stepsMissing');
+    if (!(await storeNotes())) return;
+    const result = await markDone(store, task.id);
+    setWasBlocked(result === 'stepsMissing');
+    if (result === 'saved') AccessibilityInfo.announceForAccessibility('Marked done');
   });
 
   const notDone = useAction(async () => setIsAskingWhy(await storeNotes()));

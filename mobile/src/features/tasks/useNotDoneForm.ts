@@ -38,6 +38,7 @@ export function useNotDoneForm(taskId: string, onSaved: () => void) {
   return {
     answers,
     answer: (changed: Partial<Answers>) => setAnswers((before) => ({ ...before, ...changed })),
+    hasTypedText: answers.reasonDetails.trim() !== '',
     reasonError: missing?.field === 'reason' ? missing.message : null,
     detailsError: missing?.field === 'reasonDetails' ? missing.message : detailsProblem,
     submit: submit.run,

@@ -1,4 +1,5 @@
 import { taskSchema, type Task } from '@vanround/domain';
+import { useIsFocused } from 'expo-router';
 import { useState } from 'react';
 
 import { saveNotes } from '@/data/tasks/saveNotes';
@@ -25,6 +26,13 @@ export function useNotes(task: Task): Notes {
   const [stored, setStored] = useState<string | null>(null);
   const [saveError, setSaveError] = useState<string | null>(null);
   const text = typed ?? task.notes;
+
+  // A screen that covers this one may be the same task, and change its notes.
+  const isCovered = !useIsFocused();
+  if (isCovered && typed !== null && typed === stored) {
+    setTyped(null);
+    setStored(null);
+  }
 
   async function save(notes: string): Promise<boolean> {
     setTyped(notes);

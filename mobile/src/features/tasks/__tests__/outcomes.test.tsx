@@ -8,6 +8,7 @@ import {
   tap,
   typeInto,
 } from '@vanround/dev/testing/screens';
+import { AccessibilityInfo } from 'react-native';
 
 import { openVisit } from './openVisit';
 
@@ -29,6 +30,16 @@ describe('from Home', () => {
 
     expect(await see('Done today at 09:00')).toBeVisible();
     expect(await see('3 of 3')).toBeVisible();
+  });
+
+  test('going back asks before it loses the details of a reason', async () => {
+    await openHome();
+    await tapEach('Visit', 'Not done');
+    await typeInto('Details (optional)', 'Back on Monday');
+
+    await tapEach('Cancel', 'Back');
+
+    expect(await see('Leave without marking it not done?')).toBeVisible();
   });
 
   test('four taps mark a task not done with a reason', async () => {
@@ -124,6 +135,15 @@ describe('a follow-up', () => {
     expect(await see('Marked not done today at 09:00')).toBeVisible();
   });
 
+  test('can be closed when the task is done after all', async () => {
+    await openVisit();
+    await tapEach('Not done', 'Closed', 'Tomorrow', 'Mark not done', 'Reopen', 'Mark done');
+
+    await tapEach('Close it', 'Follow-up on Fri 8 Jan');
+
+    expect(await see('The original task was done after all')).toBeVisible();
+  });
+
   test('is not offered a second time after reopening', async () => {
     await openVisit();
     await tapEach('Not done', 'Closed', 'Tomorrow', 'Mark not done');
@@ -144,6 +164,16 @@ describe('a finished task', () => {
 
     expect(screen.getByRole('checkbox')).toBeDisabled();
     expect(screen.queryByLabelText('Notes')).toBeNull();
+  });
+
+  test('is announced to a screen reader, and so is its reopening', async () => {
+    await openVisit();
+    const announce = jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+
+    await tapEach('Mark done', 'Reopen');
+    await see('Open');
+
+    expect(announce.mock.calls).toEqual([['Marked done'], ['Reopened']]);
   });
 
   test('offers the next stop', async () => {

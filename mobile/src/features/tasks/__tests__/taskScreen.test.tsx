@@ -8,6 +8,7 @@ import {
   tap,
   typeInto,
 } from '@vanround/dev/testing/screens';
+import { fireEvent } from '@testing-library/react-native';
 
 import { markDone } from '@/data/tasks/markDone';
 import { saveNotes } from '@/data/tasks/saveNotes';
@@ -22,6 +23,14 @@ describe('the checklist', () => {
 
     await see('09:00');
     expect(screen.getByRole('checkbox', { name: 'Check the chiller' })).toBeChecked();
+  });
+
+  test('a slow press ticks a step too', async () => {
+    await openVisit({ checklist: steps('Check the chiller') });
+
+    fireEvent(await screen.findByRole('checkbox'), 'longPress');
+
+    expect(await see('1 of 1')).toBeVisible();
   });
 
   test('a required step that blocks "Mark done" is named', async () => {
@@ -51,6 +60,19 @@ describe('notes', () => {
     await restartApp(phone, '/tasks/visit');
 
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Door seal is loose');
+  });
+
+  test('show what was added on a second screen for the same task', async () => {
+    await openVisit({ customerId: 'deli' }, { customers: [aCustomer({ id: 'deli' })] });
+    await typeInto('Notes', 'Door seal');
+    await tap('Corner Larder');
+    await tap('Complete task');
+    await typeInto('Notes', 'Door seal and hinge');
+
+    await pressBack();
+    await pressBack();
+
+    expect(await screen.findByDisplayValue('Door seal and hinge')).toBeVisible();
   });
 
   test('past the limit get a message and keep the task open', async () => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -19,7 +19,10 @@ interface Props {
 /** For a task finished today: the way on, and the way to take it back. */
 export function FinishedFooter({ taskId, next }: Props) {
   const store = useStore();
-  const reopen = useAction(() => reopenTask(store, taskId));
+  const reopen = useAction(async () => {
+    const result = await reopenTask(store, taskId);
+    if (result === 'saved') AccessibilityInfo.announceForAccessibility('Reopened');
+  });
 
   return (
     <>

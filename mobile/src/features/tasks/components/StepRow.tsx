@@ -59,6 +59,8 @@ export function StepRow({ step, isMissing, readOnly, onToggle }: Props) {
       useBuiltInState={false}
       isChecked={step.done}
       onPress={() => toggle.run()}
+      // The library always listens for a long press, which would otherwise swallow a slow tap.
+      onLongPress={() => toggle.run()}
       size={BOX_SIZE}
       fillColor={colors.success}
       iconComponent={step.done && <Icon name="check" tone="onAction" size={16} />}

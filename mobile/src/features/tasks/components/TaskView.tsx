@@ -21,8 +21,19 @@ import { Memo } from './Memo';
 import { NotDoneSheet } from './NotDoneSheet';
 import { FinishedNotes, NotesField } from './Notes';
 import { OutcomeBanner } from './OutcomeBanner';
+import { SpareFollowUp } from './SpareFollowUp';
 import { TaskBand } from './TaskBand';
 import { TaskMenu } from './TaskMenu';
+
+const UNSAVED_NOTES = {
+  title: 'Leave without your latest notes?',
+  message: 'What you typed last is not saved.',
+};
+
+const UNSAVED_REASON = {
+  title: 'Leave without marking it not done?',
+  message: 'The details that you typed will be lost.',
+};
 
 export function TaskView({ visit }: { visit: Visit }) {
   const { task, lastNote } = visit;
@@ -66,6 +77,7 @@ export function TaskView({ visit }: { visit: Visit }) {
           />
         )}
         {!isOpen && <OutcomeBanner task={task} />}
+        <SpareFollowUp visit={visit} />
         <LinkedTasks original={visit.original} followUps={visit.followUps} />
         <Memo heading="From the office" text={task.instructions} />
         {task.checklist.length > 0 && (
@@ -84,9 +96,8 @@ export function TaskView({ visit }: { visit: Visit }) {
         <NotDoneSheet visit={visit} form={notDoneForm} onClose={finishing.stopAsking} />
       )}
       <LeaveGuard
-        when={notes.error !== null}
-        title="Leave without your latest notes?"
-        message="What you typed last is not saved."
+        when={isOpen && (notes.error !== null || notDoneForm.hasTypedText)}
+        {...(notes.error ? UNSAVED_NOTES : UNSAVED_REASON)}
       />
     </>
   );
