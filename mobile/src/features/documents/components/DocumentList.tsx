@@ -25,7 +25,7 @@ function renderRow(item: Listed) {
   if (!('number' in item)) return <DraftRow draft={item} buyerName={item.buyerName} />;
 
   const { label } = DOCUMENT_TYPES[item.type];
-  const subtitle = item.buyerName ? `${label} · ${item.number}` : item.number;
+  const subtitle = item.buyerName ? `${label} ${item.number}` : item.number;
   return <DocumentRow document={item} title={item.buyerName ?? label} subtitle={subtitle} />;
 }
 

@@ -37,7 +37,7 @@ export function Rejection({ document, linked, onUndone }: RejectionProps) {
       />
       {document.undone && <Banner tone="neutral" icon="check" message="You marked it as undone." />}
       {!document.undone && !isReplaced && (
-        <Card variant="recessed">
+        <Card variant="outlined">
           <Text variant="caption" tone="second">
             {whatNoLongerCounts([document])} Register a copy, or mark it as undone once{' '}
             {undoneWhen(document)}.
