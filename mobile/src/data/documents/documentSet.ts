@@ -1,5 +1,6 @@
 import { documentSchema, idsOf, searchTextOf, type RegisteredDocument } from '@vanround/domain';
 
+import { drafts } from '@/data/drafts/tables';
 import { cancelMovements } from '@/data/figures/movements';
 import { defineDataSet } from '@/data/pulling/dataSet';
 import { isOneOf, upsertRows } from '@/db/bulk';
@@ -7,12 +8,14 @@ import type { Db } from '@/db/database';
 
 import { documents } from './tables';
 
-export function saveDocuments(tx: Db, items: RegisteredDocument[]): Promise<void> {
+/** Each takes the place of its draft. A pulled one still has a draft on a phone restored from a backup. */
+export async function saveDocuments(tx: Db, items: RegisteredDocument[]): Promise<void> {
   const rows = items.map((document) => ({
     ...document,
     searchText: searchTextOf(document.number, document.buyer?.name ?? null),
   }));
-  return upsertRows(tx, documents, rows);
+  await upsertRows(tx, documents, rows);
+  await tx.delete(drafts).where(isOneOf(drafts.id, idsOf(items)));
 }
 
 export const documentSet = defineDataSet({

@@ -7,7 +7,6 @@ import {
   type CalendarDate,
   type RegisteredDocument,
 } from '@vanround/domain';
-import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 
 import { readAccount } from '@/data/account/reads';
@@ -29,7 +28,6 @@ import {
   isWorthRefreshingStock,
   needsStockCheck,
 } from './registerChecks';
-import { drafts } from './tables';
 import type { Draft, RegisterRefusal } from './types';
 
 export type Registration = { ok: true; number: string } | RegisterRefusal;
@@ -74,7 +72,6 @@ function describeInvalid({ issues: [issue] }: z.ZodError): string {
 async function lockAndQueue(tx: Db, document: RegisteredDocument, userId: string, now: Date) {
   const { id, type, number, buyer } = document;
   await saveDocuments(tx, [document]);
-  await tx.delete(drafts).where(eq(drafts.id, id));
   await enqueue(
     tx,
     {
