@@ -1,6 +1,7 @@
-import { createContext, useCallback, useRef, type ReactNode } from 'react';
+import { createContext, use, useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 
+import { CoveredFootContext } from '@/components/ScreenFrame';
 import { spacing } from '@/theme/metrics';
 
 /** A field hands in its view while it has the focus, and `null` when it loses it. */
@@ -14,22 +15,26 @@ interface Props {
 
 /** Keeps the focused field and its error in sight as the keyboard opens and as the field grows. */
 export function FormScrollView({ refreshControl, onOffsetChange, children }: Props) {
+  const clearance = use(CoveredFootContext) + spacing.md;
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const fieldRef = useRef<View>(null);
   const viewportRef = useRef({ offset: 0, height: Infinity });
 
-  const keepInView = useCallback((field: View | null) => {
-    fieldRef.current = field;
-    if (!field || !contentRef.current) return;
+  const keepInView = useCallback(
+    (field: View | null) => {
+      fieldRef.current = field;
+      if (!field || !contentRef.current) return;
 
-    field.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const neededOffset = top + height + spacing.md - viewportRef.current.height;
-      if (neededOffset > viewportRef.current.offset) {
-        scrollRef.current?.scrollTo({ y: neededOffset });
-      }
-    });
-  }, []);
+      field.measureLayout(contentRef.current, (_left, top, _width, height) => {
+        const neededOffset = top + height + clearance - viewportRef.current.height;
+        if (neededOffset > viewportRef.current.offset) {
+          scrollRef.current?.scrollTo({ y: neededOffset });
+        }
+      });
+    },
+    [clearance],
+  );
 
   return (
     <ScrollView

@@ -13,7 +13,8 @@ const FOOTER_CLEARANCE = 84;
 const toneIcons = { good: 'check', bad: 'triangle-alert' } as const;
 
 interface Props {
-  message: string;
+  /** Stay mounted with `null`: only a mounted layer learns where the keyboard is. */
+  message: string | null;
   tone: keyof typeof toneIcons;
 }
 
@@ -26,12 +27,14 @@ export function Toast({ message, tone }: Props) {
   return (
     <View style={styles.layer}>
       <AboveKeyboard>
-        <View style={[styles.toast, { marginBottom: insets.bottom + FOOTER_CLEARANCE }]}>
-          <Plate icon={toneIcons[tone]} tone={tone} size="dot" />
-          <Text role="alert" variant="rowTitle" tone="onBand" style={styles.message}>
-            {message}
-          </Text>
-        </View>
+        {message !== null && (
+          <View style={[styles.toast, { marginBottom: insets.bottom + FOOTER_CLEARANCE }]}>
+            <Plate icon={toneIcons[tone]} tone={tone} size="dot" />
+            <Text role="alert" variant="rowTitle" tone="onBand" style={styles.message}>
+              {message}
+            </Text>
+          </View>
+        )}
       </AboveKeyboard>
     </View>
   );

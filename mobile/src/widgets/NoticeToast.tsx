@@ -3,7 +3,6 @@ import { useNotices } from '@/hooks/useNotices';
 
 export function NoticeToast() {
   const { notice } = useNotices();
-  if (!notice) return null;
 
-  return <Toast message={notice.text} tone={notice.tone === 'error' ? 'bad' : 'good'} />;
+  return <Toast message={notice?.text ?? null} tone={notice?.tone === 'error' ? 'bad' : 'good'} />;
 }
