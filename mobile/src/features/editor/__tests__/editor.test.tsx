@@ -13,15 +13,9 @@ import {
 import { readDraft } from '@/data/drafts/readDraft';
 import { startReturn } from '@/data/drafts/startReturn';
 
-import { openDraft, openShop } from './openDraft';
+import { openDraft, openShop, typeOnLine } from './openDraft';
 
 const seeTotal = (total) => screen.findByLabelText(`Total ${total}`);
-
-async function typeOnLine(field, text) {
-  await tap('Coffee');
-  await typeInto(field, text);
-  await tap('Save');
-}
 
 describe('a line', () => {
   test('is repriced by the stepper', async () => {

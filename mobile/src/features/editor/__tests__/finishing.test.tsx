@@ -4,7 +4,7 @@ import { see, seeNo, tap, typeInto, waitFor } from '@vanround/dev/testing/screen
 
 import { readDraft } from '@/data/drafts/readDraft';
 
-import { coffee, openDraft, openShop } from './openDraft';
+import { coffee, openDraft, openShop, typeOnLine } from './openDraft';
 
 describe('a draft', () => {
   test('that is left empty leaves nothing behind', async () => {

@@ -1,5 +1,5 @@
 import { aCustomer, aProduct, draftOf, inVan, startDay } from '@vanround/dev/testing';
-import { openApp, see } from '@vanround/dev/testing/screens';
+import { openApp, see, tap, typeInto } from '@vanround/dev/testing/screens';
 
 export const coffee = aProduct({ id: 'coffee', name: 'Coffee', costPrice: '8.00' });
 const cheese = aProduct({ id: 'cheese', name: 'Cheese', unit: 'kg', weighted: true });
@@ -22,4 +22,10 @@ export async function openDraft(draft = {}, shop = null) {
   await openApp(day.phone, `/documents/${id}/edit`);
   await see('Draft · saved');
   return { ...day, id };
+}
+
+export async function typeOnLine(field, text) {
+  await tap('Coffee');
+  await typeInto(field, text);
+  await tap('Save');
 }

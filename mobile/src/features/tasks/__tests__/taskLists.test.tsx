@@ -15,7 +15,7 @@ import { SwipeArea } from '@/components/SwipeArea';
 import { markDone } from '@/data/tasks/markDone';
 import { markNotDone } from '@/data/tasks/markNotDone';
 
-const aStop = (position, title) => aTask({ id: title, title, planId: 'north', position });
+import { aStop, listedTitles } from './listedTasks';
 
 async function openRound(route = '/tasks') {
   const day = await startDay({
@@ -36,10 +36,6 @@ async function openRound(route = '/tasks') {
   await openApp(day.phone, route);
   await see('Task third');
   return day;
-}
-
-function listedTitles() {
-  return screen.queryAllByText(/^Task \w+$/).map((title) => title.props.children);
 }
 
 describe('the day', () => {
@@ -184,67 +180,6 @@ describe('searching', () => {
     await searchFor('kegs');
 
     expect(await see('No task matches')).toBeVisible();
-  });
-});
-
-describe('a plan', () => {
-  async function openPlan() {
-    const day = await startDay({
-      plans: [aPlan({ id: 'north', note: 'The bridge is shut.', endDate: '2027-01-08' })],
-      tasks: [
-        { ...aStop(1, 'Task tomorrow'), dueDate: '2027-01-08' },
-        aStop(3, 'Task third'),
-        aStop(2, 'Task missed'),
-        aStop(1, 'Task done'),
-      ],
-    });
-    await markDone(day.phone.store, 'Task done');
-    await markNotDone(day.phone.store, { taskId: 'Task missed', reason: 'Closed' });
-    await openApp(day.phone, '/tasks');
-    await tap('North round');
-    await see('Plan · 4 stops');
-    return day;
-  }
-
-  test('shows the office’s note', async () => {
-    await openPlan();
-
-    expect(screen.getByText('The bridge is shut.')).toBeVisible();
-  });
-
-  test('shows the days that it spans', async () => {
-    await openPlan();
-
-    expect(screen.getByText('Thu 7 Jan – Fri 8 Jan')).toBeVisible();
-  });
-
-  test('splits its progress into done, not done and open', async () => {
-    await openPlan();
-
-    expect(screen.getByLabelText('1 done, 1 not done, 2 open')).toBeVisible();
-  });
-
-  test('lists its stops by day and then in order, finished or not', async () => {
-    await openPlan();
-
-    expect(listedTitles()).toEqual(['Task done', 'Task missed', 'Task third', 'Task tomorrow']);
-  });
-
-  test('leads to its first open stop', async () => {
-    await openPlan();
-
-    await tap('Open next stop');
-    await see('Mark done');
-
-    expect(listedTitles()).toEqual(['Task third']);
-  });
-
-  test('that is no longer on the phone says so', async () => {
-    const { phone } = await startDay();
-
-    await openApp(phone, '/plans/north');
-
-    expect(await see('This plan is not on your phone')).toBeVisible();
   });
 });
 
