@@ -10,6 +10,7 @@ import {
   type ErpTask,
   type ErpUser,
   type FeedItem,
+  type Packaging,
   type Warehouse,
 } from '@vanround/domain';
 
@@ -19,6 +20,7 @@ import { callerFor } from './http';
 export interface ErpItems {
   warehouses: Warehouse;
   users: ErpUser;
+  packagings: Packaging;
   customers: ErpCustomer;
   products: ErpProduct;
   'rebate-rules': ErpRebateRule;
@@ -34,6 +36,7 @@ export type ErpData = { [Set in ErpSet]?: ErpItems[Set][] };
 const PUSH_ORDER: ErpSet[] = [
   'warehouses',
   'users',
+  'packagings',
   'customers',
   'products',
   'rebate-rules',

@@ -8,6 +8,7 @@ import type {
   ErpRebateRule,
   ErpStock,
   ErpTask,
+  Packaging,
 } from '@vanround/domain';
 
 /** A Thursday. Test companies are in Dublin, which is on UTC in January. */
@@ -33,6 +34,10 @@ export function aProduct(values: Partial<ErpProduct> = {}): ErpProduct {
     vatRate: '23',
     ...values,
   };
+}
+
+export function aPackaging(values: Partial<Packaging> = {}): Packaging {
+  return { id: uniqueId('packaging'), name: 'Crate', depositNet: '4.00', ...values };
 }
 
 export function aRebateRule(values: Omit<ErpRebateRule, 'id'>): ErpRebateRule {
