@@ -1,5 +1,6 @@
 export * from './barcodes';
 export * from './calendar';
+export * from './cash';
 export * from './contracts';
 export * from './documents';
 export * from './figures';

@@ -34,6 +34,14 @@ export const productSchema = z.object({
 });
 export type Product = z.infer<typeof productSchema>;
 
+/** Its id stands as `productId` in lines and stock levels, so no product may have the same one. */
+export const packagingSchema = z.object({
+  id: idField,
+  name: requiredTextField(200),
+  depositNet: priceField,
+});
+export type Packaging = z.infer<typeof packagingSchema>;
+
 export const rebateRuleSchema = z.object({
   id: idField,
   rebateGroupId: idField,

@@ -33,6 +33,7 @@ export const customerSchema = z.object({
   creditLimit: amountField,
   balance: figureField,
   openItems: z.array(openItemSchema),
+  packagingBalance: z.record(idField, z.int()).describe('How many they hold, by packaging id'),
   appliedThrough: appliedThroughField,
   paymentDays: z.int().min(0).max(365),
   rebateGroupId: idField.nullable(),

@@ -12,6 +12,7 @@ import {
   priceField,
   quantityField,
   requiredTextField,
+  signedQuantityField,
   textField,
   uuidField,
 } from './fields';
@@ -59,6 +60,7 @@ const lineDetails = z.object({
   rebatePct: percentField,
   promotionName: textField(200).nullable(),
   isFree: z.boolean().describe("A promotion's free goods"),
+  expectedQty: signedQuantityField.nullable().describe('On a count, what the van should have held'),
   correctsLineId: uuidField.nullable().describe('On a return, the line of the sale'),
 });
 
@@ -90,6 +92,7 @@ const documentEssentials = z.object({
 const documentDetails = z.object({
   buyer: buyerSchema.nullable().describe('The customer as at registration, or a one-off buyer'),
   warehouseId: idField,
+  otherWarehouseId: idField.nullable().describe('Where the goods come from, or go to'),
   note: textField(DOCUMENT_LIMITS.note),
   issueDate: dateField,
   dueDate: dateField.nullable(),

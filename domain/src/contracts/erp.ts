@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { adminPinField, companySettingsSchema, userSchema } from './account';
-import { productSchema, promotionSchema, rebateRuleSchema } from './catalogue';
+import { packagingSchema, productSchema, promotionSchema, rebateRuleSchema } from './catalogue';
 import { customerSchema, openItemSchema } from './customers';
 import {
   amountField,
@@ -50,6 +50,9 @@ export const erpCustomerSchema = customerSchema
   .omit({ appliedThrough: true })
   .extend({
     balance: signedAmountField,
+    packagingBalance: z
+      .record(idField, z.int().min(-1e9).max(1e9))
+      .describe('By packaging id. Of a kind that is not listed, the customer holds none'),
     openItems: z
       .array(openItemSchema.extend({ amount: amountField }))
       .max(5_000)
@@ -64,6 +67,9 @@ export const erpProductSchema = productSchema
   .partial()
   .required({ id: true, name: true, netPrice: true, vatRate: true });
 export type ErpProduct = z.input<typeof erpProductSchema>;
+
+export const erpPackagingSchema = packagingSchema.partial({ depositNet: true });
+export type ErpPackaging = z.input<typeof erpPackagingSchema>;
 
 export const erpRebateRuleSchema = rebateRuleSchema
   .extend({

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './cash';
 export * from './catalogue';
 export * from './customers';
 export * from './documents';

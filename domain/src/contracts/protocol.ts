@@ -14,12 +14,14 @@ export const acknowledgementSchema = z.object({ id: z.string() });
 export const SYNC_SETS = [
   'customers',
   'products',
+  'packagings',
   'prices',
   'promotions',
   'stock',
   'plans',
   'tasks',
   'documents',
+  'cash',
 ] as const;
 export type SyncSet = (typeof SYNC_SETS)[number];
 

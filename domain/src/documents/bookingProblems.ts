@@ -26,10 +26,11 @@ function customerProblems({ type, customerId, paymentMethod }: Booking): Booking
   return [{ path: ['customerId'], message: 'This document needs a listed customer' }];
 }
 
-function lineProblems({ lines }: Booking): BookingProblem[] {
+function lineProblems({ type, lines }: Booking): BookingProblem[] {
+  const isCount = DOCUMENT_TYPES[type].lines === 'counted';
   const problems: BookingProblem[] = [];
   for (const [index, line] of lines.entries()) {
-    if (decimal(line.qty).eq(0)) {
+    if (!isCount && decimal(line.qty).eq(0)) {
       problems.push({ path: ['lines', index, 'qty'], message: 'Must be more than 0' });
     }
     if (!decimal(line.lineNet).plus(line.lineVat).eq(line.lineGross)) {

@@ -21,7 +21,7 @@ export interface CreditStanding {
 /** What the rep must settle about the buyer before registering. */
 export function findBuyerProblem(document: Payment & Party): string | null {
   const { customer } = DOCUMENT_TYPES[document.type];
-  if (document.customerId !== null) return null;
+  if (customer === 'none' || document.customerId !== null) return null;
   if (customer === 'listed') return 'Choose a customer';
   if (customer === 'listedOrOneOff' && !document.buyer) {
     return 'Choose a customer, or enter a one-off buyer';

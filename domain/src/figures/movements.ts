@@ -1,4 +1,4 @@
-import type { DocumentLine, OpenItem, RegisteredDocument } from '../contracts';
+import type { CashEntry, DocumentLine, OpenItem, RegisteredDocument } from '../contracts';
 import { DOCUMENT_TYPES } from '../documents';
 import { groupBy } from '../lists';
 import { decimal, sum, type Decimal, type Exact } from '../money';
@@ -6,21 +6,24 @@ import { decimal, sum, type Decimal, type Exact } from '../money';
 /**
  * Names one running figure.
  *
- * | figure   | ownerId   | itemId    |
- * | -------- | --------- | --------- |
- * | stock    | warehouse | product   |
- * | balance  | customer  |           |
- * | openItem | customer  | open item |
- * | cash     | rep       |           |
+ * | figure    | ownerId   | itemId    |
+ * | --------- | --------- | --------- |
+ * | stock     | warehouse | product   |
+ * | balance   | customer  |           |
+ * | openItem  | customer  | open item |
+ * | packaging | customer  | packaging |
+ * | cash      | rep       |           |
  */
 export interface FigureKey {
-  figure: 'stock' | 'balance' | 'openItem' | 'cash';
+  figure: 'stock' | 'balance' | 'openItem' | 'packaging' | 'cash';
   ownerId: string;
   itemId: string;
 }
 
 export interface Movement extends FigureKey {
   change: Decimal;
+  /** A count sets the figure to `change` instead of adding to it. */
+  isCount: boolean;
   /** On the movement with which an unpaid sale becomes an open item. */
   opens?: Pick<OpenItem, 'number' | 'dueDate'>;
 }
@@ -41,20 +44,25 @@ type MovingDocument = Pick<
 
 /** What a document does to the figures, on the phone and on the server: one movement a figure. */
 export function movementsOf(document: MovingDocument, userId: string): Movement[] {
-  return [...stockMovements(document), ...moneyMovements(document, userId)];
+  return [...goodsMovements(document), ...moneyMovements(document, userId)];
 }
 
 function move(figure: FigureKey['figure'], ownerId: string, itemId: string, by: Exact): Movement {
-  return { figure, ownerId, itemId, change: by.toFixed() };
+  return { figure, ownerId, itemId, change: by.toFixed(), isCount: false };
 }
 
-function stockMovements({ type, warehouseId, lines }: MovingDocument): Movement[] {
-  const { stock } = DOCUMENT_TYPES[type];
+function goodsMovements({ type, warehouseId, customerId, lines }: MovingDocument): Movement[] {
+  const { stock, lines: kind } = DOCUMENT_TYPES[type];
   if (stock === 'none') return [];
 
-  return [...groupBy(lines, (line) => line.productId)].map(([productId, group]) => {
+  return [...groupBy(lines, (line) => line.productId)].flatMap(([productId, group]) => {
     const qty = sum(group.map((line) => line.qty));
-    return move('stock', warehouseId, productId, stock === 'down' ? qty.neg() : qty);
+    if (stock === 'set') return [{ ...move('stock', warehouseId, productId, qty), isCount: true }];
+
+    const intoVan = stock === 'down' ? qty.neg() : qty;
+    const ofVan = move('stock', warehouseId, productId, intoVan);
+    if (kind !== 'packaging' || customerId === null) return [ofVan];
+    return [ofVan, move('packaging', customerId, productId, intoVan.neg())];
   });
 }
 
@@ -77,10 +85,33 @@ function moneyMovements(document: MovingDocument, userId: string): Movement[] {
   return [balance, move('openItem', customerId, correctsDocumentId, amount)];
 }
 
+/** What a receipt or a payout does to the figures. */
+export function cashMovementsOf(
+  entry: Pick<CashEntry, 'direction' | 'amount' | 'customerId' | 'settlements'>,
+  userId: string,
+): Movement[] {
+  const { customerId, settlements } = entry;
+  const intoPouch = entry.direction === 'in' ? decimal(entry.amount) : decimal(entry.amount).neg();
+  const ofCash = move('cash', userId, '', intoPouch);
+  if (customerId === null) return [ofCash];
+
+  return [
+    ofCash,
+    move('balance', customerId, '', intoPouch.neg()),
+    ...settlements.map(({ documentId, amount }) =>
+      move('openItem', customerId, documentId, decimal(amount).neg()),
+    ),
+  ];
+}
+
 /** A figure after some of its movements, which are given oldest first. */
 export function applyMovements(
   figure: Decimal,
-  movements: readonly Pick<Movement, 'change'>[],
+  movements: readonly Pick<Movement, 'change' | 'isCount'>[],
 ): Exact {
-  return sum([figure, ...movements.map((movement) => movement.change)]);
+  let value = decimal(figure);
+  for (const { change, isCount } of movements) {
+    value = isCount ? decimal(change) : value.plus(change);
+  }
+  return value;
 }

@@ -1,4 +1,4 @@
-import type { DocumentLine, PriceMode, Product, RebateRule } from '../contracts';
+import type { DocumentLine, Packaging, PriceMode, Product, RebateRule } from '../contracts';
 import { decimal, type Decimal } from '../money';
 import { priceLine } from './priceLine';
 import type { LineAmounts } from './totals';
@@ -36,6 +36,20 @@ export function termsOf(product: OfferedProduct, rebateRules: readonly RebateRul
   return { productId: id, name, sku, unit, weighted, unitNet: netPrice, vatRate, rebatePct };
 }
 
+/** A packaging line is worth its deposit, which bears no VAT and no rebate. */
+export function termsOfPackaging({ id, name, depositNet }: Packaging): LineTerms {
+  return {
+    productId: id,
+    name,
+    sku: '',
+    unit: 'pcs',
+    weighted: false,
+    unitNet: depositNet,
+    vatRate: '0',
+    rebatePct: '0',
+  };
+}
+
 /** The product's own rule, or else its category's. Of two alike, the customer gets the better. */
 function rebateOn({ id, categoryId }: OfferedProduct, rules: readonly RebateRule[]): Decimal {
   const own = rules.filter((rule) => rule.productId === id);
@@ -62,6 +76,7 @@ export function withAmounts(line: DraftLine, amounts: LineAmounts): DocumentLine
     promotionId: null,
     promotionName: null,
     isFree: false,
+    expectedQty: null,
     correctsLineId: null,
     ...amounts,
   };

@@ -3,7 +3,7 @@ import type { DocumentLine, PriceMode, Promotion } from '../contracts';
 import { DOCUMENT_TYPES, type DocumentType } from '../documents/documentTypes';
 import { byId } from '../lists';
 import { applyOffer } from './applyOffer';
-import { atNormalPrice, type DraftLine, type LineOrigin } from './draftLines';
+import { atNormalPrice, withAmounts, type DraftLine, type LineOrigin } from './draftLines';
 import { rankOffers, type GiftTerms } from './offers';
 import { shareOf } from './origins';
 
@@ -20,6 +20,8 @@ export interface Pricing {
 /** Prices a draft afresh. Its lines keep their order and ids, and free lines follow them. */
 export function priceLines(pricing: Pricing): DocumentLine[] {
   const kind = DOCUMENT_TYPES[pricing.type].lines;
+  if (kind === 'moved' || kind === 'counted') return pricing.lines.map(withoutPrice);
+
   const promoted = kind === 'sold' ? promotedLines(pricing) : [];
   const promotedById = byId(promoted);
 
@@ -28,6 +30,11 @@ export function priceLines(pricing: Pricing): DocumentLine[] {
     return promotedById.get(line.id) ?? atNormalPrice(line, pricing.priceMode);
   });
   return [...lines, ...promoted.filter((line) => line.isFree)];
+}
+
+function withoutPrice(line: DraftLine): DocumentLine {
+  const unpriced = { ...line, unitNet: '0.00', vatRate: '0', rebatePct: '0', discountPct: '0' };
+  return withAmounts(unpriced, { lineNet: '0.00', lineVat: '0.00', lineGross: '0.00' });
 }
 
 function promotedLines({ lines, promotions, today, giftTerms, priceMode }: Pricing) {
