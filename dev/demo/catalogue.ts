@@ -4,6 +4,7 @@ import {
   productSchema,
   type CalendarDate,
   type ErpStock,
+  type Packaging,
   type Product,
   type Promotion,
   type RebateRule,
@@ -22,7 +23,12 @@ const rowSchema = productSchema
     netPrice: true,
     costPrice: true,
   })
-  .extend({ barcode: z.string().optional(), scaleCode: z.string().optional(), inVan: z.string() });
+  .extend({
+    barcode: z.string().optional(),
+    scaleCode: z.string().optional(),
+    packagingId: z.string().optional(),
+    inVan: z.string(),
+  });
 
 const rows = readTable('products.csv', rowSchema);
 
@@ -33,12 +39,24 @@ export const PRODUCTS: Product[] = rows.map((row) =>
     barcodes: row.barcode ? [row.barcode] : [],
     weighted: row.scaleCode !== undefined,
     scaleCode: row.scaleCode ?? null,
-    packagingId: null,
+    packagingId: row.packagingId ?? null,
   }),
 );
 
+export const PACKAGINGS: Packaging[] = [
+  { id: 'CRATE', name: 'Crate', depositNet: '4.00' },
+  { id: 'KEG', name: 'Keg', depositNet: '30.00' },
+  { id: 'TRAY', name: 'Milk tray', depositNet: '2.50' },
+];
+
+const PACKAGING_IN_VAN = [
+  { id: 'CRATE', inVan: '96' },
+  { id: 'KEG', inVan: '11' },
+  { id: 'TRAY', inVan: '14' },
+];
+
 export function vanStock(warehouseId: string, loads: number): ErpStock[] {
-  return rows.map((row) => ({
+  return [...rows, ...PACKAGING_IN_VAN].map((row) => ({
     productId: row.id,
     warehouseId,
     qty: decimal(row.inVan).times(loads).toFixed(),

@@ -15,14 +15,19 @@ import { readTable } from './readTable';
 const rowSchema = erpCustomerSchema.extend({
   routeDay: z.coerce.number(),
   paymentDays: z.coerce.number(),
+  crates: z.coerce.number(),
+  kegs: z.coerce.number(),
 });
 
 // Ireland keeps the 020 91 numbers for fiction, so Call, like Email, reaches no one.
-export const CUSTOMERS: ErpCustomer[] = readTable('customers.csv', rowSchema).map((row) => ({
-  ...row,
-  phone: `+353 20 910 ${row.id.slice(1)}`,
-  email: `orders@${searchTextOf(row.name).replace(/[^a-z]/g, '')}.example`,
-}));
+export const CUSTOMERS: ErpCustomer[] = readTable('customers.csv', rowSchema).map(
+  ({ crates, kegs, ...row }) => ({
+    ...row,
+    packagingBalance: { CRATE: crates, KEG: kegs },
+    phone: `+353 20 910 ${row.id.slice(1)}`,
+    email: `orders@${searchTextOf(row.name).replace(/[^a-z]/g, '')}.example`,
+  }),
+);
 
 /** The stand-in ERP rejects their orders. */
 export const CUSTOMER_ON_HOLD = 'C1023';

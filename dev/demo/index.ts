@@ -2,7 +2,7 @@ import type { CalendarDate, FeedItem } from '@vanround/domain';
 
 import { bookFeed, keepBooking } from '../erp/bookFeed';
 import { connectOffice, type ErpData, type Office } from '../erp/office';
-import { PRODUCTS, promotionsAround, REBATE_RULES, vanStock } from './catalogue';
+import { PACKAGINGS, PRODUCTS, promotionsAround, REBATE_RULES, vanStock } from './catalogue';
 import {
   DEPOT,
   HARBOUR_REPS,
@@ -10,15 +10,15 @@ import {
   NEW_COMPANY_REPS,
   NEW_COMPANY_SETTINGS,
   userOf,
-  type DemoRep,
 } from './companies';
 import { CUSTOMER_ON_HOLD, customersWithDebts } from './customers';
 import { demoErpKey, NEW_COMPANY_REP, NORTH_REP } from './logins';
-import { calendar } from './pastVisits';
-import { planAndWork } from './planAndWork';
+import { calendar } from './past/moments';
+import { planAndWork } from './past/planAndWork';
 import { registerCompany } from './registerCompany';
 import { overdueTask } from './schedule';
 
+const CASH_FLOAT = '150.00';
 const LOADS_FOR_PAST_SALES = 14;
 
 interface DemoOptions {
@@ -38,7 +38,10 @@ export async function loadDemo({ apiUrl, databaseUrl, now = new Date() }: DemoOp
 
   await registerCompany(databaseUrl, NEW_COMPANY_REP.companyCode, NEW_COMPANY_SETTINGS);
   await newCompany.updateSettings(NEW_COMPANY_SETTINGS);
-  await employ(newCompany, NEW_COMPANY_REPS);
+  await newCompany.pushAll({
+    warehouses: NEW_COMPANY_REPS.map((rep) => rep.van),
+    users: NEW_COMPANY_REPS.map(userOf),
+  });
 
   await registerCompany(databaseUrl, NORTH_REP.companyCode, HARBOUR_SETTINGS);
   const isFirstStart = (await harbour.readFeed()).length === 0;
@@ -60,10 +63,6 @@ function findObjection({ kind, body }: FeedItem): string | null {
   return isHeld ? 'The account is on hold until its overdue invoices are paid.' : null;
 }
 
-function employ(office: Office, reps: DemoRep[]) {
-  return office.pushAll({ warehouses: reps.map((rep) => rep.van), users: reps.map(userOf) });
-}
-
 function figuresOn(today: CalendarDate, vanLoads = 1): ErpData {
   return {
     customers: customersWithDebts(today),
@@ -73,10 +72,11 @@ function figuresOn(today: CalendarDate, vanLoads = 1): ErpData {
 
 async function openForBusiness(office: Office, today: CalendarDate) {
   await office.updateSettings(HARBOUR_SETTINGS);
-  await employ(office, HARBOUR_REPS);
   await office.pushAll({
     ...figuresOn(today, LOADS_FOR_PAST_SALES),
-    warehouses: [DEPOT],
+    warehouses: [DEPOT, ...HARBOUR_REPS.map((rep) => rep.van)],
+    users: HARBOUR_REPS.map((rep) => ({ ...userOf(rep), cashOnHand: CASH_FLOAT })),
+    packagings: PACKAGINGS,
     products: PRODUCTS,
     'rebate-rules': REBATE_RULES,
     promotions: promotionsAround(today),

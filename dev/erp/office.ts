@@ -1,6 +1,7 @@
 import {
   feedPageSchema,
   type ErpCustomer,
+  type ErpPackaging,
   type ErpPlan,
   type ErpProduct,
   type ErpPromotion,
@@ -10,7 +11,6 @@ import {
   type ErpTask,
   type ErpUser,
   type FeedItem,
-  type Packaging,
   type Warehouse,
 } from '@vanround/domain';
 
@@ -20,7 +20,7 @@ import { callerFor } from './http';
 export interface ErpItems {
   warehouses: Warehouse;
   users: ErpUser;
-  packagings: Packaging;
+  packagings: ErpPackaging;
   customers: ErpCustomer;
   products: ErpProduct;
   'rebate-rules': ErpRebateRule;

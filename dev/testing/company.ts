@@ -12,12 +12,13 @@ export type NewCompany = z.infer<typeof newCompanySchema>;
 
 export interface CompanyData extends ErpData {
   settings?: ErpSettings;
+  cashOnHand?: string;
 }
 
 export type TestCompany = Awaited<ReturnType<typeof openCompany>>;
 
 /** A company of the test's own on the real backend, with one rep, their van and the given data. */
-export async function openCompany({ settings, ...data }: CompanyData = {}) {
+export async function openCompany({ settings, cashOnHand, ...data }: CompanyData = {}) {
   const { apiUrl, code, erpKey } = await askDeskForCompany();
   const office = connectOffice(apiUrl, erpKey);
 
@@ -34,7 +35,7 @@ export async function openCompany({ settings, ...data }: CompanyData = {}) {
   }
 
   await office.push('warehouses', [{ id: VAN_ID, name: 'Van 07' }]);
-  const rep = await addRep({ id: REP_ID, name: 'Aoife Brennan' });
+  const rep = await addRep({ id: REP_ID, name: 'Aoife Brennan', cashOnHand });
   if (settings) await office.updateSettings(settings);
   await office.pushAll(data);
 

@@ -9,7 +9,7 @@ import { startBackend } from '../../run/startBackend';
 import { PRODUCTS } from '../catalogue';
 import { HARBOUR_REPS } from '../companies';
 import { CUSTOMER_ON_HOLD } from '../customers';
-import { signInEarlierPhone, uuidFor } from '../earlierPhone';
+import { signInEarlierPhone, uuidFor } from '../past/earlierPhone';
 import { demoErpKey, NEW_COMPANY_REP, NORTH_REP } from '../logins';
 
 const SUNDAY = '2027-01-10';

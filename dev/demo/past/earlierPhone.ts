@@ -7,8 +7,8 @@ import {
   SEQUENCE_HEADER,
 } from '@vanround/domain';
 
-import { callerFor } from '../erp/http';
-import type { DemoRep } from './companies';
+import { callerFor } from '../../erp/http';
+import type { DemoRep } from '../companies';
 
 export type EarlierPhone = Awaited<ReturnType<typeof signInEarlierPhone>>;
 

@@ -1,5 +1,4 @@
 import {
-  calendarIn,
   newTaskSchema,
   plusDays,
   type ErpTask,
@@ -8,18 +7,17 @@ import {
   type TaskChange,
 } from '@vanround/domain';
 
-import { HARBOUR_SETTINGS } from './companies';
 import { uuidFor } from './earlierPhone';
-import type { Schedule } from './schedule';
-import { inTurn, MISSED_VISIT_REASONS, VISIT_NOTES } from './visits';
+import { calendar, momentOf } from './moments';
+import type { Schedule } from '../schedule';
+import { inTurn, MISSED_VISIT_REASONS, VISIT_NOTES } from '../visits';
 
 const MINUTE = 60_000;
-const LEAVES_DEPOT = (8 * 60 + 5) * MINUTE;
-const TIME_PER_STOP = 23 * MINUTE;
+const STOP_TIMES = '07:50 08:28 08:51 09:14 09:37 10:20 10:55 11:32 12:10 13:45 14:25 15:05'.split(
+  ' ',
+);
 const STOPS_MADE_TODAY = 4;
 const MISSED_STOP = 4;
-
-export const calendar = calendarIn(HARBOUR_SETTINGS.timeZone);
 
 export interface PastVisit {
   task: ErpTask;
@@ -43,16 +41,11 @@ export function visitsToReport(
   return tasks
     .filter((task) => task.dueDate < today && !workedOn.has(task.id))
     .concat(todaysStops.slice(0, stopsMade))
-    .map((task) => ({ task, finishedAt: timeOfVisit(task, now) }))
+    .map((task) => ({
+      task,
+      finishedAt: momentOf(task.dueDate, inTurn(STOP_TIMES, task.position ?? 0), now),
+    }))
     .sort((a, b) => a.finishedAt.getTime() - b.finishedAt.getTime());
-}
-
-/** When the demo starts early in the morning, today's stops move up so that none lies ahead. */
-function timeOfVisit(task: ErpTask, now: Date): Date {
-  const midnight = calendar.startOf(task.dueDate).getTime();
-  const usualTime = (stop: number) => LEAVES_DEPOT + stop * TIME_PER_STOP;
-  const pace = Math.min(1, (now.getTime() - midnight) / usualTime(STOPS_MADE_TODAY));
-  return new Date(midnight + usualTime(task.position ?? 0) * pace);
 }
 
 export function outcomeOf({ task, finishedAt }: PastVisit): TaskChange {

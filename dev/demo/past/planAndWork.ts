@@ -1,9 +1,12 @@
-import type { Office } from '../erp/office';
-import type { DemoRep } from './companies';
+import type { Office } from '../../erp/office';
+import type { DemoRep } from '../companies';
 import { signInEarlierPhone } from './earlierPhone';
-import { documentsMadeAt } from './pastDocuments';
-import { calendar, followUpsTo, outcomeOf, visitsToReport } from './pastVisits';
-import { scheduleOf } from './schedule';
+import { calendar } from './moments';
+import { cashEntriesAround } from './pastCash';
+import { salesMadeAt, vanPaperwork } from './pastDocuments';
+import { followUpsTo, outcomeOf, visitsToReport } from './pastVisits';
+import { scheduleOf } from '../schedule';
+import { writeUp } from './writeUp';
 
 interface Options {
   apiUrl: string;
@@ -16,7 +19,8 @@ interface Options {
 
 /** Gives a rep their schedule, and reports the part of it that is behind them. */
 export async function planAndWork({ apiUrl, office, rep, now, withTrade }: Options) {
-  const schedule = scheduleOf(rep, calendar.dateOf(now));
+  const today = calendar.dateOf(now);
+  const schedule = scheduleOf(rep, today);
   await office.pushAll({ plans: schedule.plans, tasks: schedule.tasks });
 
   const feed = await office.readFeed();
@@ -28,8 +32,13 @@ export async function planAndWork({ apiUrl, office, rep, now, withTrade }: Optio
   for (const followUp of followUpsTo(visits, now)) await phone.send('POST', '/tasks', followUp);
 
   if (withTrade) {
-    const documents = documentsMadeAt(visits, rep, phone.seriesCode);
+    const documents = writeUp(
+      [...salesMadeAt(visits), ...vanPaperwork(rep, now)],
+      phone.seriesCode,
+    );
     for (const document of documents) await phone.send('POST', '/documents', document);
+    const entries = cashEntriesAround(documents, phone.seriesCode, now);
+    for (const entry of entries) await phone.send('POST', '/cash', entry);
   }
   await phone.signOut();
 }
