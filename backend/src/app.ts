@@ -8,6 +8,7 @@ import { serveDocs } from './http/docs';
 import { answerError, answerNotFound } from './http/errors';
 import { applyZodSchemas } from './http/routes';
 import { accountRoutes } from './modules/account/routes';
+import { cashRoutes } from './modules/cash/routes';
 import { companyRoutes } from './modules/companies/routes';
 import { deviceRoutes } from './modules/devices/routes';
 import { documentRoutes } from './modules/documents/routes';
@@ -29,6 +30,7 @@ const REP_ROUTES = [
   stockRoutes,
   taskRoutes,
   documentRoutes,
+  cashRoutes,
 ];
 const ERP_ROUTES = [pushRoutes, companyRoutes, feedRoutes];
 

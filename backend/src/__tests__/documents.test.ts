@@ -14,10 +14,10 @@ const { addCompany, db, url } = await startBackend();
 const openVan = () => addCompany().then(readyToSell);
 
 test('a document with only the essential fields is completed', async () => {
-  const { office, sell } = await openVan();
+  const { office, register } = await openVan();
   await office.push('customers', aCustomer({ paymentDays: 14 }));
 
-  const { body, flags } = await sell();
+  const { body, flags } = await register();
 
   expect(flags).toEqual([]);
   expect(documentSchema.parse(body)).toMatchObject({
@@ -31,20 +31,20 @@ test('a document with only the essential fields is completed', async () => {
 
 describe('the documents set', () => {
   test("brings a document to the rep's new phone", async () => {
-    const { sell, signIn } = await openVan();
-    const { body } = await sell();
+    const { register, signIn } = await openVan();
+    const { body } = await register();
     expect((await (await signIn('anna')).pull('documents')).items).toEqual([body]);
   });
 
   test("holds nothing of another rep's", async () => {
-    const { sell, signIn } = await openVan();
-    await sell();
+    const { register, signIn } = await openVan();
+    await register();
     expect((await (await signIn('ben')).pull('documents')).items).toEqual([]);
   });
 
   test('goes back no more than 90 days', async () => {
-    const { sell, phone } = await openVan();
-    const { entityId } = await sell();
+    const { register, phone } = await openVan();
+    const { entityId } = await register();
     await db
       .update(documents)
       .set({ stamp: sql`now() - interval '91 days'` })
@@ -64,27 +64,27 @@ describe('a sale that has already happened is taken', () => {
       (office) => office.push('users', aUser('anna', { warehouseId: 'van-ben' })),
     ],
   ])('and flagged %s after that change by the office', async (flag, change) => {
-    const { office, sell } = await openVan();
+    const { office, register } = await openVan();
     await change(office);
-    expect((await sell({ warehouseId: 'van-anna' })).flags).toEqual([flag]);
+    expect((await register({ warehouseId: 'van-anna' })).flags).toEqual([flag]);
   });
 
   test('and flagged when the van held too little', async () => {
-    const { sell, stock } = await openVan();
-    expect((await sell({ qty: '11' })).flags).toEqual(['stockShort']);
+    const { register, stock } = await openVan();
+    expect((await register({ qty: '11' })).flags).toEqual(['stockShort']);
     expect(await stock()).toBe('-1');
   });
 
   test('and flagged when its number was used before', async () => {
-    const { sell } = await openVan();
-    await sell({ number: 'INV/01A/00001' });
-    expect((await sell({ number: 'INV/01A/00001' })).flags).toEqual(['numberRepeated']);
+    const { register } = await openVan();
+    await register({ number: 'INV/01A/00001' });
+    expect((await register({ number: 'INV/01A/00001' })).flags).toEqual(['numberRepeated']);
   });
 });
 
 test('a return of a sale that the office lacks is flagged', async () => {
-  const { sell } = await openVan();
-  const { flags } = await sell({ type: 'return', correctsDocumentId: randomUUID() });
+  const { register } = await openVan();
+  const { flags } = await register({ type: 'return', correctsDocumentId: randomUUID() });
   expect(flags).toEqual(['originalMissing']);
 });
 
@@ -115,8 +115,8 @@ test('one refused document does not take down those sent at the same moment', as
 
 describe('a rejection', () => {
   test('reaches the phone with its reason', async () => {
-    const { office, phone, sell } = await openVan();
-    const sale = await sell();
+    const { office, phone, register } = await openVan();
+    const sale = await register();
     await phone.pull('documents');
 
     await office.reject(sale, 'On hold');
@@ -127,9 +127,9 @@ describe('a rejection', () => {
   });
 
   test('is announced live, with the figures that it changes', async () => {
-    const { office, phone, sell } = await openVan();
+    const { office, phone, register } = await openVan();
     const { sets } = await listen(url, phone.token);
-    const sale = await sell();
+    const sale = await register();
     await expect.poll(() => sets).toContain('customers');
     sets.length = 0;
 
@@ -139,8 +139,8 @@ describe('a rejection', () => {
   });
 
   test('cannot follow an acceptance, nor the reverse', async () => {
-    const { office, sell } = await openVan();
-    const [accepted, rejected] = [await sell(), await sell()];
+    const { office, register } = await openVan();
+    const [accepted, rejected] = [await register(), await register()];
     await office.accept(accepted);
     await office.reject(rejected);
 

@@ -9,11 +9,11 @@ const { addCompany } = await startBackend();
 const oldInvoice = { id: 'erp-1', number: 'F/2026/1', dueDate: '2026-12-01', amount: '75.00' };
 
 async function afterUnpaidSale() {
-  const { office, sell, customer } = await readyToSell(await addCompany());
-  const sale = await sell({ number: 'INV/1', qty: '4' });
+  const { office, register, customer } = await readyToSell(await addCompany());
+  const sale = await register({ number: 'INV/1', qty: '4' });
   return {
     office,
-    sell,
+    register,
     sale,
     ourItem: { id: sale.entityId, number: 'INV/1', dueDate: '2027-01-07', amount: '40.00' },
     pushOpenItems: (...openItems) => office.push('customers', aCustomer({ openItems })),
@@ -50,9 +50,9 @@ test("the ERP's instalments of our sale add up", async () => {
 });
 
 test("a return that the ERP hasn't accepted still lowers what is owed on its sale", async () => {
-  const { office, sell, sale, ourItem, pushOpenItems, openItems } = await afterUnpaidSale();
+  const { office, register, sale, ourItem, pushOpenItems, openItems } = await afterUnpaidSale();
   await office.accept(sale);
-  await sell({ type: 'return', qty: '1', correctsDocumentId: sale.entityId });
+  await register({ type: 'return', qty: '1', correctsDocumentId: sale.entityId });
 
   await pushOpenItems(ourItem);
 

@@ -20,7 +20,7 @@ export async function readyToSell({ office, signIn }) {
     signIn,
     pushStock,
     /** Returns the document's item in the feed. */
-    async sell(fields?) {
+    async register(fields?) {
       bodyOf(await phone.sendItem('/documents', aDocument(fields)));
       return (await office.feed()).at(-1);
     },

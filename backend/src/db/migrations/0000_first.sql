@@ -1,3 +1,23 @@
+CREATE TABLE "cash_entries" (
+	"companyId" integer NOT NULL,
+	"id" text NOT NULL,
+	"stamp" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"userId" text NOT NULL,
+	"number" text,
+	"direction" text NOT NULL,
+	"amount" numeric(24, 2) NOT NULL,
+	"customerId" text,
+	"customerName" text,
+	"payerText" text,
+	"note" text NOT NULL,
+	"createdAt" timestamp(3) with time zone NOT NULL,
+	"issueDate" date NOT NULL,
+	"settledDocumentIds" json NOT NULL,
+	"settlements" json NOT NULL,
+	CONSTRAINT "cash_entries_companyId_id_pk" PRIMARY KEY("companyId","id")
+);
+--> statement-breakpoint
 CREATE TABLE "companies" (
 	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "companies_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
 	"code" text NOT NULL,
@@ -40,6 +60,7 @@ CREATE TABLE "customers" (
 	"formerViewers" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"balance" numeric(24, 2) DEFAULT '0' NOT NULL,
 	"openItems" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"packagingBalance" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	CONSTRAINT "customers_companyId_id_pk" PRIMARY KEY("companyId","id")
 );
 --> statement-breakpoint
@@ -65,6 +86,7 @@ CREATE TABLE "documents" (
 	"customerId" text,
 	"buyer" json,
 	"warehouseId" text NOT NULL,
+	"otherWarehouseId" text,
 	"priceMode" text NOT NULL,
 	"paymentMethod" text NOT NULL,
 	"note" text NOT NULL,
@@ -134,8 +156,19 @@ CREATE TABLE "movements" (
 	"ownerId" text NOT NULL,
 	"itemId" text NOT NULL,
 	"change" numeric(26, 4) NOT NULL,
+	"isCount" boolean NOT NULL,
 	"opens" jsonb,
 	"acceptedAt" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "packagings" (
+	"companyId" integer NOT NULL,
+	"id" text NOT NULL,
+	"stamp" timestamp(3) with time zone NOT NULL,
+	"deleted" boolean DEFAULT false NOT NULL,
+	"name" text NOT NULL,
+	"depositNet" numeric(13, 4) DEFAULT '0' NOT NULL,
+	CONSTRAINT "packagings_companyId_id_pk" PRIMARY KEY("companyId","id")
 );
 --> statement-breakpoint
 CREATE TABLE "plans" (
@@ -259,6 +292,7 @@ CREATE TABLE "warehouses" (
 	CONSTRAINT "warehouses_companyId_id_pk" PRIMARY KEY("companyId","id")
 );
 --> statement-breakpoint
+ALTER TABLE "cash_entries" ADD CONSTRAINT "cash_entries_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "customers" ADD CONSTRAINT "customers_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +300,7 @@ ALTER TABLE "feed" ADD CONSTRAINT "feed_companyId_companies_id_fk" FOREIGN KEY (
 ALTER TABLE "baselines" ADD CONSTRAINT "baselines_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "figures" ADD CONSTRAINT "figures_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "movements" ADD CONSTRAINT "movements_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "packagings" ADD CONSTRAINT "packagings_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plans" ADD CONSTRAINT "plans_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "products" ADD CONSTRAINT "products_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "promotions" ADD CONSTRAINT "promotions_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -274,6 +309,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_companyId_companies_id_fk" FOREI
 ALTER TABLE "tasks" ADD CONSTRAINT "tasks_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "warehouses" ADD CONSTRAINT "warehouses_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "cash_entries_userId_companyId_stamp_id_index" ON "cash_entries" USING btree ("userId","companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "customers_companyId_stamp_id_index" ON "customers" USING btree ("companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "documents_userId_companyId_stamp_id_index" ON "documents" USING btree ("userId","companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "documents_number_companyId_index" ON "documents" USING btree ("number","companyId");--> statement-breakpoint
@@ -282,6 +318,7 @@ CREATE INDEX "figures_by_owner" ON "figures" USING btree ("ownerId","companyId",
 CREATE INDEX "movements_feedId_companyId_index" ON "movements" USING btree ("feedId","companyId");--> statement-breakpoint
 CREATE INDEX "movements_ownerId_itemId_companyId_index" ON "movements" USING btree ("ownerId","itemId","companyId");--> statement-breakpoint
 CREATE INDEX "movements_not_accepted" ON "movements" USING btree ("companyId") WHERE "movements"."acceptedAt" is null;--> statement-breakpoint
+CREATE INDEX "packagings_companyId_stamp_id_index" ON "packagings" USING btree ("companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "plans_companyId_stamp_id_index" ON "plans" USING btree ("companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "products_companyId_stamp_id_index" ON "products" USING btree ("companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "promotions_companyId_stamp_id_index" ON "promotions" USING btree ("companyId","stamp","id");--> statement-breakpoint

@@ -22,10 +22,13 @@ export async function figuresIn(
   { items, includesThrough }: Batch<ErpCustomer>,
 ): Promise<Figure[]> {
   const withOpenItems = items.filter((customer) => customer.openItems);
+  const withPackaging = items.filter((customer) => customer.packagingBalance);
   const all = [
     ...items.flatMap(balanceOf),
     ...(await zeroed(scope, 'openItem', idsOf(withOpenItems), includesThrough)),
     ...(await openItemsOf(scope, withOpenItems)),
+    ...(await zeroed(scope, 'packaging', idsOf(withPackaging), includesThrough)),
+    ...items.flatMap(packagingOf),
   ];
   // A listed item replaces its zero.
   return [...new Map(all.map((figure) => [figureIdOf(figure), figure])).values()];
@@ -35,6 +38,15 @@ function balanceOf({ id, balance }: ErpCustomer): Figure[] {
   return balance === undefined
     ? []
     : [{ figure: 'balance', ownerId: id, itemId: '', value: balance }];
+}
+
+function packagingOf({ id, packagingBalance = {} }: ErpCustomer): Figure[] {
+  return Object.entries(packagingBalance).map(([itemId, count]) => ({
+    figure: 'packaging',
+    ownerId: id,
+    itemId,
+    value: String(count),
+  }));
 }
 
 /** A zero for each of these customers' figures that holds something or has movements pending. */

@@ -5,6 +5,7 @@ import { storeBatch, type Batch, type PushedSet } from '../erp/batches';
 import { appliedThrough } from '../feed/appliedThrough';
 import { pushFigures } from '../figures/baselines';
 import { readCustomerFigures, toCustomerFields } from '../figures/customerFigures';
+import { packagings } from '../packagings/tables';
 import type { PulledSet } from '../sync/pages';
 import { noteFormerViewers, wasSeenBy } from '../sync/viewers';
 import { figuresIn } from './pushedFigures';
@@ -21,6 +22,14 @@ export const pulledCustomers: PulledSet = {
 
 export const pushedCustomers: PushedSet<ErpCustomer> = {
   itemSchema: erpCustomerSchema,
+  references: [
+    {
+      field: 'packagingBalance',
+      idsIn: (customer) => Object.keys(customer.packagingBalance ?? {}),
+      tables: [packagings],
+      noun: 'packaging',
+    },
+  ],
   store: (company, batch) => company.write((write) => storeCustomers(write, batch)),
 };
 

@@ -25,6 +25,7 @@ export const customers = pgTable(
     // Copies of the customer's figures, so that a page of customers is one plain read.
     balance: amount().notNull().default('0'),
     openItems: jsonb().$type<OpenItem[]>().notNull().default([]),
+    packagingBalance: jsonb().$type<Record<string, number>>().notNull().default({}),
   },
   syncedKeys,
 );

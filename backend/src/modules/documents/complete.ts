@@ -1,6 +1,8 @@
 import {
+  DOCUMENT_TYPES,
   dueDateOf,
   type DocumentLine,
+  type DocumentRules,
   type RegisteredDocument,
   type SentDocument,
 } from '@vanround/domain';
@@ -9,6 +11,7 @@ import { invalid } from '../../refusals';
 import type { CustomerRow } from '../customers/tables';
 import type { Rep } from '../sessions/service';
 import type { Facts } from './facts';
+import type { Goods } from './goods';
 
 /** Fills in the details that the sender left out. Refuses what the rep could never have had. */
 export function completeDocument(
@@ -28,6 +31,7 @@ export function completeDocument(
 
   return {
     buyer: customer && { name: customer.name, address: customer.address, taxId: customer.taxId },
+    otherWarehouseId: null,
     note: '',
     dueDate: dueDateOf(sent, issueDate, customer?.paymentDays ?? 0),
     deliveryDate: null,
@@ -41,30 +45,37 @@ export function completeDocument(
     issueDate,
     state: 'sent',
     rejectReason: null,
-    lines: sent.lines.map((line, index) => completeLine(line, index, facts)),
+    lines: completeLines(sent, facts),
   };
 }
 
-function completeLine(
-  line: SentDocument['lines'][number],
-  index: number,
-  { products }: Facts,
-): DocumentLine {
-  const product = products.get(line.productId);
-  if (!product) {
-    const message = `There is no product "${line.productId}"`;
-    throw invalid([{ path: ['lines', index, 'productId'], message }]);
-  }
-  return {
-    name: product.name,
-    sku: product.sku ?? product.id,
-    unit: product.unit,
-    weighted: product.weighted,
-    vatRate: product.vatRate,
-    rebatePct: '0',
-    promotionName: null,
-    isFree: false,
-    correctsLineId: null,
-    ...line,
-  };
+const GOODS_ON_LINES: Record<DocumentRules['lines'], Goods['kind'][]> = {
+  sold: ['product'],
+  returned: ['product'],
+  packaging: ['packaging'],
+  moved: ['product', 'packaging'],
+  counted: ['product', 'packaging'],
+};
+
+function completeLines({ type, lines }: SentDocument, facts: Facts): DocumentLine[] {
+  const allowed = GOODS_ON_LINES[DOCUMENT_TYPES[type].lines];
+
+  return lines.map((line, index) => {
+    const goods = facts.goods.get(line.productId);
+    if (!goods || !allowed.includes(goods.kind)) {
+      const message = `There is no ${allowed.join(' or ')} "${line.productId}"`;
+      throw invalid([{ path: ['lines', index, 'productId'], message }]);
+    }
+    if (goods.kind === 'packaging' && !Number.isInteger(Number(line.qty))) {
+      throw invalid([{ path: ['lines', index, 'qty'], message: 'Must be a whole number' }]);
+    }
+    return {
+      ...goods.terms,
+      promotionName: null,
+      isFree: false,
+      expectedQty: null,
+      correctsLineId: null,
+      ...line,
+    };
+  });
 }

@@ -4,15 +4,14 @@ import type { Scope } from '../companies/company';
 import { readSettings } from '../companies/service';
 import { readCustomers } from '../customers/service';
 import type { CustomerRow } from '../customers/tables';
-import { products, type ProductRow } from '../products/tables';
-import { withIds } from '../sync/rows';
+import { readGoods, type Goods } from './goods';
 import { readHeadsOf, readNumbered, type DocumentHead } from './reads';
 
 /** What the company knows today of everything that some documents name. */
 export interface Facts {
   calendar: ZoneCalendar;
   customers: Map<string, CustomerRow>;
-  products: Map<string, ProductRow>;
+  goods: Map<string, Goods>;
   originals: Map<string, DocumentHead>;
   takenNumbers: Set<string>;
 }
@@ -26,12 +25,7 @@ export async function readFacts(scope: Scope, sent: SentDocument[]): Promise<Fac
   return {
     calendar: calendarIn((await readSettings(scope)).timeZone),
     customers: await readCustomers(scope, customerIds),
-    products: byId(
-      await scope.db
-        .select()
-        .from(products)
-        .where(withIds(scope, products, productIds)),
-    ),
+    goods: await readGoods(scope, productIds),
     originals: byId(await readHeadsOf(scope, originalIds)),
     takenNumbers: new Set((await readNumbered(scope, numbers)).map((head) => head.number)),
   };

@@ -55,8 +55,7 @@ function flagsOf(document: RegisteredDocument, { user }: Rep, facts: Facts): Fla
   const isSold = DOCUMENT_TYPES[document.type].lines === 'sold';
 
   const flags: Flag[] = [];
-  if (lines.some((line) => facts.products.get(line.productId)?.deleted))
-    flags.push('productDeleted');
+  if (lines.some((line) => facts.goods.get(line.productId)?.deleted)) flags.push('productDeleted');
   if (isSold && lines.some((line) => differsFromList(line, facts))) flags.push('priceDiffers');
   if (document.warehouseId !== user.warehouseId) flags.push('warehouseChanged');
   if (facts.takenNumbers.has(document.number)) flags.push('numberRepeated');
@@ -67,8 +66,8 @@ function flagsOf(document: RegisteredDocument, { user }: Rep, facts: Facts): Fla
   return flags;
 }
 
-function differsFromList(line: DocumentLine, { products }: Facts): boolean {
-  const product = products.get(line.productId);
-  if (!product || line.isFree) return false;
-  return !decimal(line.unitNet).eq(product.netPrice) || !decimal(line.vatRate).eq(product.vatRate);
+function differsFromList(line: DocumentLine, { goods }: Facts): boolean {
+  const list = goods.get(line.productId)?.terms;
+  if (!list || line.isFree) return false;
+  return !decimal(line.unitNet).eq(list.unitNet) || !decimal(line.vatRate).eq(list.vatRate);
 }

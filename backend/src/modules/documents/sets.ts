@@ -1,7 +1,6 @@
 import { documentSchema } from '@vanround/domain';
-import { sql } from 'drizzle-orm';
 
-import type { PulledSet } from '../sync/pages';
+import { isRecentWorkOf, type PulledSet } from '../sync/pages';
 import { documents } from './tables';
 
 export const pulledDocuments: PulledSet = {
@@ -9,6 +8,5 @@ export const pulledDocuments: PulledSet = {
   itemSchema: documentSchema,
   // Each comes with all its lines.
   pageSize: 250,
-  isVisibleTo: ({ user }) =>
-    sql`(${documents.userId} = ${user.id} and ${documents.stamp} > now() - interval '90 days')`,
+  isVisibleTo: (rep) => isRecentWorkOf(documents, rep),
 };

@@ -16,6 +16,7 @@ export const documents = pgTable(
     customerId: text(),
     buyer: json().$type<RegisteredDocument['buyer']>(),
     warehouseId: text().notNull(),
+    otherWarehouseId: text(),
     priceMode: text().$type<RegisteredDocument['priceMode']>().notNull(),
     paymentMethod: text().$type<RegisteredDocument['paymentMethod']>().notNull(),
     note: text().notNull(),

@@ -1,11 +1,11 @@
-import { distinct, idsOf, type DataChanged } from '@vanround/domain';
+import { distinct, type DataChanged } from '@vanround/domain';
 import { z } from 'zod';
 
 import { invalid, type Problem } from '../../refusals';
 import type { Company, Scope, Write } from '../companies/company';
 import { readLastFeedId } from '../feed/reads';
 import type { SyncedTable } from '../sync/columns';
-import { deleteRows, saveRows, withIds, type RowChange } from '../sync/rows';
+import { deleteRows, readKnownIds, saveRows, type RowChange } from '../sync/rows';
 
 export interface Batch<Item> {
   items: Item[];
@@ -27,7 +27,7 @@ interface Reference<Item> {
   field: string;
   /** For a field that holds more than a plain id. */
   idsIn?(item: Item): string[];
-  table: SyncedTable;
+  tables: SyncedTable[];
   noun: string;
 }
 
@@ -82,16 +82,12 @@ function findRepeats(
 async function findUnknownIds(
   scope: Scope,
   items: PushedItem[],
-  { field, idsIn, table, noun }: Reference<PushedItem>,
+  { field, idsIn, tables, noun }: Reference<PushedItem>,
 ): Promise<Problem[]> {
   const idsPerItem = items.map(
     (item) => idsIn?.(item) ?? [item[field]].filter((id) => typeof id === 'string'),
   );
-  const rows = await scope.db
-    .select({ id: table.id })
-    .from(table)
-    .where(withIds(scope, table, distinct(idsPerItem.flat())));
-  const known = new Set(idsOf(rows));
+  const known = await readKnownIds(scope, tables, distinct(idsPerItem.flat()));
   return idsPerItem.flatMap((ids, index) =>
     ids
       .filter((id) => !known.has(id))

@@ -1,4 +1,5 @@
 import { pushedCustomers } from '../customers/sets';
+import { pushedPackagings } from '../packagings/sets';
 import { pushedPlans } from '../plans/sets';
 import { pushedProducts } from '../products/sets';
 import { pushedPromotions } from '../promotions/sets';
@@ -13,6 +14,7 @@ import type { PushedSet } from './batches';
 export const PUSHED_SETS: Record<string, PushedSet> = {
   warehouses: pushedWarehouses,
   users: pushedUsers,
+  packagings: pushedPackagings,
   customers: pushedCustomers,
   products: pushedProducts,
   'rebate-rules': pushedRebateRules,

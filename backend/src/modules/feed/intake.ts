@@ -7,7 +7,7 @@ import type { Write } from '../companies/company';
 import { shareWrites } from '../companies/sharedWrites';
 import { addMovements } from '../figures/movements';
 import type { Envelope } from './envelope';
-import type { Flag } from './flags';
+import { shortageFlags, type Flag } from './flags';
 import { readLastFeedId } from './reads';
 import { feed, type FeedRow } from './tables';
 
@@ -88,7 +88,7 @@ async function appendToFeed(write: Write, kind: FeedItem['kind'], bookings: Book
   const firstId = (await readLastFeedId(write)) + 1;
   const entries = bookings.map((booking, index) => ({ ...booking, feedId: firstId + index }));
 
-  const shortOfStock = await addMovements(
+  const overdrawing = await addMovements(
     write,
     entries.flatMap(({ movements, feedId }) =>
       movements.map((movement) => ({ ...movement, feedId })),
@@ -110,7 +110,10 @@ async function appendToFeed(write: Write, kind: FeedItem['kind'], bookings: Book
       status: 'waiting',
       entityId,
       body,
-      flags: shortOfStock.has(feedId) ? [...flags, 'stockShort'] : flags,
+      flags: [
+        ...flags,
+        ...shortageFlags(overdrawing.filter((movement) => movement.feedId === feedId)),
+      ],
     })),
   );
 }

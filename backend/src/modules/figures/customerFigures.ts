@@ -16,10 +16,10 @@ import { soleViewerOf } from '../sync/viewers';
 import { figures } from './tables';
 import { ownersOf, type FigureName } from './values';
 
-const CUSTOMER_FIGURES: FigureName[] = ['balance', 'openItem'];
+const CUSTOMER_FIGURES: FigureName[] = ['balance', 'openItem', 'packaging'];
 
 type FigureRow = typeof figures.$inferSelect;
-type CustomerFigures = Pick<Customer, 'balance' | 'openItems'>;
+type CustomerFigures = Pick<Customer, 'balance' | 'openItems' | 'packagingBalance'>;
 
 /** The figures that are not zero, by customer. */
 export async function readCustomerFigures(
@@ -45,7 +45,9 @@ export async function readCustomerFigures(
 export function toCustomerFields(rows: FigureRow[] = []): CustomerFigures {
   const balance = rows.find((row) => row.figure === 'balance')?.value ?? '0';
   const openItems = rows.flatMap(toOpenItem).sort((a, b) => a.dueDate.localeCompare(b.dueDate));
-  return { balance: toAmount(balance), openItems };
+  const held = rows.filter((row) => row.figure === 'packaging');
+  const packagingBalance = Object.fromEntries(held.map((row) => [row.itemId, Number(row.value)]));
+  return { balance: toAmount(balance), openItems, packagingBalance };
 }
 
 function toOpenItem({ itemId, opens, value }: FigureRow): OpenItem[] {

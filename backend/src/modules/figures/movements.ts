@@ -2,7 +2,6 @@ import {
   applyMovements,
   byId,
   decimal,
-  distinct,
   groupBy,
   toQuantity,
   type Movement,
@@ -12,18 +11,17 @@ import { and, eq, isNull } from 'drizzle-orm';
 import { insertRows, isAnyOf } from '../../db/sql';
 import type { Write } from '../companies/company';
 import { withIds } from '../sync/rows';
-import { includes, valueOver } from './baselines';
+import { readHistory, valueOver } from './baselines';
 import { restampCustomers } from './customerFigures';
 import { baselines, figureIdOf, figures, movements } from './tables';
 import { saveFigures, type Figure } from './values';
 
 type FedMovement = Movement & { feedId: number };
 
-/** Applies new movements in order. Returns the feed ids of those that took more than the van held. */
-export async function addMovements(write: Write, added: FedMovement[]): Promise<Set<number>> {
+/** Applies new movements in order. Returns those that took more than their figure held. */
+export async function addMovements(write: Write, added: FedMovement[]): Promise<FedMovement[]> {
   const { db, companyId } = write;
-  const short = new Set<number>();
-  if (added.length === 0) return short;
+  if (added.length === 0) return [];
 
   const stored = byId(
     await db
@@ -33,11 +31,12 @@ export async function addMovements(write: Write, added: FedMovement[]): Promise<
   );
 
   const moved: Figure[] = [];
+  const overdrawing: FedMovement[] = [];
   for (const [id, group] of groupBy(added, figureIdOf)) {
     let value = stored.get(id)?.value ?? '0';
     for (const movement of group) {
       value = toQuantity(applyMovements(value, [movement]));
-      if (takesStock(movement) && decimal(value).lt(0)) short.add(movement.feedId);
+      if (decimal(movement.change).lt(0) && decimal(value).lt(0)) overdrawing.push(movement);
     }
     moved.push({ ...group[0], value, opens: group.find((movement) => movement.opens)?.opens });
   }
@@ -48,11 +47,7 @@ export async function addMovements(write: Write, added: FedMovement[]): Promise<
     added.map((movement) => ({ ...movement, companyId })),
   );
   await saveMoved(write, moved);
-  return short;
-}
-
-function takesStock({ figure, change }: Movement): boolean {
-  return figure === 'stock' && decimal(change).lt(0);
+  return overdrawing;
 }
 
 export async function acceptMovements(
@@ -85,26 +80,12 @@ export async function removeMovements(write: Write, feedId: number): Promise<voi
       .from(baselines)
       .where(withIds(write, baselines, removed.map(figureIdOf))),
   );
-  const remaining = await db
-    .select()
-    .from(movements)
-    .where(
-      and(
-        eq(movements.companyId, companyId),
-        isAnyOf(movements.ownerId, distinct(removed.map((key) => key.ownerId))),
-        isAnyOf(movements.itemId, distinct(removed.map((key) => key.itemId))),
-      ),
-    )
-    .orderBy(movements.feedId);
-  const history = groupBy(remaining, figureIdOf);
+  const history = await readHistory(write, removed);
 
   const moved = removed.map(({ figure, ownerId, itemId }) => {
     const key = { figure, ownerId, itemId };
-    const baseline = baselineById.get(figureIdOf(key));
-    const pending = history
-      .get(figureIdOf(key))
-      ?.filter((movement) => !includes(baseline, movement));
-    return { ...key, value: valueOver(baseline?.value ?? '0', pending) };
+    const id = figureIdOf(key);
+    return { ...key, value: valueOver(baselineById.get(id), history.get(id)) };
   });
   await saveMoved(write, moved);
 }

@@ -1,6 +1,6 @@
 import type { FigureKey, Movement } from '@vanround/domain';
 import { isNull } from 'drizzle-orm';
-import { bigint, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { exact, instant } from '../../db/columns';
 import { companyIdColumn } from '../companies/tables';
@@ -62,6 +62,7 @@ export const movements = pgTable(
     feedId: bigint({ mode: 'number' }).notNull(),
     ...keyColumns(),
     change: exact().notNull(),
+    isCount: boolean().notNull(),
     opens: jsonb().$type<Movement['opens']>(),
     acceptedAt: instant(),
   },

@@ -17,7 +17,7 @@ export const pulledPlans: PulledSet = {
 
 export const pushedPlans: PushedSet<ErpPlan> = {
   itemSchema: erpPlanSchema,
-  references: [{ field: 'userId', table: users, noun: 'user' }],
+  references: [{ field: 'userId', tables: [users], noun: 'user' }],
   store: (company, batch) =>
     company.write(async (write) => {
       const items = await noteFormerViewers(write, plans, batch.items);

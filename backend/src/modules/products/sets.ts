@@ -2,6 +2,8 @@ import { erpProductSchema, productSchema, type ErpProduct } from '@vanround/doma
 import { sql } from 'drizzle-orm';
 
 import { storeBatch, type PushedSet } from '../erp/batches';
+import { packagings } from '../packagings/tables';
+import { refuseSharedIds } from '../stock/sharedIds';
 import { everyRep, type PulledSet } from '../sync/pages';
 import { products } from './tables';
 
@@ -14,6 +16,10 @@ export const pulledProducts: PulledSet = {
 
 export const pushedProducts: PushedSet<ErpProduct> = {
   itemSchema: erpProductSchema,
+  references: [{ field: 'packagingId', tables: [packagings], noun: 'packaging' }],
   store: (company, batch) =>
-    company.write((write) => storeBatch(write, products, batch, 'products')),
+    company.write(async (write) => {
+      await refuseSharedIds(write, batch.items, packagings, 'packaging');
+      return storeBatch(write, products, batch, 'products');
+    }),
 };

@@ -22,5 +22,3 @@ export const products = pgTable(
   },
   syncedKeys,
 );
-
-export type ProductRow = typeof products.$inferSelect;

@@ -14,11 +14,11 @@ export const pulledPromotions: PulledSet = {
 export const pushedPromotions: PushedSet<ErpPromotion> = {
   itemSchema: erpPromotionSchema,
   references: [
-    { field: 'rewardProductId', table: products, noun: 'product' },
+    { field: 'rewardProductId', tables: [products], noun: 'product' },
     {
       field: 'requiredItems',
       idsIn: (promotion) => promotion.requiredItems.map((item) => item.productId),
-      table: products,
+      tables: [products],
       noun: 'product',
     },
   ],

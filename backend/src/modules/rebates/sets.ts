@@ -13,7 +13,7 @@ export const pulledRebateRules: PulledSet = {
 
 export const pushedRebateRules: PushedSet<ErpRebateRule> = {
   itemSchema: erpRebateRuleSchema,
-  references: [{ field: 'productId', table: products, noun: 'product' }],
+  references: [{ field: 'productId', tables: [products], noun: 'product' }],
   store: (company, batch) =>
     company.write((write) => storeBatch(write, rebateRules, batch, 'prices')),
 };

@@ -6,6 +6,7 @@ import type { Batch, PushCounts, PushedSet } from '../erp/batches';
 import { pushFigures } from '../figures/baselines';
 import { figures } from '../figures/tables';
 import type { Figure } from '../figures/values';
+import { packagings } from '../packagings/tables';
 import { products } from '../products/tables';
 import type { PulledSet } from '../sync/pages';
 import { warehouses } from '../warehouses/tables';
@@ -22,8 +23,8 @@ export const pushedStock: PushedSet<ErpStock> = {
   itemSchema: erpStockSchema,
   keyFields: ['productId', 'warehouseId'],
   references: [
-    { field: 'productId', table: products, noun: 'product' },
-    { field: 'warehouseId', table: warehouses, noun: 'warehouse' },
+    { field: 'productId', tables: [products, packagings], noun: 'product or packaging' },
+    { field: 'warehouseId', tables: [warehouses], noun: 'warehouse' },
   ],
   store: (company, batch) => company.write((write) => storeStock(write, batch)),
 };

@@ -4,7 +4,7 @@ import type { SelectedFieldsFlat } from 'drizzle-orm/pg-core';
 import type { z } from 'zod';
 
 import type { Rep } from '../sessions/service';
-import type { SyncedTable } from './columns';
+import type { ColumnOf, SyncedTable } from './columns';
 
 export const PAGE_SIZE = 2000;
 
@@ -21,6 +21,13 @@ export interface PulledSet {
 
 export function everyRep(): SQL {
   return sql`true`;
+}
+
+export function isRecentWorkOf(
+  table: SyncedTable & { userId: ColumnOf<string> },
+  { user }: Rep,
+): SQL {
+  return sql`(${table.userId} = ${user.id} and ${table.stamp} > now() - interval '90 days')`;
 }
 
 export async function readPage(

@@ -17,6 +17,23 @@ export function withIds({ companyId }: Scope, table: SyncedTable, ids: readonly 
   return sql`${eq(table.companyId, companyId)} and ${isAnyOf(table.id, ids)}`;
 }
 
+/** Those of the ids that the company has, or once had, in any of the tables. */
+export async function readKnownIds(
+  scope: Scope,
+  tables: SyncedTable[],
+  ids: string[],
+): Promise<Set<string>> {
+  const known = new Set<string>();
+  for (const table of tables) {
+    const rows = await scope.db
+      .select({ id: table.id })
+      .from(table)
+      .where(withIds(scope, table, ids));
+    for (const { id } of rows) known.add(id);
+  }
+  return known;
+}
+
 /**
  * Adds, changes or restores rows. A field that is left out keeps its stored value, or its default
  * on a new row. A row that would stay the same keeps its stamp, so phones don't pull it again,

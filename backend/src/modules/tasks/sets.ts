@@ -23,9 +23,9 @@ export const pulledTasks: PulledSet = {
 export const pushedTasks: PushedSet<ErpTask> = {
   itemSchema: erpTaskSchema,
   references: [
-    { field: 'userId', table: users, noun: 'user' },
-    { field: 'customerId', table: customers, noun: 'customer' },
-    { field: 'planId', table: plans, noun: 'plan' },
+    { field: 'userId', tables: [users], noun: 'user' },
+    { field: 'customerId', tables: [customers], noun: 'customer' },
+    { field: 'planId', tables: [plans], noun: 'plan' },
   ],
   store: (company, batch) => company.write((write) => storeTasks(write, batch)),
 };

@@ -16,7 +16,7 @@ type StoredUser = typeof users.$inferSelect;
 
 export const pushedUsers: PushedSet<ErpUser> = {
   itemSchema: erpUserSchema,
-  references: [{ field: 'warehouseId', table: warehouses, noun: 'warehouse' }],
+  references: [{ field: 'warehouseId', tables: [warehouses], noun: 'warehouse' }],
 
   async store(company, batch) {
     // Hashing is slow on purpose, so it is done before the company's other writers must wait.
