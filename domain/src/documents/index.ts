@@ -1,5 +1,7 @@
 export * from './approvals';
+export * from './counts';
 export * from './documentTypes';
+export * from './packaging';
 export * from './payment';
 export * from './shortages';
 export * from './states';

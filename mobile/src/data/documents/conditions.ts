@@ -1,7 +1,7 @@
 import { and, eq, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
-import { outbox } from '@/data/outbox/tables';
+import { isFailedItemOf } from '@/data/outbox/reads';
 
 import { documents } from './tables';
 
@@ -17,9 +17,4 @@ export const isUnsettledRejection = and(
 );
 
 /** Joins a document to its outbox item, if that waits for the rep's Retry. */
-export const isItsFailedItem = and(
-  eq(outbox.entity, 'document'),
-  eq(outbox.entityId, documents.id),
-  eq(outbox.id, documents.id),
-  eq(outbox.failed, true),
-);
+export const isItsFailedItem = isFailedItemOf('document', documents.id);

@@ -23,6 +23,7 @@ export const documents = sqliteTable(
     customerId: text(),
     buyer: text({ mode: 'json' }).$type<Buyer>(),
     warehouseId: text().notNull(),
+    otherWarehouseId: text(),
     priceMode: text().$type<PriceMode>().notNull(),
     paymentMethod: text().$type<PaymentMethod>().notNull(),
     fiscalised: integer({ mode: 'boolean' }).notNull(),

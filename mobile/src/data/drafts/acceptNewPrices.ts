@@ -1,26 +1,21 @@
-import { readToday } from '@/data/account/today';
 import type { Store } from '@/data/store';
 import { upsertRows } from '@/db/bulk';
 import type { Db } from '@/db/database';
 
-import { readQuotes } from './quotes';
+import { readQuotesFor } from './quotes';
 import { readHeader, readStoredLines } from './stored';
 import { draftLines } from './tables';
 
 /** Records today's prices as the ones that the rep has been shown. */
 export async function markPricesSeen(tx: Db, draftId: string, now: Date): Promise<void> {
-  const { customerId } = await readHeader(tx, draftId);
+  const header = await readHeader(tx, draftId);
   const lines = (await readStoredLines(tx, draftId)).filter((line) => !line.originLineId);
   const productIds = lines.map((line) => line.productId);
-  const products = await readQuotes(tx, {
-    productIds,
-    customerId,
-    today: await readToday(tx, now),
-  });
+  const quotes = await readQuotesFor(tx, header, productIds, now);
 
   const seen = lines.map((line) => ({
     ...line,
-    seenQuote: products.get(line.productId)?.quote ?? line.seenQuote,
+    seenQuote: quotes.get(line.productId) ?? line.seenQuote,
   }));
   await upsertRows(tx, draftLines, seen);
 }

@@ -1,6 +1,7 @@
 import {
   decimal,
   DOCUMENT_LIMITS,
+  isCount,
   toQuantity,
   type Decimal,
   type DocumentLine,
@@ -8,12 +9,11 @@ import {
 } from '@vanround/domain';
 import { and, eq } from 'drizzle-orm';
 
-import { readToday } from '@/data/account/today';
 import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
 
 import { checkQuantity, fitsOrigin } from './quantities';
-import { lineAtEarlierPrice, lineAtTodaysPrice, readQuotes, type LineChoice } from './quotes';
+import { lineAtEarlierPrice, lineAtTodaysPrice, readQuotesFor, type LineChoice } from './quotes';
 import { refuse } from './refuse';
 import { readHeader, readSource } from './stored';
 import { draftLines, type DraftHeader } from './tables';
@@ -46,13 +46,8 @@ async function readPlaces(
       .filter((origin) => origin.line.productId === productId)
       .map((origin) => ({ origin, blank: lineAtEarlierPrice(origin.line, '0') }));
   }
-  const today = await readToday(tx, now);
-  const products = await readQuotes(tx, {
-    productIds: [productId],
-    customerId: header.customerId,
-    today,
-  });
-  return [...products.values()].map(({ quote }) => ({ blank: lineAtTodaysPrice(quote, '0') }));
+  const quote = (await readQuotesFor(tx, header, [productId], now)).get(productId);
+  return quote ? [{ blank: lineAtTodaysPrice(quote, '0') }] : [];
 }
 
 /** Adds a line for the product, or raises the quantity of the one that it has. */
@@ -84,14 +79,15 @@ export function addProduct(
 
     const { blank, origin, existing, qty } = option;
     const { name, unit, weighted } = blank.seenQuote.terms;
-    const refusal = checkQuantity(qty, { weighted }, origin);
+    const countState = isCount(header) ? 'counted' : null;
+    const refusal = checkQuantity(qty, { ...blank, countState }, origin);
     if (refusal) return refusal;
 
     const id = existing?.id ?? store.newId();
     if (existing) {
-      await tx.update(draftLines).set({ qty }).where(eq(draftLines.id, id));
+      await tx.update(draftLines).set({ qty, countState }).where(eq(draftLines.id, id));
     } else if ((await tx.$count(draftLines, isOnDraft)) < DOCUMENT_LIMITS.lines) {
-      await tx.insert(draftLines).values({ ...blank, id, draftId, qty });
+      await tx.insert(draftLines).values({ ...blank, id, draftId, qty, countState });
     } else {
       return refuse('tooManyLines', 'A document holds up to 1,000 lines');
     }

@@ -8,7 +8,7 @@ import { readHeader } from './stored';
 import { drafts, type DraftHeader } from './tables';
 
 export type HeaderChange = Partial<
-  Pick<DraftHeader, 'priceMode' | 'paymentMethod' | 'note' | 'deliveryDate'>
+  Pick<DraftHeader, 'priceMode' | 'paymentMethod' | 'note' | 'deliveryDate' | 'otherWarehouseId'>
 >;
 
 export async function changeHeader(

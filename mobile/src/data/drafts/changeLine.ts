@@ -42,13 +42,16 @@ async function applyChange(
     ? await readSource(tx, await readHeader(tx, line.draftId))
     : null;
   const origin = source?.origins.get(line.originLineId);
-  const refusal =
-    checkQuantity(qty, line.seenQuote.terms, origin) ?? checkDiscount(line, discountPct);
+  const refusal = checkQuantity(qty, line, origin) ?? checkDiscount(line, discountPct);
   if (refusal) return refusal;
 
   await tx
     .update(draftLines)
-    .set({ qty: toQuantity(qty), discountPct: toQuantity(discountPct) })
+    .set({
+      qty: toQuantity(qty),
+      discountPct: toQuantity(discountPct),
+      countState: line.countState && 'counted',
+    })
     .where(eq(draftLines.id, line.id));
   return DONE;
 }
@@ -63,7 +66,10 @@ export function changeLine(
   });
 }
 
-/** Counts from the stored quantity, so that quick taps all count. Reaching zero removes the line. */
+/**
+ * Goes by the stored quantity, so that no quick tap is lost. Reaching zero removes the line, except
+ * on a count.
+ */
 export function stepLine(
   store: Store,
   { lineId, by }: { lineId: string; by: 1 | -1 },
@@ -74,6 +80,7 @@ export function stepLine(
 
     const qty = decimal(line.qty).plus(by);
     if (qty.gt(0)) return applyChange(tx, line, { qty: toQuantity(qty) });
+    if (line.countState) return applyChange(tx, line, { qty: '0' });
     await tx.delete(draftLines).where(eq(draftLines.id, lineId));
     return DONE;
   });

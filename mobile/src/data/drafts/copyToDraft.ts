@@ -1,18 +1,27 @@
-import { byId, groupBy, sum, toQuantity, type RegisteredDocument } from '@vanround/domain';
+import {
+  byId,
+  groupBy,
+  hasPrices,
+  isCount,
+  sum,
+  toQuantity,
+  type RegisteredDocument,
+} from '@vanround/domain';
 import { and, eq } from 'drizzle-orm';
 
-import { readToday } from '@/data/account/today';
 import { isUnsettledRejection } from '@/data/documents/conditions';
 import { readDocument } from '@/data/documents/reads';
 import { documents } from '@/data/documents/tables';
 import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
 
+import { uncountedLine } from './counting';
 import {
   lineAtEarlierPrice,
   lineAtTodaysPrice,
   quoteFrom,
-  readQuotes,
+  readQuotesFor,
+  sameQuantities,
   type LineChoice,
 } from './quotes';
 import { insertDraft } from './startDraft';
@@ -39,16 +48,12 @@ async function linesForToday(
 ): Promise<LineChoice[]> {
   const paidLines = original.lines.filter((line) => !line.isFree);
   const byProduct = groupBy(paidLines, (line) => line.productId);
-  const products = await readQuotes(tx, {
-    productIds: [...byProduct.keys()],
-    customerId: original.customerId,
-    today: await readToday(tx, now),
-  });
+  const quotes = await readQuotesFor(tx, original, [...byProduct.keys()], now);
 
   return [...byProduct].map(([productId, lines]) => {
     const [first] = lines;
     // A product deleted since stays on the copy, where the rep is told about it.
-    const quote = products.get(productId)?.quote ?? quoteFrom(first);
+    const quote = quotes.get(productId) ?? quoteFrom(first);
     return lineAtTodaysPrice(
       quote,
       toQuantity(sum(lines.map((line) => line.qty))),
@@ -57,43 +62,42 @@ async function linesForToday(
   });
 }
 
+async function linesToCopy(
+  tx: Db,
+  original: RegisteredDocument,
+  prices: 'kept' | 'todays',
+  now: Date,
+): Promise<LineChoice[]> {
+  const { lines, correctsDocumentId } = original;
+  // Stock has moved on since, so the copy of a count lists its products to be counted afresh.
+  if (isCount(original)) return lines.map((line) => uncountedLine(quoteFrom(line)));
+  if (!hasPrices(original)) return sameQuantities(lines);
+  if (correctsDocumentId) return linesFromSale(tx, original, correctsDocumentId);
+  if (prices === 'kept') return lines.map((line) => lineAtEarlierPrice(line, line.qty));
+  return linesForToday(tx, original, now);
+}
+
+function sameDeal(original: RegisteredDocument) {
+  const { type, customerId, priceMode, paymentMethod, otherWarehouseId, correctsDocumentId } =
+    original;
+  return { type, customerId, priceMode, paymentMethod, otherWarehouseId, correctsDocumentId };
+}
+
 async function draftReplacement(tx: Db, store: Store, rejected: RegisteredDocument) {
   const [begun] = await tx.select().from(drafts).where(eq(drafts.replacesDocumentId, rejected.id));
   if (begun) return begun.id;
 
-  const { id, buyer, note, approvals, deliveryDate, correctsDocumentId } = rejected;
-  const lines = correctsDocumentId
-    ? await linesFromSale(tx, rejected, correctsDocumentId)
-    : rejected.lines.map((line) => lineAtEarlierPrice(line, line.qty));
-  const opening = {
-    ...sameDeal(rejected),
-    replacesDocumentId: id,
-    buyer,
-    note,
-    approvals,
-    deliveryDate,
-  };
-  return insertDraft(tx, store, opening, lines);
+  const { id: replacesDocumentId, buyer, note, approvals, deliveryDate } = rejected;
+  const kept = { replacesDocumentId, buyer, note, approvals, deliveryDate };
+  const lines = await linesToCopy(tx, rejected, 'kept', store.clock.now());
+  return insertDraft(tx, store, { ...sameDeal(rejected), ...kept }, lines);
 }
 
 async function draftRepeat(tx: Db, store: Store, original: RegisteredDocument) {
-  const { customerId, correctsDocumentId } = original;
-  const lines = correctsDocumentId
-    ? await linesFromSale(tx, original, correctsDocumentId)
-    : await linesForToday(tx, original, store.clock.now());
   // A new sale needs the customer to be listed still, so their old details don't come along.
-  const buyer = customerId && !correctsDocumentId ? null : original.buyer;
+  const buyer = original.customerId && !original.correctsDocumentId ? null : original.buyer;
+  const lines = await linesToCopy(tx, original, 'todays', store.clock.now());
   return insertDraft(tx, store, { ...sameDeal(original), buyer }, lines);
-}
-
-function sameDeal({
-  type,
-  customerId,
-  priceMode,
-  paymentMethod,
-  correctsDocumentId,
-}: RegisteredDocument) {
-  return { type, customerId, priceMode, paymentMethod, correctsDocumentId };
 }
 
 /**

@@ -15,7 +15,10 @@ export interface DraftSummary {
   createdAt: string;
 }
 
-const lineCount = sql<number>`(select count(*) from ${draftLines} where ${draftLines.draftId} = ${drafts.id})`;
+const lineCount = sql<number>`(
+  select count(*) from ${draftLines}
+  where ${draftLines.draftId} = ${drafts.id} and ${draftLines.countState} is not 'uncounted'
+)`;
 
 /** It has no lines, and no note that the rep would miss. */
 export const isEmpty = sql`(${lineCount} = 0 and trim(${drafts.note}) = '')`;

@@ -1,12 +1,14 @@
 import {
   decimal,
   quantityLeft,
+  readTypedCount,
   readTypedQuantity,
   type Decimal,
   type LineOrigin,
 } from '@vanround/domain';
 
 import { refuse } from './refuse';
+import type { StoredLine } from './tables';
 import type { LineRefusal } from './types';
 
 export function fitsOrigin(qty: Decimal, origin: LineOrigin): boolean {
@@ -15,10 +17,11 @@ export function fitsOrigin(qty: Decimal, origin: LineOrigin): boolean {
 
 export function checkQuantity(
   qty: Decimal,
-  product: { weighted: boolean },
+  { seenQuote, countState }: Pick<StoredLine, 'seenQuote' | 'countState'>,
   origin?: LineOrigin,
 ): LineRefusal | null {
-  const typed = readTypedQuantity(qty, product);
+  const read = countState ? readTypedCount : readTypedQuantity;
+  const typed = read(qty, seenQuote.terms);
   if (!typed.ok) return refuse('badQuantity', typed.message);
   if (origin && !fitsOrigin(qty, origin)) {
     return refuse('badQuantity', `The original document allows up to ${quantityLeft(origin)}`);

@@ -1,10 +1,19 @@
-import { giftProductId, groupBy, type CalendarDate, type DocumentLine } from '@vanround/domain';
+import {
+  DOCUMENT_TYPES,
+  giftProductId,
+  groupBy,
+  hasPrices,
+  type CalendarDate,
+  type DocumentLine,
+  type LineTerms,
+} from '@vanround/domain';
 
-import { readProducts, type OfferedProduct } from '@/data/products/reads';
+import { readToday } from '@/data/account/today';
+import { readProducts, type OfferedProduct, type ProductKind } from '@/data/products/reads';
 import { readPromotionsFor } from '@/data/promotions/reads';
 import type { Db } from '@/db/database';
 
-import type { NewLine, Quote } from './tables';
+import type { DraftHeader, NewLine, Quote } from './tables';
 
 export interface QuotedProduct extends OfferedProduct {
   quote: Quote;
@@ -33,8 +42,32 @@ export async function readQuotes(db: Db, enquiry: Enquiry): Promise<Map<string, 
   return quoted;
 }
 
-export function quoteFrom(earlier: DocumentLine): Quote {
-  return { terms: earlier, promotions: [], gifts: [] };
+export function quoteFrom(terms: LineTerms): Quote {
+  return { terms, promotions: [], gifts: [] };
+}
+
+/** What a document's lines may hold. */
+export function productKindOf(document: Pick<DraftHeader, 'type'>): ProductKind {
+  if (hasPrices(document)) return 'goods';
+  return DOCUMENT_TYPES[document.type].lines === 'packaging' ? 'packaging' : 'any';
+}
+
+/** By product id, for those of the products that this document can take. */
+export async function readQuotesFor(
+  db: Db,
+  document: Pick<DraftHeader, 'type' | 'customerId'>,
+  productIds: readonly string[],
+  now: Date,
+): Promise<Map<string, Quote>> {
+  const today = await readToday(db, now);
+  const quoted = await readQuotes(db, { productIds, customerId: document.customerId, today });
+  const kind = productKindOf(document);
+
+  const quotes = new Map<string, Quote>();
+  for (const [id, { quote, isPackaging }] of quoted) {
+    if (kind === 'any' || isPackaging === (kind === 'packaging')) quotes.set(id, quote);
+  }
+  return quotes;
 }
 
 export type LineChoice = Omit<NewLine, 'id' | 'draftId'>;
@@ -44,6 +77,7 @@ export function lineAtTodaysPrice(quote: Quote, qty: string, discountPct = '0'):
     productId: quote.terms.productId,
     qty,
     discountPct,
+    countState: null,
     originLineId: null,
     seenQuote: quote,
   };
@@ -51,5 +85,17 @@ export function lineAtTodaysPrice(quote: Quote, qty: string, discountPct = '0'):
 
 export function lineAtEarlierPrice(earlier: DocumentLine, qty: string): LineChoice {
   const { id, productId, discountPct } = earlier;
-  return { productId, qty, discountPct, originLineId: id, seenQuote: quoteFrom(earlier) };
+  return {
+    productId,
+    qty,
+    discountPct,
+    countState: null,
+    originLineId: id,
+    seenQuote: quoteFrom(earlier),
+  };
+}
+
+/** For documents without prices, whose lines can be taken over as they are. */
+export function sameQuantities(lines: readonly DocumentLine[]): LineChoice[] {
+  return lines.map((line) => lineAtTodaysPrice(quoteFrom(line), line.qty));
 }

@@ -16,10 +16,12 @@ import { readCashOnHand } from '@/data/account/reads';
 import { readDocument } from '@/data/documents/reads';
 import type { Db } from '@/db/database';
 
+import { goesOnDocument } from './counting';
 import { refuse } from './refuse';
 import { findHeader } from './stored';
 import { draftLines } from './tables';
 import type { Draft, RegisterRefusal } from './types';
+import { readOtherWarehouseIds } from './warehouses';
 
 type Verdict = RegisterRefusal | null;
 
@@ -58,9 +60,18 @@ function checkLines({ lines, priceChange }: Draft): Verdict {
   return priceChange && refuse('pricesChanged', 'Prices have changed since you began this draft');
 }
 
+function checkCount({ lines }: Draft): Verdict {
+  if (!lines.some(goesOnDocument)) return refuse('noLines', 'Count at least one product');
+
+  const [first, ...others] = lines.filter((line) => line.countState === 'countAgain');
+  if (!first) return null;
+  const products = others.length > 0 ? `${first.name} and ${others.length} more` : first.name;
+  return refuse('countAgain', `Count ${products} again: stock has moved since you counted.`);
+}
+
 /** What is wrong with the draft itself, whatever the stock and the cash are. */
 export function checkDraft(draft: Draft, today: CalendarDate): Verdict {
-  return checkLines(draft) ?? checkHeader(draft, today);
+  return checkLines(draft) ?? checkCount(draft) ?? checkHeader(draft, today);
 }
 
 export function needsStockCheck({ type }: Pick<Draft, 'type'>): boolean {
@@ -81,6 +92,17 @@ export function checkStock(draft: Draft, stockUnverified: boolean): Verdict {
   const shortages = findShortages(draft.lines, stock);
   if (shortages.length === 0) return null;
   return { ...refuse('shortage', 'There is not enough in the van'), shortages, stockUnverified };
+}
+
+export async function checkWarehouse(db: Db, { type, otherWarehouseId }: Draft): Promise<Verdict> {
+  const { otherWarehouse, stock } = DOCUMENT_TYPES[type];
+  if (otherWarehouse === 'none') return null;
+
+  const ids = await readOtherWarehouseIds(db);
+  // A document that moves no goods is a request, which needs a warehouse to answer it.
+  const isMissing = otherWarehouseId === null && stock === 'none' && ids.length > 0;
+  const isGone = otherWarehouseId !== null && !ids.includes(otherWarehouseId);
+  return isMissing || isGone ? refuse('warehouse', 'Choose a warehouse') : null;
 }
 
 function amountOwedOn(sale: RegisteredDocument, customer: Draft['customer']): Decimal {

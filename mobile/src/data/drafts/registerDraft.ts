@@ -18,6 +18,7 @@ import { enqueue } from '@/data/outbox/enqueue';
 import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
 
+import { goesOnDocument, voidCountsOf } from './counting';
 import { readDraft } from './readDraft';
 import { refuse } from './refuse';
 import {
@@ -25,6 +26,7 @@ import {
   checkPin,
   checkReturn,
   checkStock,
+  checkWarehouse,
   isWorthRefreshingStock,
   needsStockCheck,
 } from './registerChecks';
@@ -55,7 +57,7 @@ function documentFrom(draft: Draft, occasion: Occasion, newId: () => string): Re
     dueDate: dueDateOf(draft, today, draft.customer?.paymentDays ?? 0),
     warehouseId,
     stockUnverified,
-    lines: draft.lines.map((line) => ({
+    lines: draft.lines.filter(goesOnDocument).map((line) => ({
       ...line,
       id: line.isEditable ? line.id : newId(),
       correctsLineId: draft.correctsDocumentId && line.correctsLineId,
@@ -72,6 +74,7 @@ function describeInvalid({ issues: [issue] }: z.ZodError): string {
 async function lockAndQueue(tx: Db, document: RegisteredDocument, userId: string, now: Date) {
   const { id, type, number, buyer } = document;
   await saveDocuments(tx, [document]);
+  await voidCountsOf(tx, document);
   await enqueue(
     tx,
     {
@@ -109,6 +112,7 @@ async function register(
   const stockUnverified = needsStockCheck(draft) && !isStockFresh;
   const refusal =
     checkDraft(draft, today) ??
+    (await checkWarehouse(tx, draft)) ??
     checkStock(draft, stockUnverified) ??
     (await checkReturn(tx, draft)) ??
     checkPin(draft);

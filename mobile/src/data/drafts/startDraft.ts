@@ -10,11 +10,12 @@ import { readAccount } from '@/data/account/reads';
 import { readToday } from '@/data/account/today';
 import { readCustomer } from '@/data/customers/reads';
 import type { Store } from '@/data/store';
-import { upsertRows } from '@/db/bulk';
 import type { Db } from '@/db/database';
 
 import type { LineChoice } from './quotes';
-import { draftLines, drafts, type DraftHeader } from './tables';
+import { insertLines } from './stored';
+import { drafts, type DraftHeader } from './tables';
+import { readLikelyWarehouse } from './warehouses';
 
 type Opening = Pick<DraftHeader, 'type'> & Partial<Omit<DraftHeader, 'id' | 'createdAt'>>;
 
@@ -47,13 +48,10 @@ export async function insertDraft(
     priceMode: isFiscal ? 'gross' : company.defaultPriceMode,
     paymentMethod: 'cash',
     deliveryDate: hasDeliveryDate ? await readLikelyDelivery(tx, opening, now) : null,
+    otherWarehouseId: await readLikelyWarehouse(tx, opening.type),
     ...opening,
   });
-  await upsertRows(
-    tx,
-    draftLines,
-    lines.map((line) => ({ ...line, id: newId(), draftId })),
-  );
+  await insertLines(tx, draftId, lines, newId);
   return draftId;
 }
 

@@ -1,9 +1,12 @@
 import { originsOf, type LineOrigin } from '@vanround/domain';
 import { eq } from 'drizzle-orm';
 
+import { readCustomer } from '@/data/customers/reads';
 import { readDocument, readOriginsOf, type StoredDocument } from '@/data/documents/reads';
+import { upsertRows } from '@/db/bulk';
 import type { Db } from '@/db/database';
 
+import type { LineChoice } from './quotes';
 import { draftLines, drafts, type DraftHeader, type StoredLine } from './tables';
 
 export async function findHeader(db: Db, draftId: string): Promise<DraftHeader | null> {
@@ -23,6 +26,28 @@ export async function readStoredLines(db: Db, draftId: string): Promise<StoredLi
     .from(draftLines)
     .where(eq(draftLines.draftId, draftId))
     .orderBy(draftLines.position);
+}
+
+export function insertLines(
+  tx: Db,
+  draftId: string,
+  lines: readonly LineChoice[],
+  newId: () => string,
+): Promise<void> {
+  return upsertRows(
+    tx,
+    draftLines,
+    lines.map((line) => ({ ...line, id: newId(), draftId })),
+  );
+}
+
+/** The listed customer, and the buyer as the document will name them. */
+export async function readParty(db: Db, { customerId, buyer }: DraftHeader) {
+  const customer = customerId === null ? null : await readCustomer(db, customerId);
+  if (!customer) return { customer, buyer };
+
+  const { name, address, taxId } = customer;
+  return { customer, buyer: { name, address, taxId } };
 }
 
 /** The sale that a draft returns from, or else the rejected document that it replaces. */

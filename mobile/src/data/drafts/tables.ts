@@ -1,6 +1,7 @@
 import type {
   Approval,
   Buyer,
+  CountState,
   DocumentType,
   LineTerms,
   PaymentMethod,
@@ -29,6 +30,7 @@ export const drafts = sqliteTable('drafts', {
   paymentMethod: text().$type<PaymentMethod>().notNull(),
   note: text().notNull().default(''),
   deliveryDate: text(),
+  otherWarehouseId: text(),
   correctsDocumentId: text(),
   replacesDocumentId: text(),
   approvals: text({ mode: 'json' }).$type<Approval[]>().notNull().default([]),
@@ -47,6 +49,8 @@ export const draftLines = sqliteTable(
     productId: text().notNull(),
     qty: text().notNull(),
     discountPct: text().notNull(),
+    /** Null on anything but a count. */
+    countState: text().$type<CountState>(),
     /** The line of an earlier document whose price this one keeps. */
     originLineId: text(),
     /** What the rep was shown, kept only to tell them when a sync has changed it. */

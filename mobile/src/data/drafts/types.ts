@@ -1,4 +1,11 @@
-import type { ApprovalRequest, Decimal, DocumentLine, Shortage, Totals } from '@vanround/domain';
+import type {
+  ApprovalRequest,
+  CountState,
+  Decimal,
+  DocumentLine,
+  Shortage,
+  Totals,
+} from '@vanround/domain';
 
 import type { StoredCustomer } from '@/data/customers/reads';
 
@@ -14,6 +21,7 @@ export interface PricedLine extends DocumentLine {
   isEditable: boolean;
   /** The office has deleted the product since it was added. */
   isDiscontinued: boolean;
+  countState: CountState | null;
   inVan: Decimal;
   /** Set when the line is priced below it. */
   minimumPrice: Decimal | null;
@@ -50,6 +58,8 @@ export type RegisterRefusal =
       | 'noLines'
       | 'buyer'
       | 'deliveryDate'
+      | 'warehouse'
+      | 'countAgain'
       | 'productGone'
       | 'saleRejected'
       | 'tooMuchReturned'

@@ -7,6 +7,22 @@ CREATE TABLE `installation` (
 	`lastSyncAt` text
 );
 --> statement-breakpoint
+CREATE TABLE `cashEntries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`number` text,
+	`state` text NOT NULL,
+	`direction` text NOT NULL,
+	`amount` text NOT NULL,
+	`customerId` text,
+	`customerName` text,
+	`payerText` text,
+	`createdAt` text NOT NULL,
+	`issueDate` text NOT NULL,
+	`note` text NOT NULL,
+	`settlements` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `cashEntriesByDate` ON `cashEntries` (`issueDate`,`createdAt`);--> statement-breakpoint
 CREATE TABLE `customers` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -19,6 +35,7 @@ CREATE TABLE `customers` (
 	`creditLimit` text NOT NULL,
 	`balance` text NOT NULL,
 	`openItems` text NOT NULL,
+	`packagingBalance` text NOT NULL,
 	`appliedThrough` integer NOT NULL,
 	`paymentDays` integer NOT NULL,
 	`rebateGroupId` text,
@@ -37,6 +54,7 @@ CREATE TABLE `documents` (
 	`customerId` text,
 	`buyer` text,
 	`warehouseId` text NOT NULL,
+	`otherWarehouseId` text,
 	`priceMode` text NOT NULL,
 	`paymentMethod` text NOT NULL,
 	`fiscalised` integer NOT NULL,
@@ -69,6 +87,7 @@ CREATE TABLE `draftLines` (
 	`productId` text NOT NULL,
 	`qty` text NOT NULL,
 	`discountPct` text NOT NULL,
+	`countState` text,
 	`originLineId` text,
 	`seenQuote` text NOT NULL,
 	FOREIGN KEY (`draftId`) REFERENCES `drafts`(`id`) ON UPDATE no action ON DELETE cascade
@@ -85,6 +104,7 @@ CREATE TABLE `drafts` (
 	`paymentMethod` text NOT NULL,
 	`note` text DEFAULT '' NOT NULL,
 	`deliveryDate` text,
+	`otherWarehouseId` text,
 	`correctsDocumentId` text,
 	`replacesDocumentId` text,
 	`approvals` text DEFAULT '[]' NOT NULL,
@@ -98,6 +118,7 @@ CREATE TABLE `movements` (
 	`sourceId` text NOT NULL,
 	`sequence` integer,
 	`change` text NOT NULL,
+	`isCount` integer NOT NULL,
 	`opens` text,
 	PRIMARY KEY(`figure`, `ownerId`, `itemId`, `sourceId`)
 );
@@ -155,6 +176,7 @@ CREATE TABLE `barcodes` (
 CREATE INDEX `barcodesByCode` ON `barcodes` (`code`);--> statement-breakpoint
 CREATE TABLE `products` (
 	`id` text PRIMARY KEY NOT NULL,
+	`isPackaging` integer DEFAULT false NOT NULL,
 	`name` text NOT NULL,
 	`sku` text NOT NULL,
 	`unit` text NOT NULL,
@@ -169,6 +191,7 @@ CREATE TABLE `products` (
 );
 --> statement-breakpoint
 CREATE INDEX `productsByName` ON `products` (`searchText`);--> statement-breakpoint
+CREATE INDEX `packagingByName` ON `products` (`searchText`) WHERE "products"."isPackaging";--> statement-breakpoint
 CREATE INDEX `productsByScaleCode` ON `products` (`scaleCode`) WHERE "products"."scaleCode" is not null;--> statement-breakpoint
 CREATE TABLE `promotions` (
 	`id` text PRIMARY KEY NOT NULL,
