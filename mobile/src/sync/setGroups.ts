@@ -1,9 +1,11 @@
 import type { SyncSet } from '@vanround/domain';
 
+import { cashSet } from '@/data/cash/cashSet';
 import { customerSet } from '@/data/customers/customerSet';
 import { documentSet } from '@/data/documents/documentSet';
 import { planSet } from '@/data/plans/planSet';
 import { priceSet } from '@/data/prices/priceSet';
+import { packagingSet } from '@/data/products/packagingSet';
 import { productSet } from '@/data/products/productSet';
 import { promotionSet } from '@/data/promotions/promotionSet';
 import type { DataSet } from '@/data/pulling/dataSet';
@@ -19,7 +21,7 @@ export interface SetGroup {
 
 export const SET_GROUPS: SetGroup[] = [
   { name: 'customers', label: 'Customers', sets: [customerSet] },
-  { name: 'products', label: 'Products', sets: [productSet] },
+  { name: 'products', label: 'Products', sets: [packagingSet, productSet] },
   { name: 'prices', label: 'Prices', sets: [priceSet] },
   { name: 'promotions', label: 'Promotions', sets: [promotionSet] },
   { name: 'stock', label: 'Stock', sets: [stockSet] },
@@ -29,8 +31,8 @@ export const SET_GROUPS: SetGroup[] = [
 /** The rep's own work, as the office has it now. It brings rejections, and fills a new phone. */
 export const SENT_ITEMS: SetGroup = {
   name: 'documents',
-  label: 'Sent documents',
-  sets: [documentSet],
+  label: 'Sent documents and cash',
+  sets: [documentSet, cashSet],
 };
 
 export const ALL_GROUPS = [...SET_GROUPS, SENT_ITEMS];

@@ -24,7 +24,7 @@ async function save(tx: Db, items: Customer[]): Promise<void> {
     .select({ sequence: customers.appliedThrough })
     .from(customers)
     .where(eq(customers.id, movements.ownerId));
-  await dropIncludedMovements(tx, ['balance', 'openItem'], appliedThrough);
+  await dropIncludedMovements(tx, ['balance', 'openItem', 'packaging'], appliedThrough);
 }
 
 export const customerSet = defineDataSet({

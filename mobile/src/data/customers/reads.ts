@@ -1,11 +1,10 @@
-import { applyMovements, bareTaxId, groupBy, idsOf, toAmount } from '@vanround/domain';
+import { bareTaxId } from '@vanround/domain';
 import { and, eq, or } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 import { contains, containsWords } from '@/db/search';
 
-import { readMovements } from '../figures/movements';
-import { openItemsAfter } from './openItems';
+import { withMoneyOwed, withPackagingHeld } from './figures';
 import { customers } from './tables';
 
 export type StoredCustomer = typeof customers.$inferSelect;
@@ -16,6 +15,7 @@ const listedColumns = {
   address: customers.address,
   balance: customers.balance,
   creditLimit: customers.creditLimit,
+  openItems: customers.openItems,
 };
 
 export type ListedCustomer = Pick<StoredCustomer, keyof typeof listedColumns>;
@@ -48,27 +48,15 @@ export function searchCustomers(
       .where(isMatch)
       .orderBy(customers.searchText)
       .limit(limit);
-    return { matches: await withBalances(tx, found), total: await tx.$count(customers, isMatch) };
+    return { matches: await withMoneyOwed(tx, found), total: await tx.$count(customers, isMatch) };
   });
 }
 
-async function withBalances<Row extends ListedCustomer>(tx: Db, rows: Row[]): Promise<Row[]> {
-  const moved = await readMovements(tx, 'balance', idsOf(rows));
-  const byCustomer = groupBy(moved, (movement) => movement.ownerId);
-  return rows.map((row) => ({
-    ...row,
-    balance: toAmount(applyMovements(row.balance, byCustomer.get(row.id) ?? [])),
-  }));
-}
-
-/** Its balance and open items include the work that the server doesn't have yet. */
+/** Its figures include the work that the server doesn't have yet. */
 export function readCustomer(db: Db, id: string): Promise<StoredCustomer | null> {
   return db.together(async (tx) => {
     const found = await tx.select().from(customers).where(eq(customers.id, id));
-    const [customer] = await withBalances(tx, found);
-    if (!customer) return null;
-
-    const moved = await readMovements(tx, 'openItem', [id]);
-    return { ...customer, openItems: openItemsAfter(customer.openItems, moved) };
+    const [customer] = await withMoneyOwed(tx, found);
+    return customer ? withPackagingHeld(tx, customer) : null;
   });
 }

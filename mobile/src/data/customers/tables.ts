@@ -16,6 +16,7 @@ export const customers = sqliteTable(
     /** The server's figures. `reads.ts` adds this phone's movements to them. */
     balance: text().notNull(),
     openItems: text({ mode: 'json' }).$type<OpenItem[]>().notNull(),
+    packagingBalance: text({ mode: 'json' }).$type<Record<string, number>>().notNull(),
     appliedThrough: integer().notNull(),
     paymentDays: integer().notNull(),
     rebateGroupId: text(),

@@ -16,6 +16,7 @@ export const movements = sqliteTable(
     /** That item's sequence number. Null while it has failed: the server has skipped that number. */
     sequence: integer(),
     change: text().notNull(),
+    isCount: integer({ mode: 'boolean' }).notNull(),
     opens: text({ mode: 'json' }).$type<NonNullable<Movement['opens']>>(),
   },
   (table) => [

@@ -1,5 +1,6 @@
 import type { Db } from '@/db/database';
 
+import { markCashDiscarded, markCashSent } from '../cash/outcomes';
 import { markDocumentRejected, markDocumentSent } from '../documents/outcomes';
 import { pullAfresh } from '../pulling/pullAfresh';
 import { tasks } from '../tasks/tables';
@@ -19,6 +20,7 @@ export const ENTITY_OUTCOMES: Record<OutboxItem['entity'], EntityOutcomes> = {
     rejected: markDocumentRejected,
     discarded: markDocumentRejected,
   },
+  cash: { sent: markCashSent, discarded: markCashDiscarded },
   // The server's row hasn't changed, so no ordinary pull would undo the discarded work.
   task: { discarded: (tx) => pullAfresh(tx, 'tasks', tasks.id) },
 };

@@ -1,4 +1,4 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, count, eq, sql, type SQLWrapper } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 
@@ -8,6 +8,11 @@ type Subject = Pick<OutboxItem, 'entity' | 'entityId'>;
 
 export function isAbout({ entity, entityId }: Subject) {
   return and(eq(outbox.entity, entity), eq(outbox.entityId, entityId));
+}
+
+/** For joining an entity's table to the item that the server refused. */
+export function isFailedItemOf(entity: OutboxItem['entity'], id: SQLWrapper) {
+  return and(eq(outbox.entity, entity), eq(outbox.entityId, id), eq(outbox.failed, true));
 }
 
 const entryColumns = {

@@ -1,4 +1,5 @@
 import { idsOf, termsOf, type Decimal, type LineTerms } from '@vanround/domain';
+import { and, not, sql } from 'drizzle-orm';
 
 import { isOneOf } from '@/db/bulk';
 import type { Db } from '@/db/database';
@@ -13,6 +14,16 @@ export interface OfferedProduct {
   terms: LineTerms;
   costPrice: Decimal;
   inVan: Decimal;
+  isPackaging: boolean;
+  /** The returnable packaging that it comes in. */
+  packagingId: string | null;
+}
+
+export type ProductKind = 'goods' | 'packaging' | 'any';
+
+export function isOfKind(kind: ProductKind) {
+  const isPackaging = sql`${products.isPackaging}`;
+  return { goods: not(isPackaging), packaging: isPackaging, any: undefined }[kind];
 }
 
 async function offer(
@@ -28,6 +39,8 @@ async function offer(
     terms: termsOf(product, rebateRules),
     costPrice: product.costPrice,
     inVan: stock.get(product.id) ?? '0',
+    isPackaging: product.isPackaging,
+    packagingId: product.packagingId,
   }));
 }
 
@@ -45,18 +58,19 @@ export async function readProducts(
 interface ProductSearch {
   query: string;
   customerId: string | null;
+  kind?: ProductKind;
   limit: number;
 }
 
 /** The first matches of a name, SKU or barcode, in order of name. */
 export async function searchProducts(
   db: Db,
-  { query, customerId, limit }: ProductSearch,
+  { query, customerId, kind = 'goods', limit }: ProductSearch,
 ): Promise<OfferedProduct[]> {
   const found = await db
     .select()
     .from(products)
-    .where(containsWords(products.searchText, query))
+    .where(and(containsWords(products.searchText, query), isOfKind(kind)))
     .orderBy(products.searchText)
     .limit(limit);
   return offer(db, found, customerId);

@@ -1,10 +1,12 @@
-import { isNotNull } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 export const products = sqliteTable(
   'products',
   {
     id: text().primaryKey(),
+    /** The van holds packaging like goods, so it shares this table. Its price is its deposit. */
+    isPackaging: integer({ mode: 'boolean' }).notNull().default(false),
     name: text().notNull(),
     sku: text().notNull(),
     unit: text().notNull(),
@@ -21,6 +23,9 @@ export const products = sqliteTable(
   },
   (table) => [
     index('productsByName').on(table.searchText),
+    index('packagingByName')
+      .on(table.searchText)
+      .where(sql`${table.isPackaging}`),
     index('productsByScaleCode').on(table.scaleCode).where(isNotNull(table.scaleCode)),
   ],
 );
