@@ -1,5 +1,8 @@
 // Each icon comes by its own path: the package's index would put all of them in the bundle.
+import ArrowDownLeft from 'lucide-react-native/icons/arrow-down-left';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
+import Boxes from 'lucide-react-native/icons/boxes';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import CameraOff from 'lucide-react-native/icons/camera-off';
@@ -9,6 +12,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Clock from 'lucide-react-native/icons/clock';
 import ClockAlert from 'lucide-react-native/icons/clock-alert';
@@ -21,9 +25,11 @@ import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileClock from 'lucide-react-native/icons/file-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
+import HandCoins from 'lucide-react-native/icons/hand-coins';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import Keyboard from 'lucide-react-native/icons/keyboard';
@@ -37,6 +43,9 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Package from 'lucide-react-native/icons/package';
+import PackageMinus from 'lucide-react-native/icons/package-minus';
+import PackageOpen from 'lucide-react-native/icons/package-open';
+import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Percent from 'lucide-react-native/icons/percent';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
@@ -59,12 +68,17 @@ import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import User from 'lucide-react-native/icons/user';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
+import Wallet from 'lucide-react-native/icons/wallet';
+import Warehouse from 'lucide-react-native/icons/warehouse';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
 
 export const icons = {
+  'arrow-down-left': ArrowDownLeft,
   'arrow-right': ArrowRight,
+  'arrow-up-right': ArrowUpRight,
+  boxes: Boxes,
   calendar: Calendar,
   'calendar-check': CalendarCheck,
   'camera-off': CameraOff,
@@ -74,6 +88,7 @@ export const icons = {
   'chevron-right': ChevronRight,
   'circle-check': CircleCheck,
   'circle-x': CircleX,
+  'clipboard-check': ClipboardCheck,
   'clipboard-list': ClipboardList,
   clock: Clock,
   'clock-alert': ClockAlert,
@@ -86,9 +101,11 @@ export const icons = {
   ellipsis: Ellipsis,
   eye: Eye,
   'eye-off': EyeOff,
+  'file-clock': FileClock,
   'file-text': FileText,
   flashlight: Flashlight,
   'flashlight-off': FlashlightOff,
+  'hand-coins': HandCoins,
   history: History,
   info: Info,
   keyboard: Keyboard,
@@ -102,6 +119,9 @@ export const icons = {
   minus: Minus,
   'notebook-pen': NotebookPen,
   package: Package,
+  'package-minus': PackageMinus,
+  'package-open': PackageOpen,
+  'package-plus': PackagePlus,
   percent: Percent,
   phone: Phone,
   plus: Plus,
@@ -124,6 +144,8 @@ export const icons = {
   'undo-2': Undo2,
   user: User,
   'user-round-pen': UserRoundPen,
+  wallet: Wallet,
+  warehouse: Warehouse,
   wifi: Wifi,
   'wifi-off': WifiOff,
   x: X,

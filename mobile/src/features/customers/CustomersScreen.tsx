@@ -1,5 +1,4 @@
 import { weekdayOf } from '@vanround/domain';
-import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
@@ -8,11 +7,8 @@ import { useDevices } from '@/hooks/useDevices';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { CustomerList } from '@/widgets/customers/CustomerList';
+import { openCustomer } from '@/widgets/customers/openCustomer';
 import { useCustomerSearch } from '@/widgets/customers/useCustomerSearch';
-
-function openCustomer({ id }: { id: string }) {
-  router.navigate({ pathname: '/customers/[id]', params: { id } });
-}
 
 export function CustomersScreen() {
   const { DatePicker } = useDevices();

@@ -41,7 +41,11 @@ export function DocumentsScreen() {
         />
       )}
       {sheet === 'new' && (
-        <NewDocumentSheet title="New document" offers={() => true} onClose={closeSheet} />
+        <NewDocumentSheet
+          title="New document"
+          offers={({ lines }) => lines !== 'packaging'}
+          onClose={closeSheet}
+        />
       )}
     </>
   );

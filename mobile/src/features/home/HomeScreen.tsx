@@ -10,6 +10,7 @@ import { DayHeading } from './components/DayHeading';
 import { HomeTiles } from './components/HomeTiles';
 import { LastSyncPill } from './components/LastSyncPill';
 import { UnsentBanner } from './components/UnsentBanner';
+import { VanFigures } from './components/VanFigures';
 
 export function HomeScreen() {
   const sync = useSync();
@@ -20,7 +21,12 @@ export function HomeScreen() {
       title="Vanround"
       leading={<Logo size={34} />}
       actions={<LastSyncPill />}
-      band={<DayHeading />}
+      band={
+        <>
+          <DayHeading />
+          <VanFigures />
+        </>
+      }
       onRefresh={sync.syncNow}
     >
       {outbox && <UnsentBanner outbox={outbox} />}

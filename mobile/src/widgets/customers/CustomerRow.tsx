@@ -6,6 +6,7 @@ import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { ListedCustomer } from '@/data/customers/reads';
 import { useFormat } from '@/hooks/useFormat';
+import { useToday } from '@/hooks/useToday';
 import { initialsOf } from '@/utils/initialsOf';
 
 import { creditOf } from './credit';
@@ -17,18 +18,12 @@ interface Props {
 
 export const CustomerRow = memo(function CustomerRow({ customer, onPress }: Props) {
   const format = useFormat();
-  const { owes, isInCredit, isOverLimit } = creditOf(customer);
+  const { owes, isInCredit } = creditOf(customer);
 
   const balance = (
     <>
       <Text variant="amount">{format.money(customer.balance)}</Text>
-      {isOverLimit ? (
-        <Badge label="Over limit" tone="bad" />
-      ) : (
-        <Text variant="caption" tone="third">
-          {owes ? 'owed' : 'in credit'}
-        </Text>
-      )}
+      <Standing customer={customer} />
     </>
   );
 
@@ -42,3 +37,18 @@ export const CustomerRow = memo(function CustomerRow({ customer, onPress }: Prop
     />
   );
 });
+
+function Standing({ customer }: { customer: ListedCustomer }) {
+  const today = useToday();
+  const { owes, isOverLimit } = creditOf(customer);
+
+  if (isOverLimit) return <Badge label="Over limit" tone="bad" />;
+  if (owes && customer.openItems.some((item) => item.dueDate < today)) {
+    return <Badge label="Overdue" tone="waiting" />;
+  }
+  return (
+    <Text variant="caption" tone="third">
+      {owes ? 'owed' : 'in credit'}
+    </Text>
+  );
+}

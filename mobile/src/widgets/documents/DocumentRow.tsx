@@ -1,15 +1,15 @@
-import { decimal, DOCUMENT_STATE_LABELS, DOCUMENT_TYPES, toAmount } from '@vanround/domain';
+import { DOCUMENT_TYPES, hasPrices } from '@vanround/domain';
 import { memo } from 'react';
 
-import { Badge } from '@/components/Badge';
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { DocumentSummary } from '@/data/documents/lists';
 import { useFormat } from '@/hooks/useFormat';
 
-import { documentIcons, stateLooks } from './documentLooks';
+import { documentIcons } from './documentLooks';
 import { openDocument } from './openDocument';
+import { StateBadge } from './StateBadge';
 
 interface Props {
   document: DocumentSummary;
@@ -20,7 +20,7 @@ interface Props {
 export const DocumentRow = memo(function DocumentRow({ document, title, subtitle }: Props) {
   const format = useFormat();
   const { type, state, totalGross, sendError } = document;
-  const isRefund = DOCUMENT_TYPES[type].money === 'refund';
+  const sign = DOCUMENT_TYPES[type].money === 'refund' ? '−' : '';
 
   return (
     <Row
@@ -29,14 +29,8 @@ export const DocumentRow = memo(function DocumentRow({ document, title, subtitle
       subtitle={subtitle}
       trailing={
         <>
-          <Text variant="amount">
-            {format.money(isRefund ? toAmount(decimal(totalGross).neg()) : totalGross)}
-          </Text>
-          {sendError ? (
-            <Badge label="Not sent" tone="bad" />
-          ) : (
-            <Badge label={DOCUMENT_STATE_LABELS[state]} tone={stateLooks[state].tone} />
-          )}
+          {hasPrices(document) && <Text variant="amount">{sign + format.money(totalGross)}</Text>}
+          <StateBadge state={state} sendError={sendError} />
         </>
       }
       onPress={() => openDocument(document)}

@@ -9,6 +9,12 @@ export const documentIcons: Record<DocumentType, IconName> = {
   receipt: 'receipt-text',
   delivery: 'truck',
   return: 'undo-2',
+  packagingOut: 'boxes',
+  packagingIn: 'package-open',
+  stockCount: 'clipboard-check',
+  requirement: 'warehouse',
+  goodsReceipt: 'package-plus',
+  goodsIssue: 'package-minus',
 };
 
 export const documentPurposes: Record<DocumentType, string> = {
@@ -17,6 +23,12 @@ export const documentPurposes: Record<DocumentType, string> = {
   receipt: 'Sell from the van at gross prices',
   delivery: 'Hand over goods with a note',
   return: 'Take back goods without their sale',
+  packagingOut: 'Leave crates or kegs with a customer',
+  packagingIn: 'Take back empty crates or kegs',
+  stockCount: 'Check what is really in the van',
+  requirement: 'Ask a warehouse for goods to load',
+  goodsReceipt: 'Load goods into the van',
+  goodsIssue: 'Unload goods from the van',
 };
 
 export const stateLooks: Record<DocumentState, { icon: IconName; tone: Tone }> = {

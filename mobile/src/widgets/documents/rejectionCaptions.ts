@@ -3,9 +3,10 @@ import { distinct, DOCUMENT_TYPES, type RegisteredDocument } from '@vanround/dom
 type Rejected = Pick<RegisteredDocument, 'type' | 'paymentMethod'>;
 
 function figuresMovedBy({ type, paymentMethod }: Rejected): string[] {
-  const { stock, money } = DOCUMENT_TYPES[type];
+  const { stock, money, lines } = DOCUMENT_TYPES[type];
   const figures = stock === 'none' ? [] : ['van stock'];
   if (money !== 'none') figures.push(paymentMethod === 'cash' ? 'cash on hand' : 'what is owed');
+  if (lines === 'packaging') figures.push('packaging held');
   return figures;
 }
 

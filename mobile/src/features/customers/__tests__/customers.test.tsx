@@ -1,4 +1,4 @@
-import { aCustomer, aTask, startDay } from '@vanround/dev/testing';
+import { aCustomer, aPackaging, aTask, startDay } from '@vanround/dev/testing';
 import { openApp, pickDate, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
 import { Linking } from 'react-native';
 
@@ -21,7 +21,7 @@ const hotel = aCustomer({
 });
 
 async function open(route, customers = [larder, hotel]) {
-  const { phone } = await startDay({ customers });
+  const { phone } = await startDay({ packagings: [aPackaging({ id: 'crate' })], customers });
   await openApp(phone, route);
 }
 
@@ -61,6 +61,13 @@ describe('the customer list', () => {
     await see('Over limit');
   });
 
+  test('marks a customer with an overdue invoice', async () => {
+    const invoice = { id: 'old', number: 'F-100', dueDate: '2027-01-06', amount: '640.20' };
+    await open('/customers', [{ ...larder, openItems: [invoice] }]);
+
+    await see('Overdue');
+  });
+
   test('opens a customer whose ERP id has slashes, spaces and a percent sign', async () => {
     await open('/customers', [{ ...larder, id: 'IE/North 50%41?#' }]);
 
@@ -75,6 +82,12 @@ describe('a customer', () => {
     await open('/customers/larder');
 
     await see('€859.80 left');
+  });
+
+  test('shows the packaging that they hold', async () => {
+    await open('/customers/larder', [{ ...larder, packagingBalance: { crate: 12 } }]);
+
+    await see('12 × Crate');
   });
 
   test('is dialled with Call', async () => {

@@ -1,5 +1,6 @@
 import { Card } from '@/components/Card';
 import { Cluster } from '@/components/Cluster';
+import { Divider } from '@/components/Divider';
 import { Figure } from '@/components/Figure';
 import { ProgressBar } from '@/components/ProgressBar';
 import type { StoredCustomer } from '@/data/customers/reads';
@@ -7,14 +8,17 @@ import { useFormat } from '@/hooks/useFormat';
 import { countOf } from '@/utils/countOf';
 import { creditOf } from '@/widgets/customers/credit';
 
+import { PackagingHeld } from './PackagingHeld';
+
 export function BalanceCard({ customer }: { customer: StoredCustomer }) {
   const format = useFormat();
-  const { balance, creditLimit, paymentDays } = customer;
+  const { balance, creditLimit, paymentDays, openItems } = customer;
   const { owes, isInCredit, hasLimit, isOverLimit, gapToLimit } = creditOf(customer);
 
   function describeBalance(): string {
     if (isInCredit) return 'In their favour';
     if (!owes) return 'Nothing owed';
+    if (openItems.length > 0) return countOf(openItems.length, 'open invoice');
     return paymentDays > 0 ? `${countOf(paymentDays, 'day')} to pay` : 'Due on delivery';
   }
 
@@ -41,6 +45,8 @@ export function BalanceCard({ customer }: { customer: StoredCustomer }) {
           parts={[{ value: Number(balance), tone: isOverLimit ? 'bad' : 'action' }]}
         />
       )}
+      <Divider />
+      <PackagingHeld balance={customer.packagingBalance} />
     </Card>
   );
 }

@@ -2,19 +2,17 @@ import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
 import { BandHeading } from '@/components/BandHeading';
-import { Button } from '@/components/Button';
-import { ButtonRow } from '@/components/ButtonRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import type { StoredCustomer } from '@/data/customers/reads';
-import { startDraft } from '@/data/drafts/startDraft';
 import { useContact } from '@/hooks/useContact';
 import { useFormat } from '@/hooks/useFormat';
 import { NewDocumentSheet } from '@/widgets/documents/NewDocumentSheet';
-import { useStartDocument } from '@/widgets/documents/useStartDocument';
 
 import { useCompleteTask } from '../useCompleteTask';
 import { BalanceCard } from './BalanceCard';
 import { ContactSection } from './ContactSection';
+import { CustomerActions } from './CustomerActions';
+import { OpenItems } from './OpenItems';
 import { OpenTasks } from './OpenTasks';
 import { RecentDocuments } from './RecentDocuments';
 import { RecentVisits } from './RecentVisits';
@@ -24,7 +22,6 @@ export function CustomerDetail({ customer }: { customer: StoredCustomer }) {
   const format = useFormat();
   const contact = useContact();
   const completeTask = useCompleteTask(id);
-  const start = useStartDocument(startDraft);
   const [isChoosingSale, setIsChoosingSale] = useState(false);
   const route = routeDay ? `${format.routeDay(routeDay)} route` : 'No route day';
 
@@ -46,28 +43,13 @@ export function CustomerDetail({ customer }: { customer: StoredCustomer }) {
         }
         edgeCard={<BalanceCard customer={customer} />}
       >
-        <ButtonRow>
-          <Button
-            label="New sale document"
-            icon="receipt-text"
-            grow={2}
-            onPress={() => setIsChoosingSale(true)}
-          />
-          <Button
-            label="New order"
-            icon="clipboard-list"
-            variant="secondary"
-            grow={1}
-            onPress={() => start.run({ type: 'order', customerId: id })}
-          />
-        </ButtonRow>
-        <Button
-          label="Complete task"
-          icon="circle-check"
-          variant="secondary"
-          onPress={completeTask.start}
+        <CustomerActions
+          customerId={id}
+          onNewSale={() => setIsChoosingSale(true)}
+          onCompleteTask={completeTask.start}
         />
         <OpenTasks customerId={id} />
+        <OpenItems customer={customer} />
         <RecentDocuments customerId={id} />
         <RecentVisits customerId={id} />
         <ContactSection customer={customer} />

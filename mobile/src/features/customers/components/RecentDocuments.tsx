@@ -1,8 +1,8 @@
-import { PAYMENT_METHOD_LABELS } from '@vanround/domain';
+import { DOCUMENT_TYPES, PAYMENT_METHOD_LABELS } from '@vanround/domain';
 
 import { RowGroup } from '@/components/RowGroup';
 import { SectionHeading } from '@/components/SectionHeading';
-import { searchDocuments } from '@/data/documents/lists';
+import { searchDocuments, type DocumentSummary } from '@/data/documents/lists';
 import { listDrafts } from '@/data/drafts/listDrafts';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
@@ -12,6 +12,11 @@ import { DraftRow } from '@/widgets/documents/DraftRow';
 import { ReadFailure } from '@/widgets/ReadFailure';
 
 const DOCUMENTS_SHOWN = 5;
+
+function describe({ type, paymentMethod }: DocumentSummary): string {
+  const { label, money } = DOCUMENT_TYPES[type];
+  return money === 'charge' ? PAYMENT_METHOD_LABELS[paymentMethod] : label;
+}
 
 export function RecentDocuments({ customerId }: { customerId: string }) {
   const format = useFormat();
@@ -37,7 +42,7 @@ export function RecentDocuments({ customerId }: { customerId: string }) {
             key={document.id}
             document={document}
             title={document.number}
-            subtitle={`${format.relativeDay(document.issueDate, today)} · ${PAYMENT_METHOD_LABELS[document.paymentMethod]}`}
+            subtitle={`${format.relativeDay(document.issueDate, today)} · ${describe(document)}`}
           />
         ))}
       </RowGroup>

@@ -1,4 +1,12 @@
-import { aCustomer, aProduct, draftOf, inVan, issue, startDay } from '@vanround/dev/testing';
+import {
+  aCustomer,
+  aPackaging,
+  aProduct,
+  draftOf,
+  inVan,
+  issue,
+  startDay,
+} from '@vanround/dev/testing';
 import { openApp, pressBack, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
 
 const SALE = { customerId: 'larder', paymentMethod: 'cash', lines: { coffee: '2', bread: '1' } };
@@ -10,11 +18,13 @@ function startSelling() {
       aCustomer({ id: 'larder', name: 'Corner Larder' }),
       aCustomer({ id: 'deli', name: 'Quay Deli' }),
     ],
+    packagings: [aPackaging({ id: 'crate' })],
     products: [
+      aProduct({ id: 'milk', name: 'Milk', packagingId: 'crate' }),
       aProduct({ id: 'coffee' }),
       aProduct({ id: 'bread', name: 'Soda bread', netPrice: '3.00', vatRate: '0' }),
     ],
-    stock: inVan({ coffee: '10', bread: '10' }),
+    stock: inVan({ coffee: '10', bread: '10', milk: '10', crate: '10' }),
   });
 }
 
@@ -111,6 +121,37 @@ test('an order has no goods to return', async () => {
   await seeNo('Return goods');
 });
 
+test('a sale of goods in crates offers the packaging note', async () => {
+  const { phone } = await startSelling();
+  const sale = await issue(phone, { ...SALE, lines: { milk: '3' } });
+
+  await openApp(phone, `/documents/${sale.id}`);
+
+  await see('3 × Crate');
+});
+
+test('a stock count shows its differences', async () => {
+  const { phone } = await startSelling();
+  const count = await issue(phone, { type: 'stockCount', lines: { coffee: '8' } });
+
+  await openApp(phone, `/documents/${count.id}`);
+
+  await see('2 short');
+});
+
+test('a requirement starts a goods receipt with its lines', async () => {
+  const { phone, office } = await startSelling();
+  await office.push('warehouses', [{ id: 'depot', name: 'Depot' }]);
+  await phone.syncNow();
+  const requirement = await issue(phone, { type: 'requirement', lines: { coffee: '8' } });
+  await openApp(phone, `/documents/${requirement.id}`);
+
+  await tap('Receive goods');
+
+  await see('Goods receipt');
+  await see('Ground coffee');
+});
+
 test('Home counts unsent documents', async () => {
   const { phone } = await startSelling();
   phone.network.goOffline();
@@ -159,6 +200,24 @@ describe('a sale that the office rejects', () => {
     await openAfterRejection('/');
 
     await see('No longer counted in van stock or cash on hand.');
+  });
+
+  test('is explained on Cash too', async () => {
+    await openAfterRejection('/cash');
+
+    await see('No longer counted in van stock or cash on hand.');
+  });
+
+  test('leads to its replacement once a copy is registered', async () => {
+    await openAfterRejection('/');
+    await tap(/^Invoice .* rejected$/);
+
+    await tap('Copy to new draft');
+    await tap('Register');
+    await see('The rejected original');
+    pressBack();
+
+    await see('Its replacement');
   });
 
   test('needs attention on Sync, with its reason', async () => {

@@ -1,5 +1,4 @@
 import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES, type RegisteredDocument } from '@vanround/domain';
-import { router } from 'expo-router';
 
 import { BandButton } from '@/components/BandButton';
 import { BandHeading } from '@/components/BandHeading';
@@ -7,6 +6,7 @@ import { BandPill } from '@/components/BandPill';
 import { Cluster } from '@/components/Cluster';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { openCustomer } from '@/widgets/customers/openCustomer';
 import { stateLooks } from '@/widgets/documents/documentLooks';
 
 export function DocumentBand({ document }: { document: RegisteredDocument }) {
@@ -32,9 +32,7 @@ export function DocumentBand({ document }: { document: RegisteredDocument }) {
             link
             icon="store"
             label={buyer.name}
-            onPress={() =>
-              router.navigate({ pathname: '/customers/[id]', params: { id: customerId } })
-            }
+            onPress={() => openCustomer({ id: customerId })}
           />
         </Cluster>
       ) : null}

@@ -1,27 +1,34 @@
+import { DOCUMENT_TYPES, hasPrices, isStanding } from '@vanround/domain';
 import { useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { copyToDraft } from '@/data/drafts/copyToDraft';
+import { startGoodsReceipt } from '@/data/drafts/startGoodsReceipt';
 import { startReturn } from '@/data/drafts/startReturn';
+import { PackagingOffer } from '@/widgets/documents/PackagingOffer';
 import { useStartDocument } from '@/widgets/documents/useStartDocument';
+import { NotSentBanner } from '@/widgets/sync/NotSentBanner';
 
 import type { DocumentWithRelations } from '../useDocument';
 import { DocumentBand } from './DocumentBand';
 import { DocumentFacts } from './DocumentFacts';
+import { KeyFigures } from './KeyFigures';
 import { AllLinesSheet, Lines } from './Lines';
 import { LinkedDocuments } from './LinkedDocuments';
+import { Rejection, UndoneSheet } from './Rejection';
 import { ReturnSheet } from './ReturnSheet';
-import { NotSentBanner, Rejection, UndoneSheet } from './Setbacks';
-import { TotalCard } from './TotalCard';
 import { VatSummary } from './VatSummary';
 
 export function DocumentDetail({ document, linked, returnable }: DocumentWithRelations) {
   const copy = useStartDocument(copyToDraft);
   const takeBack = useStartDocument(startReturn);
+  const load = useStartDocument(startGoodsReceipt);
   const [sheet, setSheet] = useState<'return' | 'lines' | 'undone' | null>(null);
   const closeSheet = () => setSheet(null);
+  const { lines, stock } = DOCUMENT_TYPES[document.type];
+  const asksForGoods = lines === 'moved' && stock === 'none' && isStanding(document);
 
   function returnGoods() {
     if (returnable.length > 1) setSheet('return');
@@ -38,11 +45,19 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
       <ScrollScreen
         scrolledTitle={document.number}
         band={<DocumentBand document={document} />}
-        edgeCard={<TotalCard document={document} />}
+        edgeCard={<KeyFigures document={document} />}
         footer={
           <ButtonRow>
             {returnable.length > 0 && (
               <Button label="Return goods" variant="secondary" grow={1} onPress={returnGoods} />
+            )}
+            {asksForGoods && (
+              <Button
+                label="Receive goods"
+                variant="secondary"
+                grow={1}
+                onPress={() => load.run(document.id)}
+              />
             )}
             <Button label="Copy to new draft" grow={1} onPress={() => copy.run(document.id)} />
           </ButtonRow>
@@ -52,12 +67,9 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
           <Rejection document={document} linked={linked} onUndone={() => setSheet('undone')} />
         )}
         {document.sendError ? <NotSentBanner id={document.id} reason={document.sendError} /> : null}
-        <Lines
-          lines={document.lines}
-          priceMode={document.priceMode}
-          onShowAll={() => setSheet('lines')}
-        />
-        <VatSummary document={document} />
+        <PackagingOffer sale={document} />
+        <Lines document={document} onShowAll={() => setSheet('lines')} />
+        {hasPrices(document) && <VatSummary document={document} />}
         <LinkedDocuments document={document} linked={linked} />
         <DocumentFacts document={document} />
       </ScrollScreen>
@@ -69,9 +81,7 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
           onClose={closeSheet}
         />
       )}
-      {sheet === 'lines' && (
-        <AllLinesSheet lines={document.lines} priceMode={document.priceMode} onClose={closeSheet} />
-      )}
+      {sheet === 'lines' && <AllLinesSheet document={document} onClose={closeSheet} />}
       {sheet === 'undone' && <UndoneSheet document={document} onClose={closeSheet} />}
     </>
   );

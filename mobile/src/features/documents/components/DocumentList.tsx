@@ -1,4 +1,4 @@
-import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES, groupBy } from '@vanround/domain';
+import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES } from '@vanround/domain';
 
 import { EmptyState } from '@/components/EmptyState';
 import { FilterChips } from '@/components/FilterChips';
@@ -7,11 +7,10 @@ import { SearchField } from '@/components/SearchField';
 import type { ListSection } from '@/components/SectionedList';
 import type { DocumentSummary } from '@/data/documents/lists';
 import type { DraftSummary } from '@/data/drafts/listDrafts';
-import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
-import { useToday } from '@/hooks/useToday';
 import { DocumentRow } from '@/widgets/documents/DocumentRow';
 import { DraftRow } from '@/widgets/documents/DraftRow';
+import { useDaySections } from '@/widgets/useDaySections';
 import { WhenRead } from '@/widgets/WhenRead';
 
 import type { DocumentSearch } from '../useDocumentSearch';
@@ -30,10 +29,9 @@ function renderRow(item: Listed) {
 }
 
 export function DocumentList({ search }: { search: DocumentSearch }) {
-  const format = useFormat();
   const sync = useSync();
-  const today = useToday();
   const { drafts = [], documents = [], counts } = search.read.data ?? {};
+  const days = useDaySections(documents);
 
   const sections: ListSection<Listed>[] = [
     {
@@ -41,16 +39,8 @@ export function DocumentList({ search }: { search: DocumentSearch }) {
       heading: { icon: 'notebook-pen', tone: 'waiting', title: 'Drafts', detail: drafts.length },
       data: drafts,
     },
+    ...days,
   ];
-  for (const [day, data] of groupBy(documents, (document) => document.issueDate)) {
-    const title = format.relativeDay(day, today);
-    const tone = day === today ? 'action' : 'neutral';
-    sections.push({
-      key: day,
-      heading: { icon: 'calendar', tone, title, detail: data.length },
-      data,
-    });
-  }
 
   const stateOptions = [
     {

@@ -1,46 +1,59 @@
-import { quotedPrice, type DocumentLine, type PriceMode } from '@vanround/domain';
-import { StyleSheet, View } from 'react-native';
+import { DOCUMENT_TYPES, type DocumentLine, type RegisteredDocument } from '@vanround/domain';
 
+import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
-import { CARD_PADDING, spacing } from '@/theme/metrics';
-import { LineBadges } from '@/widgets/documents/LineBadges';
+import { DifferenceBadge } from '@/widgets/documents/DifferenceBadge';
 
-export function LineRow({ line, priceMode }: { line: DocumentLine; priceMode: PriceMode }) {
-  const { money, percent, quantity } = useFormat();
-  const unitPrice = quotedPrice(line.unitNet, line.vatRate, priceMode);
+import { PricedLine } from './PricedLine';
 
+const rowsByKind = {
+  sold: PricedLine,
+  returned: PricedLine,
+  packaging: PackagingLine,
+  moved: MovedLine,
+  counted: CountedLine,
+};
+
+export function LineRow({ line, document }: { line: DocumentLine; document: RegisteredDocument }) {
+  const Line = rowsByKind[DOCUMENT_TYPES[document.type].lines];
+  return <Line line={line} priceMode={document.priceMode} />;
+}
+
+function Quantity({ line }: { line: DocumentLine }) {
+  return <Text variant="amount">{useFormat().quantity(line.qty, line)}</Text>;
+}
+
+function MovedLine({ line }: { line: DocumentLine }) {
   return (
-    <View accessible style={styles.line}>
-      <View>
-        <View style={styles.heading}>
-          <Text variant="rowTitle" style={styles.name}>
-            {line.name}
-          </Text>
-          <Text variant="amount">{line.isFree ? 'Free' : money(line.lineGross)}</Text>
-        </View>
-        <View style={styles.sums}>
-          <Text variant="caption" tone="second">
-            {quantity(line.qty, line)} × {money(unitPrice)}
-          </Text>
-          <Text variant="caption" tone="third">
-            Net {money(line.lineNet)} · VAT {percent(line.vatRate)} {money(line.lineVat)}
-          </Text>
-        </View>
-      </View>
-      <LineBadges line={line} />
-    </View>
+    <Row
+      title={line.name}
+      subtitle={[line.sku, line.unit].filter(Boolean).join(' · ')}
+      trailing={<Quantity line={line} />}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  line: { gap: spacing.sm, paddingHorizontal: CARD_PADDING, paddingVertical: spacing.md },
-  heading: { flexDirection: 'row', gap: spacing.md },
-  name: { flex: 1 },
-  sums: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.md,
-  },
-});
+function PackagingLine({ line }: { line: DocumentLine }) {
+  const { money } = useFormat();
+  const deposit = `Deposit ${money(line.unitNet)} each, ${money(line.lineNet)} in all`;
+
+  return <Row title={line.name} subtitle={deposit} trailing={<Quantity line={line} />} />;
+}
+
+function CountedLine({ line }: { line: DocumentLine }) {
+  const { quantity } = useFormat();
+
+  return (
+    <Row
+      title={line.name}
+      subtitle={line.expectedQty && `Expected ${quantity(line.expectedQty, line)}`}
+      trailing={
+        <>
+          <Quantity line={line} />
+          <DifferenceBadge line={line} />
+        </>
+      }
+    />
+  );
+}

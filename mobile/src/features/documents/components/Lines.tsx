@@ -1,4 +1,4 @@
-import type { RegisteredDocument } from '@vanround/domain';
+import { hasPrices, type RegisteredDocument } from '@vanround/domain';
 
 import { FullScreenSheet } from '@/components/FullScreenSheet';
 import { Row } from '@/components/Row';
@@ -12,19 +12,24 @@ import { LineRow } from './LineRow';
 /** The detail screen isn't virtualised, so the rest of a long document opens in a list that is. */
 const LINES_SHOWN = 20;
 
-type Props = Pick<RegisteredDocument, 'lines' | 'priceMode'>;
+interface Props {
+  document: RegisteredDocument;
+}
 
-export function Lines({ lines, priceMode, onShowAll }: Props & { onShowAll: () => void }) {
+export function Lines({ document, onShowAll }: Props & { onShowAll: () => void }) {
+  const { lines, priceMode } = document;
+  const count = countOf(lines.length, 'line');
+
   return (
     <>
       <SectionHeading
         icon="package"
         title="Goods"
-        detail={`${countOf(lines.length, 'line')}, ${priceMode} prices`}
+        detail={hasPrices(document) ? `${count}, ${priceMode} prices` : count}
       />
       <RowGroup>
         {lines.slice(0, LINES_SHOWN).map((line) => (
-          <LineRow key={line.id} line={line} priceMode={priceMode} />
+          <LineRow key={line.id} line={line} document={document} />
         ))}
         {lines.length > LINES_SHOWN && (
           <Row title={`Show all ${lines.length} lines`} titleTone="action" onPress={onShowAll} />
@@ -34,13 +39,15 @@ export function Lines({ lines, priceMode, onShowAll }: Props & { onShowAll: () =
   );
 }
 
-export function AllLinesSheet({ lines, priceMode, onClose }: Props & { onClose: () => void }) {
+export function AllLinesSheet({ document, onClose }: Props & { onClose: () => void }) {
+  const { lines } = document;
+
   return (
     <FullScreenSheet title="Goods" subtitle={countOf(lines.length, 'line')} onClose={onClose}>
       <RowList
         sections={[{ key: 'lines', data: lines }]}
         keyOf={(line) => line.id}
-        renderItem={(line) => <LineRow line={line} priceMode={priceMode} />}
+        renderItem={(line) => <LineRow line={line} document={document} />}
         empty={null}
       />
     </FullScreenSheet>

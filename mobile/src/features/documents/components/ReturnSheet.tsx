@@ -8,6 +8,7 @@ import { RowList } from '@/components/RowList';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { countOf } from '@/utils/countOf';
+import { toggled } from '@/utils/toggled';
 
 interface Props {
   number: string;
@@ -21,10 +22,6 @@ export function ReturnSheet({ number, returnable, onReturn, onClose }: Props) {
   const format = useFormat();
   const [chosen, setChosen] = useState<string[]>([]);
 
-  function toggle(id: string) {
-    setChosen(chosen.includes(id) ? chosen.filter((other) => other !== id) : [...chosen, id]);
-  }
-
   function renderLine(origin: LineOrigin) {
     const { line } = origin;
     const left = `Up to ${format.quantity(quantityLeft(origin), line)}`;
@@ -34,7 +31,7 @@ export function ReturnSheet({ number, returnable, onReturn, onClose }: Props) {
         title={line.name}
         subtitle={line.isFree ? `${left} · given free` : left}
         checked={chosen.includes(line.id)}
-        onToggle={() => toggle(line.id)}
+        onToggle={() => setChosen(toggled(chosen, line.id))}
       />
     );
   }

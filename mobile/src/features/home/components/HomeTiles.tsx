@@ -1,25 +1,39 @@
 import { router } from 'expo-router';
+import { useWindowDimensions } from 'react-native';
 
 import { Cluster } from '@/components/Cluster';
 import { Tile } from '@/components/Tile';
 
+const TILES = [
+  { icon: 'store', label: 'Customers', route: '/customers' },
+  { icon: 'list-checks', label: 'Tasks', route: '/tasks' },
+  { icon: 'file-text', label: 'Documents', route: '/documents' },
+  { icon: 'package', label: 'Stock', route: '/stock' },
+  { icon: 'wallet', label: 'Cash', route: '/cash' },
+  { icon: 'refresh-cw', label: 'Sync', route: '/sync' },
+  { icon: 'settings', label: 'Settings', route: '/settings' },
+] as const;
+
+// Left to wrap by themselves, three to a line would leave the last tile alone.
+const WIDE_ROWS = [TILES.slice(0, 4), TILES.slice(4)];
+const NARROW_ROWS = [TILES.slice(0, 2), TILES.slice(2, 4), TILES.slice(4)];
+const WIDTH_FOR_FOUR = 360;
+
 export function HomeTiles({ unsent }: { unsent?: number }) {
-  return (
-    <>
-      <Cluster>
-        <Tile icon="store" label="Customers" onPress={() => router.navigate('/customers')} />
-        <Tile icon="list-checks" label="Tasks" onPress={() => router.navigate('/tasks')} />
-        <Tile icon="file-text" label="Documents" onPress={() => router.navigate('/documents')} />
-      </Cluster>
-      <Cluster>
+  const { width, fontScale } = useWindowDimensions();
+  const rows = width / fontScale >= WIDTH_FOR_FOUR ? WIDE_ROWS : NARROW_ROWS;
+
+  return rows.map((row, index) => (
+    <Cluster key={index}>
+      {row.map(({ icon, label, route }) => (
         <Tile
-          icon="refresh-cw"
-          label="Sync"
-          count={unsent}
-          onPress={() => router.navigate('/sync')}
+          key={route}
+          icon={icon}
+          label={label}
+          count={route === '/sync' ? unsent : 0}
+          onPress={() => router.navigate(route)}
         />
-        <Tile icon="settings" label="Settings" onPress={() => router.navigate('/settings')} />
-      </Cluster>
-    </>
-  );
+      ))}
+    </Cluster>
+  ));
 }

@@ -39,6 +39,15 @@ describe('a data set', () => {
   });
 });
 
+test('a failed check of the sent documents is shown', async () => {
+  const { phone } = await open('/sync');
+  phone.network.answerWith('GET /sync/documents', OUTAGE);
+
+  await tap('Sync now');
+
+  await see(/could not be checked. The database is down/);
+});
+
 describe('an outbox item', () => {
   test('that got no answer says when it is tried again', async () => {
     const { phone } = await open('/sync');
@@ -98,6 +107,18 @@ describe('discarding a refused item', () => {
     await enterPin('000000');
 
     await see('Wrong PIN. 4 attempts left.');
+  });
+
+  test('is locked after five wrong PINs', async () => {
+    await startDiscarding();
+
+    for (const attemptsLeft of [4, 3, 2, 1]) {
+      await enterPin('000000');
+      await see(new RegExp(`Wrong PIN. ${attemptsLeft}`));
+    }
+    await enterPin('000000');
+
+    await see(/Too many wrong PINs. Try again at 09:/);
   });
 
   test('says so when the office has set no PIN', async () => {

@@ -10,12 +10,14 @@ import type { DocumentSummary } from '@/data/documents/lists';
 import type { StoredDocument } from '@/data/documents/reads';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
-import { useSync } from '@/hooks/useSync';
 import { whatNoLongerCounts } from '@/widgets/documents/rejectionCaptions';
 
 function undoneWhen({ type }: StoredDocument): string {
-  const movedNothing = DOCUMENT_TYPES[type].stock === 'none';
-  return movedNothing ? 'nobody is waiting for the goods' : 'whatever changed hands has gone back';
+  const { stock } = DOCUMENT_TYPES[type];
+  if (stock === 'set') return 'the count is no longer needed';
+  return stock === 'none'
+    ? 'nobody is waiting for the goods'
+    : 'whatever changed hands has gone back';
 }
 
 interface RejectionProps {
@@ -70,21 +72,6 @@ export function UndoneSheet({
       busy={confirm.busy}
       onConfirm={confirm.run}
       onClose={onClose}
-    />
-  );
-}
-
-export function NotSentBanner({ id, reason }: { id: string; reason: string }) {
-  const sync = useSync();
-  const retry = useAction(() => sync.retryItem(id));
-
-  return (
-    <Banner
-      tone="bad"
-      icon="triangle-alert"
-      title="Not sent"
-      message={reason}
-      action={{ label: 'Retry', onPress: retry.run }}
     />
   );
 }

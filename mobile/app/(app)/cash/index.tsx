@@ -1,0 +1,5 @@
+import { CashScreen } from '@/features/cash/CashScreen';
+
+export default function CashRoute() {
+  return <CashScreen />;
+}

@@ -1,0 +1,5 @@
+import { NewEntryScreen } from '@/features/cash/NewEntryScreen';
+
+export default function NewPayoutRoute() {
+  return <NewEntryScreen direction="out" />;
+}

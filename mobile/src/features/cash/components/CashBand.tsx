@@ -1,0 +1,38 @@
+import type { CashDirection, Decimal } from '@vanround/domain';
+import { StyleSheet, View } from 'react-native';
+
+import { BandFigure } from '@/components/BandFigure';
+import { Cluster } from '@/components/Cluster';
+import { Text } from '@/components/Text';
+import { useFormat } from '@/hooks/useFormat';
+import { spacing } from '@/theme/metrics';
+
+interface Props {
+  onHand: Decimal;
+  today: Record<CashDirection, Decimal>;
+}
+
+export function CashBand({ onHand, today }: Props) {
+  const { money } = useFormat();
+
+  return (
+    <>
+      <View accessible aria-label={`Cash on hand: ${money(onHand)}`} style={styles.onHand}>
+        <Text variant="overline" tone="gold">
+          Cash on hand
+        </Text>
+        <Text variant="heroFigure" tone="onBand" numberOfLines={1} adjustsFontSizeToFit>
+          {money(onHand)}
+        </Text>
+      </View>
+      <Cluster>
+        <BandFigure label="In today" value={money(today.in)} />
+        <BandFigure label="Out today" value={money(today.out)} />
+      </Cluster>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  onHand: { paddingHorizontal: spacing.xs },
+});

@@ -1,0 +1,44 @@
+import { CASH_DIRECTIONS } from '@vanround/domain';
+import { memo } from 'react';
+
+import { Plate } from '@/components/Plate';
+import { Row } from '@/components/Row';
+import { Text } from '@/components/Text';
+import type { CashBookLine } from '@/data/cash/cashBook';
+import { useFormat } from '@/hooks/useFormat';
+import { countOf } from '@/utils/countOf';
+import { openCashEntry } from '@/widgets/cash/openCashEntry';
+import { openDocument } from '@/widgets/documents/openDocument';
+import { StateBadge } from '@/widgets/documents/StateBadge';
+
+import { directionLooks } from '../directionLooks';
+
+const LONGEST_NOTE_IN_A_ROW = 40;
+
+const unnamedDocuments = { in: 'Cash sale', out: 'Cash refund' };
+
+function purposeOf({ source, direction, number, note, settledCount }: CashBookLine): string {
+  if (settledCount > 0) return `Settles ${countOf(settledCount, 'invoice')}`;
+  if (source === 'cash' && note && note.length <= LONGEST_NOTE_IN_A_ROW) return note;
+  return number ?? CASH_DIRECTIONS[direction].label;
+}
+
+export const CashRow = memo(function CashRow({ line }: { line: CashBookLine }) {
+  const format = useFormat();
+  const { icon, tone, sign } = directionLooks[line.direction];
+
+  return (
+    <Row
+      leading={<Plate icon={icon} tone={tone} />}
+      title={line.name ?? unnamedDocuments[line.direction]}
+      subtitle={`${format.time(line.createdAt)} · ${purposeOf(line)}`}
+      trailing={
+        <>
+          <Text variant="amount">{sign + format.money(line.amount)}</Text>
+          <StateBadge state={line.state} sendError={line.sendError} />
+        </>
+      }
+      onPress={() => (line.source === 'cash' ? openCashEntry(line.id) : openDocument(line))}
+    />
+  );
+});

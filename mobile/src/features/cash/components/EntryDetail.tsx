@@ -1,0 +1,83 @@
+import { decimal, sum, toAmount } from '@vanround/domain';
+
+import { Banner } from '@/components/Banner';
+import { Card } from '@/components/Card';
+import { Cluster } from '@/components/Cluster';
+import { Figure } from '@/components/Figure';
+import { GrowingRows } from '@/components/GrowingRows';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { ScrollScreen } from '@/components/ScrollScreen';
+import { SectionHeading } from '@/components/SectionHeading';
+import { ValueRow } from '@/components/ValueRow';
+import type { StoredCashEntry } from '@/data/cash/reads';
+import { useAccount } from '@/hooks/useAccount';
+import { useFormat } from '@/hooks/useFormat';
+import { NotSentBanner } from '@/widgets/sync/NotSentBanner';
+
+import { EntryBand } from './EntryBand';
+
+const verbs = { in: 'Received', out: 'Paid out' };
+
+export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
+  const { user } = useAccount();
+  const { money, fullDate } = useFormat();
+  const { id, direction, amount, customerId, settlements, note, sendError } = entry;
+  const onAccount = decimal(amount).minus(sum(settlements.map((settlement) => settlement.amount)));
+
+  return (
+    <ScrollScreen
+      scrolledTitle={entry.number ?? undefined}
+      band={<EntryBand entry={entry} />}
+      edgeCard={
+        <Card>
+          <Cluster>
+            <Figure label={verbs[direction]} value={money(amount)} note="In cash" />
+            {customerId ? (
+              <Figure
+                label="On account"
+                value={money(toAmount(onAccount))}
+                note="Against no document"
+              />
+            ) : null}
+          </Cluster>
+        </Card>
+      }
+    >
+      {entry.state === 'discarded' && (
+        <Banner
+          tone="bad"
+          icon="circle-x"
+          message="It never reached the office, and counts in no figure."
+        />
+      )}
+      {sendError ? <NotSentBanner id={id} reason={sendError} /> : null}
+      {settlements.length > 0 && (
+        <>
+          <SectionHeading
+            icon="circle-check"
+            tone="good"
+            title="Documents settled"
+            detail={settlements.length}
+          />
+          <GrowingRows
+            items={settlements}
+            renderItem={(settled) => (
+              <ValueRow
+                key={settled.documentId}
+                label={settled.number}
+                value={money(settled.amount)}
+              />
+            )}
+          />
+        </>
+      )}
+      <SectionHeading icon="info" tone="neutral" title="Details" />
+      <RowGroup>
+        <ValueRow label="Date" value={fullDate(entry.issueDate)} />
+        <ValueRow label={`${verbs[direction]} by`} value={user.name} />
+        {note ? <Row title="Note" subtitle={note} subtitleTone="second" /> : null}
+      </RowGroup>
+    </ScrollScreen>
+  );
+}
