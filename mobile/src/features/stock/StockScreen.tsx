@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import { BandAction } from '@/components/BandAction';
+import { BandFigure } from '@/components/BandFigure';
+import { Cluster } from '@/components/Cluster';
+import { FloatingButton } from '@/components/FloatingButton';
+import { Screen } from '@/components/Screen';
+import { readStockRefreshedAt } from '@/data/stock/reads';
+import { readVanStockValue, type VanItem } from '@/data/stock/vanItems';
+import { useFormat } from '@/hooks/useFormat';
+import { useRead } from '@/hooks/useRead';
+import { useStockRefresh } from '@/hooks/useStockRefresh';
+import { useToday } from '@/hooks/useToday';
+import { useVanName } from '@/hooks/useVanName';
+import { NewDocumentSheet } from '@/widgets/documents/NewDocumentSheet';
+
+import { VanItemSheet } from './components/VanItemSheet';
+import { VanList } from './components/VanList';
+
+export function StockScreen() {
+  const format = useFormat();
+  const today = useToday();
+  const vanName = useVanName();
+  const refresh = useStockRefresh();
+  const { data: value } = useRead(['vanStockValue'], readVanStockValue);
+  const { data: refreshedAt } = useRead(['stockRefreshedAt'], readStockRefreshedAt);
+  const [isChoosingType, setChoosingType] = useState(false);
+  const [openItem, setOpenItem] = useState<VanItem | null>(null);
+
+  function describeRefresh(): string {
+    if (refresh.busy) return 'Asking…';
+    if (!refreshedAt) return '–';
+    const day = format.dateOf(refreshedAt);
+    return day === today ? format.time(refreshedAt) : format.relativeDay(day, today);
+  }
+
+  return (
+    <>
+      <Screen
+        title="Stock"
+        subtitle={vanName}
+        actions={<BandAction icon="refresh-cw" label="Synchronise stock" onPress={refresh.run} />}
+        band={
+          <Cluster>
+            <BandFigure label="Net value" value={value ? format.money(value) : '–'} />
+            <BandFigure label="Refreshed" value={describeRefresh()} onPress={refresh.run} />
+          </Cluster>
+        }
+        floating={
+          <FloatingButton
+            icon="plus"
+            label="Stock document"
+            onPress={() => setChoosingType(true)}
+          />
+        }
+      >
+        <VanList onPress={setOpenItem} onRefresh={refresh.run} />
+      </Screen>
+      {isChoosingType && (
+        <NewDocumentSheet
+          title="New stock document"
+          offers={(rules) => rules.customer === 'none'}
+          onClose={() => setChoosingType(false)}
+        />
+      )}
+      {openItem && <VanItemSheet item={openItem} onClose={() => setOpenItem(null)} />}
+    </>
+  );
+}

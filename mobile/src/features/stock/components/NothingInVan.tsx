@@ -1,0 +1,43 @@
+import { EmptyState } from '@/components/EmptyState';
+
+import type { VanSearchState } from '../useVanSearch';
+
+interface Props {
+  search: VanSearchState;
+  onRefresh: () => void;
+}
+
+export function NothingInVan({ search, onRefresh }: Props) {
+  const { query, shelf } = search.read.data ?? {};
+
+  if (query) {
+    return (
+      <EmptyState
+        icon="search-x"
+        title="No match here"
+        message="Check the spelling, or look in the other two lists."
+        action={{ label: 'Show everything', onPress: () => search.setQuery('') }}
+      />
+    );
+  }
+
+  if (shelf === 'runOut') {
+    return (
+      <EmptyState
+        icon="circle-check"
+        tone="good"
+        title="Nothing has run out"
+        message="What you sell out of is listed here, ready for your next requirement."
+      />
+    );
+  }
+
+  return (
+    <EmptyState
+      icon="truck"
+      title={shelf === 'packaging' ? 'No packaging in the van' : 'No goods in the van'}
+      message="Load the van with a goods receipt, or synchronise if the office has booked the load."
+      action={{ label: 'Synchronise now', icon: 'refresh-cw', onPress: onRefresh }}
+    />
+  );
+}
