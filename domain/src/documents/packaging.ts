@@ -13,9 +13,9 @@ export function heldAfter({ held, issued, accepted }: PackagingSwap): number {
   return held + issued - accepted;
 }
 
-/** How many more are being accepted than the customer has. It warns, and is allowed. */
-export function acceptedInExcess(swap: PackagingSwap): number {
-  return Math.min(swap.accepted, Math.max(0, -heldAfter(swap)));
+/** How many more are being accepted than the customer held. It warns, and is allowed. */
+export function acceptedInExcess({ held, accepted }: PackagingSwap): number {
+  return Math.max(0, accepted - Math.max(0, held));
 }
 
 export function depositOf(swaps: readonly PackagingSwap[], side: 'issued' | 'accepted'): Decimal {

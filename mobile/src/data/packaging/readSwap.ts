@@ -1,16 +1,17 @@
 import {
   DOCUMENT_LIMITS,
-  type CalendarDate,
+  distinct,
+  type LineTerms,
   type Decimal,
   type PackagingSwap,
 } from '@vanround/domain';
 import { and, desc, eq } from 'drizzle-orm';
 
 import { readCustomer } from '@/data/customers/reads';
-import { readDraft } from '@/data/drafts/readDraft';
-import { drafts } from '@/data/drafts/tables';
-import type { Draft } from '@/data/drafts/types';
+import { readStoredLines } from '@/data/drafts/stored';
+import { drafts, type StoredLine } from '@/data/drafts/tables';
 import { searchProducts } from '@/data/products/reads';
+import { readVanStock } from '@/data/stock/reads';
 import type { Db } from '@/db/database';
 
 export type SwapSide = 'packagingOut' | 'packagingIn';
@@ -26,8 +27,7 @@ export interface Swap {
   customerId: string;
   customerName: string;
   kinds: SwapKind[];
-  /** In the order for registering: issuing first, as only that can be short of stock. */
-  drafts: Draft[];
+  isBegun: boolean;
 }
 
 export async function findSwapDraftId(
@@ -44,47 +44,64 @@ export async function findSwapDraftId(
   return latest?.id;
 }
 
-function quantityOn(draft: Draft | null, packagingId: string): number {
-  return Number(draft?.lines.find((line) => line.productId === packagingId)?.qty ?? 0);
+/** In the order for registering: issuing first, as only that can be short of stock. */
+export async function findSwapDraftIds(db: Db, customerId: string): Promise<string[]> {
+  return distinct([
+    await findSwapDraftId(db, customerId, 'packagingOut'),
+    await findSwapDraftId(db, customerId, 'packagingIn'),
+  ]);
+}
+
+async function readSide(db: Db, customerId: string, side: SwapSide): Promise<StoredLine[]> {
+  const draftId = await findSwapDraftId(db, customerId, side);
+  return draftId ? readStoredLines(db, draftId) : [];
+}
+
+function quantityIn(lines: StoredLine[], packagingId: string): number {
+  return Number(lines.find((line) => line.productId === packagingId)?.qty ?? 0);
+}
+
+/** A kind that the office has deleted stays in sight while it is on a draft. */
+async function readKinds(
+  db: Db,
+  drafted: StoredLine[],
+): Promise<{ terms: LineTerms; inVan: Decimal }[]> {
+  const listed = await searchProducts(db, {
+    query: '',
+    customerId: null,
+    kind: 'packaging',
+    limit: DOCUMENT_LIMITS.lines,
+  });
+  const deleted = new Map(drafted.map((line) => [line.productId, line.seenQuote.terms]));
+  for (const { terms } of listed) deleted.delete(terms.productId);
+  if (deleted.size === 0) return listed;
+
+  const stock = await readVanStock(db, [...deleted.keys()]);
+  return [
+    ...listed,
+    ...[...deleted].map(([id, terms]) => ({ terms, inVan: stock.get(id) ?? '0' })),
+  ];
 }
 
 /** Null for a customer who is not on the phone and has no draft. */
-export function readSwap(db: Db, customerId: string, today: CalendarDate): Promise<Swap | null> {
+export function readSwap(db: Db, customerId: string): Promise<Swap | null> {
   return db.together(async (tx) => {
-    async function readSide(side: SwapSide) {
-      const id = await findSwapDraftId(tx, customerId, side);
-      return id ? readDraft(tx, id, today) : null;
-    }
-
-    const issuing = await readSide('packagingOut');
-    const accepting = await readSide('packagingIn');
-    const begun = [issuing, accepting].filter((draft) => draft !== null);
+    const issuing = await readSide(tx, customerId, 'packagingOut');
+    const accepting = await readSide(tx, customerId, 'packagingIn');
+    const drafted = [...issuing, ...accepting];
     const customer = await readCustomer(tx, customerId);
-    if (!customer && begun.length === 0) return null;
+    if (!customer && drafted.length === 0) return null;
 
-    const listed = await searchProducts(tx, {
-      query: '',
-      customerId: null,
-      kind: 'packaging',
-      limit: DOCUMENT_LIMITS.lines,
-    });
-    // A kind that the office has deleted stays in sight while it is on a draft.
-    const offered = [
-      ...listed.map(({ terms, inVan }) => ({ ...terms, inVan })),
-      ...begun.flatMap((draft) => draft.lines),
-    ];
-    const byKind = new Map(offered.map((kind) => [kind.productId, kind]));
-
-    const kinds = [...byKind].map(([packagingId, { name, unitNet, inVan }]) => ({
-      packagingId,
-      name,
-      deposit: unitNet,
+    const kinds = (await readKinds(tx, drafted)).map(({ terms, inVan }) => ({
+      packagingId: terms.productId,
+      name: terms.name,
+      deposit: terms.unitNet,
       inVan,
-      held: customer?.packagingBalance[packagingId] ?? 0,
-      issued: quantityOn(issuing, packagingId),
-      accepted: quantityOn(accepting, packagingId),
+      held: customer?.packagingBalance[terms.productId] ?? 0,
+      issued: quantityIn(issuing, terms.productId),
+      accepted: quantityIn(accepting, terms.productId),
     }));
-    const customerName = customer?.name ?? begun[0]?.buyer?.name ?? 'Former customer';
-    return { customerId, customerName, kinds, drafts: begun };
+    const customerName = customer?.name ?? 'Former customer';
+    return { customerId, customerName, kinds, isBegun: drafted.length > 0 };
   });
 }

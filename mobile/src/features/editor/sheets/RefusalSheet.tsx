@@ -1,24 +1,21 @@
 import { BottomSheet } from '@/components/BottomSheet';
 import { Button } from '@/components/Button';
 import { Text } from '@/components/Text';
-import type { Draft } from '@/data/drafts/types';
+import type { RegisterRefusal } from '@/data/drafts/types';
 
-import type { Registering } from '../useRegistering';
-import { ApprovalSheet } from './ApprovalSheet';
-import { PriceChangeSheet } from './PriceChangeSheet';
-import { ShortageSheet } from './ShortageSheet';
+import type { DraftSheetProps } from '../types';
+import { ApprovalSheet } from '../sale/ApprovalSheet';
+import { PriceChangeSheet } from '../sale/PriceChangeSheet';
+import { ShortageSheet } from '@/widgets/documents/ShortageSheet';
 
-interface Props {
-  draft: Draft;
-  registering: Registering;
+interface Props extends DraftSheetProps {
+  refusal: RegisterRefusal;
+  onRegister: () => void;
 }
 
 /** Why Register stopped. That there are no lines is told in the footer instead. */
-export function RefusalSheet({ draft, registering }: Props) {
-  const { refusal, register, dismissRefusal: onClose } = registering;
-
-  switch (refusal?.refusal) {
-    case undefined:
+export function RefusalSheet({ refusal, draft, onRegister, onClose }: Props) {
+  switch (refusal.refusal) {
     case 'noLines':
       return null;
     case 'shortage':
@@ -34,7 +31,7 @@ export function RefusalSheet({ draft, registering }: Props) {
         <ApprovalSheet
           draft={draft}
           requests={refusal.requests}
-          onApproved={register}
+          onApproved={onRegister}
           onClose={onClose}
         />
       );
@@ -47,7 +44,7 @@ export function RefusalSheet({ draft, registering }: Props) {
           onClose={onClose}
           footer={<Button label="Back to the draft" onPress={onClose} />}
         >
-          <Text tone="second">{refusal?.message}</Text>
+          <Text tone="second">{refusal.message}</Text>
         </BottomSheet>
       );
   }

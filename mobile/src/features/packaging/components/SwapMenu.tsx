@@ -1,0 +1,31 @@
+import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { deleteDraft } from '@/data/drafts/deleteDraft';
+import { findSwapDraftIds, type Swap } from '@/data/packaging/readSwap';
+import { useAction } from '@/hooks/useAction';
+import { useStockRefresh } from '@/hooks/useStockRefresh';
+import { useStore } from '@/hooks/useStore';
+
+export function SwapMenu({ swap, onClose }: { swap: Swap; onClose: () => void }) {
+  const store = useStore();
+  const refresh = useStockRefresh();
+  const clear = useAction(async () => {
+    for (const id of await findSwapDraftIds(store.db, swap.customerId))
+      await deleteDraft(store, id);
+  });
+
+  const items: MenuItem[] = [
+    { icon: 'refresh-cw', label: 'Synchronise stock', onPress: refresh.run },
+  ];
+  if (swap.isBegun) {
+    items.push({
+      icon: 'trash',
+      label: 'Clear the quantities',
+      destructive: true,
+      onPress: clear.run,
+    });
+  }
+
+  return (
+    <MenuSheet title="Packaging" subtitle={swap.customerName} items={items} onClose={onClose} />
+  );
+}
