@@ -1,7 +1,7 @@
 import { draftOf, issue, register } from '@vanround/dev/testing';
 
 import { startGoodsReceipt } from '../startGoodsReceipt';
-import { freeWithThreeCoffees, priced, startSelling } from './shop';
+import { freeWithThreeCoffees, startSelling } from './shop';
 
 const REQUIREMENT = { type: 'requirement', lines: { coffee: '24' } };
 
