@@ -29,6 +29,10 @@ export const buyerSchema = z.object({
 });
 export type Buyer = z.infer<typeof buyerSchema>;
 
+export const oneOffBuyerSchema = buyerSchema.extend({
+  address: requiredTextField(500, "Enter the buyer's address"),
+});
+
 const approvalSchema = z.object({
   kind: z.enum(['margin', 'creditLimit', 'cashRefund']),
   productId: idField.nullable(),
@@ -114,6 +118,10 @@ export const documentSchema = documentEssentials.extend({
 export type RegisteredDocument = z.infer<typeof documentSchema>;
 export type PaymentMethod = RegisteredDocument['paymentMethod'];
 export type DocumentState = 'draft' | RegisteredDocument['state'];
+
+export const pulledDocumentSchema = documentSchema.extend({
+  undone: z.boolean().describe('It was rejected, and the rep has confirmed that it was undone'),
+});
 
 /** What `POST /documents` takes. The server fills in the details that are left out. */
 export const sentDocumentSchema = documentEssentials

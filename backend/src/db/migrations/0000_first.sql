@@ -83,6 +83,7 @@ CREATE TABLE "documents" (
 	"type" text NOT NULL,
 	"state" text NOT NULL,
 	"rejectReason" text,
+	"undone" boolean NOT NULL,
 	"customerId" text,
 	"buyer" json,
 	"warehouseId" text NOT NULL,

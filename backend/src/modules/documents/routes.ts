@@ -1,8 +1,11 @@
-import { acknowledgementSchema, sentDocumentSchema } from '@vanround/domain';
+import { acknowledgementSchema, sentDocumentSchema, uuidField } from '@vanround/domain';
+import { z } from 'zod';
 
+import { repOf } from '../../http/access';
 import type { Routes } from '../../http/routes';
 import { envelopeOf } from '../feed/envelope';
 import { createIntake } from '../feed/intake';
+import { markUndone } from './markUndone';
 import { bookDocuments } from './service';
 
 export const documentRoutes: Routes = async (app) => {
@@ -18,5 +21,20 @@ export const documentRoutes: Routes = async (app) => {
       },
     },
     (request) => take({ ...envelopeOf(request), id: request.body.id, item: request.body }),
+  );
+
+  app.post(
+    '/documents/:id/undone',
+    {
+      schema: {
+        summary: 'Confirm that a rejected document was undone',
+        params: z.object({ id: uuidField }),
+        response: { 200: acknowledgementSchema },
+      },
+    },
+    async (request) => {
+      await markUndone(repOf(request), request.params.id);
+      return { id: request.params.id };
+    },
   );
 };

@@ -41,7 +41,14 @@ export async function bookDocuments(
       flags: [...(await customerFlags(write, rep, customer)), ...flagsOf(document, rep, facts)],
       movements: movementsOf(document, rep.user.id),
     });
-    rows.push({ ...document, companyId, userId: rep.user.id, stamp, deleted: false });
+    rows.push({
+      ...document,
+      companyId,
+      userId: rep.user.id,
+      stamp,
+      deleted: false,
+      undone: false,
+    });
     facts.takenNumbers.add(document.number);
     write.announce('documents', rep.user.id);
   }

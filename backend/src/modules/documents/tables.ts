@@ -13,6 +13,7 @@ export const documents = pgTable(
     type: text().$type<RegisteredDocument['type']>().notNull(),
     state: text().$type<RegisteredDocument['state']>().notNull(),
     rejectReason: text(),
+    undone: boolean().notNull(),
     customerId: text(),
     buyer: json().$type<RegisteredDocument['buyer']>(),
     warehouseId: text().notNull(),
