@@ -7,6 +7,7 @@ import { openTask } from '@/widgets/tasks/openTask';
 export const entities: Record<OutboxEntry['entity'], { icon: IconName; open(id: string): void }> = {
   task: { icon: 'list-checks', open: openTask },
   document: { icon: 'file-text', open: (id) => openDocument({ id }) },
+  undoing: { icon: 'undo-2', open: (id) => openDocument({ id }) },
   cash: { icon: 'hand-coins', open: openCashEntry },
 };
 

@@ -19,12 +19,13 @@ export function PackagingHeld({ balance }: { balance: StoredCustomer['packagingB
         Packaging held
       </Text>
       {ids.length === 0 && <Badge label="None" />}
-      {Object.entries(balance).map(([id, held]) => (
-        <Badge
-          key={id}
-          label={`${format.number(held)} × ${kinds?.get(id)?.terms.name ?? 'Packaging'}`}
-        />
-      ))}
+      {kinds &&
+        Object.entries(balance).map(([id, held]) => (
+          <Badge
+            key={id}
+            label={`${format.number(held)} × ${kinds?.get(id)?.terms.name ?? 'Discontinued'}`}
+          />
+        ))}
     </View>
   );
 }

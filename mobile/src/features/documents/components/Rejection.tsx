@@ -1,4 +1,5 @@
 import { DOCUMENT_TYPES } from '@vanround/domain';
+import { useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -12,12 +13,28 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { whatNoLongerCounts } from '@/widgets/documents/rejectionCaptions';
 
-function undoneWhen({ type }: StoredDocument): string {
+const UNDOING = {
+  advice: 'Register a copy, or mark it as undone once everything has gone back.',
+  action: 'Mark as undone',
+  question: 'Was it undone?',
+  warning: 'Confirm only if whatever changed hands has gone back.',
+  confirm: 'It was undone',
+  done: 'You marked it as undone.',
+};
+
+const DROPPING = {
+  advice: 'Register a copy, or drop it if it isn’t needed any more.',
+  action: 'Drop it',
+  question: 'Drop it?',
+  warning: 'The office will do nothing about it.',
+  confirm: 'Drop it',
+  done: 'You dropped it.',
+};
+
+/** Where no goods changed hands, there is nothing to undo. */
+function wordingFor({ type }: StoredDocument) {
   const { stock } = DOCUMENT_TYPES[type];
-  if (stock === 'set') return 'the count is no longer needed';
-  return stock === 'none'
-    ? 'nobody is waiting for the goods'
-    : 'whatever changed hands has gone back';
+  return stock === 'up' || stock === 'down' ? UNDOING : DROPPING;
 }
 
 interface RejectionProps {
@@ -27,6 +44,7 @@ interface RejectionProps {
 }
 
 export function Rejection({ document, linked, onUndone }: RejectionProps) {
+  const { advice, action, done } = wordingFor(document);
   const isReplaced = linked.some((other) => other.type === document.type);
 
   return (
@@ -37,14 +55,13 @@ export function Rejection({ document, linked, onUndone }: RejectionProps) {
         title="Why it was rejected"
         message={document.rejectReason ?? 'The office gave no reason.'}
       />
-      {document.undone && <Banner tone="neutral" icon="check" message="You marked it as undone." />}
+      {document.undone && <Banner tone="neutral" icon="check" message={done} />}
       {!document.undone && !isReplaced && (
         <Card variant="outlined">
           <Text variant="caption" tone="second">
-            {whatNoLongerCounts([document])} Register a copy, or mark it as undone once{' '}
-            {undoneWhen(document)}.
+            {whatNoLongerCounts([document])} {advice}
           </Text>
-          <Button label="Mark as undone" variant="secondary" onPress={onUndone} />
+          <Button label={action} variant="secondary" onPress={onUndone} />
         </Card>
       )}
     </>
@@ -58,18 +75,22 @@ export function UndoneSheet({
   document: StoredDocument;
   onClose: () => void;
 }) {
+  const wording = wordingFor(document);
   const store = useStore();
+  const [error, setError] = useState<string | null>(null);
   const confirm = useAction(async () => {
-    await confirmUndone(store, document.id);
-    onClose();
+    const result = await confirmUndone(store, document.id);
+    if (result.ok) onClose();
+    else setError(result.message);
   });
 
   return (
     <ConfirmSheet
-      title="Was it undone?"
-      message={`Confirm only if ${undoneWhen(document)}. The reminders about ${document.number} then stop.`}
-      confirmLabel="It was undone"
+      title={wording.question}
+      message={`${wording.warning} The reminders about ${document.number} then stop.`}
+      confirmLabel={wording.confirm}
       busy={confirm.busy}
+      error={error}
       onConfirm={confirm.run}
       onClose={onClose}
     />
