@@ -3,6 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import type { Devices } from '@/devices/types';
 import { AppProvider } from '@/hooks/AppProvider';
 import { createEngine } from '@/sync/engine';
+import { SchemeProvider } from '@/theme/SchemeProvider';
 
 const routes = require.context('./app');
 
@@ -13,7 +14,9 @@ export function createApp({ apiUrl, devices }: { apiUrl: string; devices: Device
   return function App() {
     return (
       <AppProvider engine={engine} devices={devices}>
-        <ExpoRoot context={routes} />
+        <SchemeProvider>
+          <ExpoRoot context={routes} />
+        </SchemeProvider>
       </AppProvider>
     );
   };

@@ -1,6 +1,8 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { use } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { darkColors, lightColors, type Colors } from '@/theme/colors';
+import { IsDarkContext } from '@/theme/SchemeProvider';
 
 /** Builds a style sheet once for each scheme, and returns a hook that picks the phone's. */
 export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
@@ -10,6 +12,6 @@ export function makeStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   const dark = StyleSheet.create(build(darkColors));
 
   return function useStyles() {
-    return useColorScheme() === 'dark' ? dark : light;
+    return use(IsDarkContext) ? dark : light;
   };
 }

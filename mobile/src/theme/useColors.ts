@@ -1,7 +1,8 @@
-import { useColorScheme } from 'react-native';
+import { use } from 'react';
 
 import { darkColors, lightColors, type Colors } from '@/theme/colors';
+import { IsDarkContext } from '@/theme/SchemeProvider';
 
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? darkColors : lightColors;
+  return use(IsDarkContext) ? darkColors : lightColors;
 }
