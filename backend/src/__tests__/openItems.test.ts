@@ -64,3 +64,10 @@ test('the same list pushed again changes nothing', async () => {
   await pushOpenItems(oldInvoice);
   expect((await pushOpenItems(oldInvoice)).unchanged).toBe(1);
 });
+
+test('the copy of a rejected sale is owed less what was credited on the original', async () => {
+  const { office, register, sale, openItems } = await afterUnpaidSale();
+  await office.reject(sale);
+  await register({ qty: '4', replacesDocumentId: sale.entityId, creditedBefore: '10.00' });
+  expect(await openItems()).toMatchObject([{ amount: '30.00' }]);
+});

@@ -98,6 +98,7 @@ CREATE TABLE "documents" (
 	"correctsDocumentId" text,
 	"correctsNumber" text,
 	"replacesDocumentId" text,
+	"creditedBefore" numeric(24, 2),
 	"fiscalised" boolean NOT NULL,
 	"stockUnverified" boolean NOT NULL,
 	"approvals" json NOT NULL,

@@ -38,6 +38,7 @@ export function completeDocument(
     correctsDocumentId: null,
     correctsNumber: original?.userId === rep.user.id ? original.number : null,
     replacesDocumentId: null,
+    creditedBefore: null,
     stockUnverified: false,
     approvals: [],
     ...sent,

@@ -28,6 +28,7 @@ export const documents = pgTable(
     correctsDocumentId: text(),
     correctsNumber: text(),
     replacesDocumentId: text(),
+    creditedBefore: amount(),
     fiscalised: boolean().notNull(),
     stockUnverified: boolean().notNull(),
     approvals: json().$type<RegisteredDocument['approvals']>().notNull(),
