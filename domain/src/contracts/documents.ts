@@ -104,6 +104,9 @@ const documentDetails = z.object({
   correctsDocumentId: uuidField.nullable().describe('On a return, the sale'),
   correctsNumber: textField(100).nullable(),
   replacesDocumentId: uuidField.nullable().describe('The rejected document that this is a copy of'),
+  creditedBefore: amountField
+    .nullish()
+    .describe('On such a copy, what returns from the rejected sale have taken off the debt'),
   stockUnverified: z.boolean(),
   approvals: z.array(approvalSchema).max(DOCUMENT_LIMITS.lines + 1),
 });

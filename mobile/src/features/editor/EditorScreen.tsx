@@ -1,4 +1,5 @@
-import { router } from 'expo-router';
+import { DOCUMENT_TYPES } from '@vanround/domain';
+import { Redirect, router } from 'expo-router';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -15,7 +16,13 @@ export function EditorScreen({ id }: { id: string }) {
   const read = useRead(['draft', id, today], (db) => readDraft(db, id, today));
   useEmptyDraftRemoval(id);
 
-  if (read.data && !read.error) return <Editor key={read.data.id} draft={read.data} />;
+  const draft = read.error ? null : read.data;
+
+  if (draft?.customerId && DOCUMENT_TYPES[draft.type].lines === 'packaging') {
+    const params = { customerId: draft.customerId };
+    return <Redirect href={{ pathname: '/packaging/[customerId]', params }} />;
+  }
+  if (draft) return <Editor key={draft.id} draft={draft} />;
   return (
     <Screen title="Draft">
       <WhenRead read={read} subject="The draft">

@@ -1,4 +1,6 @@
 import {
+  hasPrices,
+  isCount,
   quotedPrice,
   type Decimal,
   type Exact,
@@ -7,7 +9,7 @@ import {
   type PriceMode,
 } from '@vanround/domain';
 
-import type { PricedLine } from '@/data/drafts/types';
+import type { Draft, PricedLine } from '@/data/drafts/types';
 
 /** "€10.00 / pack" */
 export function pricePerUnit(
@@ -22,6 +24,15 @@ export function pricePerUnit(
 /** "9.600 kg in van" */
 export function vanStock(inVan: Decimal, product: LineTerms, format: Format): string {
   return `${format.quantity(inVan, product)} in van`;
+}
+
+/** What the rep needs to know while typing a line's quantity. */
+export function lineFacts(line: PricedLine, draft: Draft, format: Format): string {
+  if (isCount(draft)) return `Expected ${format.quantity(line.inVan, line)}`;
+
+  const stock = vanStock(line.inVan, line, format);
+  if (!hasPrices(draft)) return stock;
+  return `${pricePerUnit(line.unitNet, line, draft.priceMode, format)} · ${stock}`;
 }
 
 /** What on a line stands in the way of registering. */

@@ -1,8 +1,11 @@
+import { isCount, type Decimal } from '@vanround/domain';
 import { useMemo } from 'react';
 
 import { addProduct } from '@/data/drafts/addProduct';
-import { stepLine } from '@/data/drafts/changeLine';
-import type { LineRefusal } from '@/data/drafts/types';
+import { addUncounted } from '@/data/drafts/addToCount';
+import { changeLine, stepLine } from '@/data/drafts/changeLine';
+import { refuse } from '@/data/drafts/refuse';
+import type { Draft, LineRefusal } from '@/data/drafts/types';
 import { useNotices } from '@/hooks/useNotices';
 import { useStore } from '@/hooks/useStore';
 import { messageOf } from '@/utils/messageOf';
@@ -13,7 +16,7 @@ export type LineChanges = ReturnType<typeof useLineChanges>;
  * The one-tap changes to lines. Unlike `useAction` it counts every tap, and it keeps its identity
  * so that lines that did not change are not drawn again.
  */
-export function useLineChanges(draftId: string, edit: (lineId: string) => void) {
+export function useLineChanges({ id: draftId, type }: Draft, edit: (lineId: string) => void) {
   const store = useStore();
   const { show } = useNotices();
 
@@ -33,10 +36,18 @@ export function useLineChanges(draftId: string, edit: (lineId: string) => void) 
       return added;
     }
 
+    async function listForCounting(productId: string) {
+      const { leftOut } = await addUncounted(store, draftId, productId);
+      return leftOut > 0 ? refuse('tooManyLines', 'This count is full') : ({ ok: true } as const);
+    }
+
+    const addLine = isCount({ type }) ? listForCounting : addAndWeigh;
     return {
-      add: (productId: string) => showFailure(addAndWeigh(productId)),
+      add: (productId: string) => showFailure(addLine(productId)),
+      setQuantity: (lineId: string, qty: Decimal) =>
+        showFailure(changeLine(store, { lineId, qty })),
       step: (lineId: string, by: 1 | -1) => showFailure(stepLine(store, { lineId, by })),
       edit,
     };
-  }, [store, show, draftId, edit]);
+  }, [store, show, draftId, type, edit]);
 }

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 
 import { readBoughtLast } from '@/data/documents/reads';
+import { productKindOf } from '@/data/drafts/quotes';
+import type { Draft } from '@/data/drafts/types';
 import { readProducts, searchProducts, type OfferedProduct } from '@/data/products/reads';
 import type { Db } from '@/db/database';
 import { usePaging } from '@/hooks/usePaging';
@@ -13,15 +15,16 @@ async function readUsualProducts(db: Db, customerId: string): Promise<OfferedPro
 }
 
 /** The product search. Until the rep types, what the customer bought last comes first. */
-export function useOfferedProducts(customerId: string | null) {
+export function useOfferedProducts({ type, customerId }: Draft) {
+  const kind = productKindOf({ type });
   const [typed, setTyped] = useState('');
   const query = typed.trim();
   const { limit, readPast } = usePaging(query);
 
-  const read = useRead(['offeredProducts', query, customerId, limit], async (db) => {
+  const read = useRead(['offeredProducts', query, customerId, kind, limit], async (db) => {
     const usual = customerId && !query ? await readUsualProducts(db, customerId) : [];
     const usualIds = new Set(usual.map((product) => product.terms.productId));
-    const matches = await searchProducts(db, { query, customerId, limit });
+    const matches = await searchProducts(db, { query, customerId, kind, limit });
     const others = matches.filter((product) => !usualIds.has(product.terms.productId));
     return { query, usual, others, rowsRead: matches.length };
   });

@@ -24,7 +24,7 @@ export function useRegistering({ id, type }: Draft) {
     if (!outcome.ok) return setRefusal(outcome);
 
     show(`${DOCUMENT_TYPES[type].label} registered`);
-    // The rep may have left while the stock was being checked.
+    // The session may have ended while the stock was being checked.
     if (navigation.isFocused()) router.replace({ pathname: '/documents/[id]', params: { id } });
   });
 

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { ADMIN_PIN, TODAY } from '@vanround/dev/testing';
-import { see, seeNo, tap, typeInto, waitFor } from '@vanround/dev/testing/screens';
+import { screen, see, seeNo, tap, typeInto, waitFor } from '@vanround/dev/testing/screens';
 
 import { readDraft } from '@/data/drafts/readDraft';
 
@@ -35,6 +35,16 @@ describe('registering', () => {
     await tap('Register');
 
     expect(await see(/^Add at least one line/)).toBeVisible();
+  });
+
+  test('keeps the lines out of reach while the stock is being checked', async () => {
+    const { phone } = await openDraft();
+    const stockCheck = phone.network.hold('GET /stock');
+
+    await tap('Register');
+    await stockCheck.reached;
+
+    expect(screen.queryByLabelText('One more Coffee')).toBeNull();
   });
 
   test('with no buyer says so', async () => {

@@ -1,4 +1,4 @@
-import { nextRouteDate, plusDays, type CalendarDate } from '@vanround/domain';
+import { hasPrices, nextRouteDate, plusDays, type CalendarDate } from '@vanround/domain';
 
 import { changeHeader } from '@/data/drafts/changeHeader';
 import type { Draft } from '@/data/drafts/types';
@@ -25,7 +25,7 @@ export function DeliveryDate({ draft }: { draft: Draft }) {
 
   return (
     <DateChips
-      label="Delivery date"
+      label={hasPrices(draft) ? 'Delivery date' : 'Needed on'}
       shortcuts={shortcuts}
       value={draft.deliveryDate}
       minimum={today}

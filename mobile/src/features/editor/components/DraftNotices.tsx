@@ -1,19 +1,13 @@
 import { creditExcess, DOCUMENT_TYPES } from '@vanround/domain';
 
 import { Banner } from '@/components/Banner';
-import type { Draft } from '@/data/drafts/types';
 import { useFormat } from '@/hooks/useFormat';
 
-import type { SheetName } from '../sheets/EditorSheet';
+import type { DraftPartProps } from '../types';
 import { DeliveryDate } from './DeliveryDate';
 
-interface Props {
-  draft: Draft;
-  onOpen: (sheet: SheetName) => void;
-}
-
 /** What stands over the lines: warnings, the delivery date and the note. */
-export function DraftNotices({ draft, onOpen }: Props) {
+export function DraftNotices({ draft, onOpen }: DraftPartProps) {
   const { money } = useFormat();
   const excess = draft.customer && creditExcess(draft, draft.customer);
 

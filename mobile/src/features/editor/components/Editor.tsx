@@ -1,59 +1,69 @@
-import { DOCUMENT_TYPES } from '@vanround/domain';
+import { DOCUMENT_TYPES, hasPrices, isCount } from '@vanround/domain';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
-import { CardList } from '@/components/CardList';
-import { EmptyState } from '@/components/EmptyState';
+import { BusyCover } from '@/components/BusyCover';
 import { Screen } from '@/components/Screen';
 import type { Draft } from '@/data/drafts/types';
 
-import { EditorSheet, type SheetName } from '../sheets/EditorSheet';
+import { CountBand } from '../count/CountBand';
+import { CountLines } from '../count/CountLines';
+import { isReadyForReview } from '../count/countProgress';
+import { CountTotals } from '../count/CountTotals';
+import { SaleBand } from '../sale/SaleBand';
+import { SaleLines } from '../sale/SaleLines';
+import { SaleTotals } from '../sale/SaleTotals';
+import { EditorSheet } from '../sheets/EditorSheet';
 import { LineSheet } from '../sheets/LineSheet';
 import { RefusalSheet } from '../sheets/RefusalSheet';
+import { StockBand } from '../stock/StockBand';
+import { StockLines } from '../stock/StockLines';
+import { StockTotals } from '../stock/StockTotals';
+import type { SheetName } from '../types';
 import { useLineChanges } from '../useLineChanges';
 import { useRegistering } from '../useRegistering';
-import { DraftNotices } from './DraftNotices';
-import { EditorBand } from './EditorBand';
 import { EditorFooter } from './EditorFooter';
-import { LineCard } from './LineCard';
+
+function partsFor(draft: Draft) {
+  if (hasPrices(draft)) return { Band: SaleBand, Lines: SaleLines, Totals: SaleTotals };
+  if (isCount(draft)) return { Band: CountBand, Lines: CountLines, Totals: CountTotals };
+  return { Band: StockBand, Lines: StockLines, Totals: StockTotals };
+}
 
 export function Editor({ draft }: { draft: Draft }) {
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
-  const changes = useLineChanges(draft.id, setEditedLineId);
-  const registering = useRegistering(draft);
+  const changes = useLineChanges(draft, setEditedLineId);
+  const { register, busy, refusal, dismissRefusal } = useRegistering(draft);
   const editedLine = draft.lines.find((line) => line.id === editedLineId);
+  const { Band, Lines, Totals } = partsFor(draft);
 
   return (
     <>
       <Screen
         title={DOCUMENT_TYPES[draft.type].label}
-        subtitle="Draft · saved"
+        subtitle={busy ? 'Registering…' : 'Draft · saved'}
         actions={<BandAction icon="ellipsis" label="More" onPress={() => setSheet('menu')} />}
-        band={<EditorBand draft={draft} onOpen={setSheet} />}
-        footer={<EditorFooter draft={draft} registering={registering} onOpen={setSheet} />}
+        band={<Band draft={draft} onOpen={setSheet} />}
+        footer={
+          <EditorFooter
+            draft={draft}
+            totals={<Totals draft={draft} />}
+            refusal={refusal}
+            busy={busy}
+            onRegister={isReadyForReview(draft.lines) ? () => setSheet('review') : register}
+            onOpen={setSheet}
+          />
+        }
       >
-        <CardList
-          header={<DraftNotices draft={draft} onOpen={setSheet} />}
-          sections={[{ key: 'lines', data: draft.lines }]}
-          keyOf={(line) => line.id}
-          renderItem={(line) => (
-            <LineCard line={line} type={draft.type} priceMode={draft.priceMode} changes={changes} />
-          )}
-          empty={
-            <EmptyState
-              icon="package"
-              title="No lines yet"
-              message="Add a product from the list, or scan its barcode."
-            />
-          }
-        />
+        <Lines draft={draft} changes={changes} onOpen={setSheet} />
       </Screen>
       {sheet && (
         <EditorSheet
           name={sheet}
           draft={draft}
           changes={changes}
+          onRegister={register}
           onOpen={setSheet}
           onClose={() => setSheet(null)}
         />
@@ -61,7 +71,15 @@ export function Editor({ draft }: { draft: Draft }) {
       {editedLine && (
         <LineSheet line={editedLine} draft={draft} onClose={() => setEditedLineId(null)} />
       )}
-      <RefusalSheet draft={draft} registering={registering} />
+      {refusal && (
+        <RefusalSheet
+          refusal={refusal}
+          draft={draft}
+          onRegister={register}
+          onClose={dismissRefusal}
+        />
+      )}
+      {busy && <BusyCover label="Registering" />}
     </>
   );
 }

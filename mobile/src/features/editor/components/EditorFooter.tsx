@@ -1,26 +1,24 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { FieldError } from '@/components/FieldError';
-import { Text } from '@/components/Text';
-import type { Draft } from '@/data/drafts/types';
-import { useFormat } from '@/hooks/useFormat';
+import { goesOnDocument } from '@/data/drafts/counting';
+import type { RegisterRefusal } from '@/data/drafts/types';
 import { spacing } from '@/theme/metrics';
 
-import type { SheetName } from '../sheets/EditorSheet';
-import type { Registering } from '../useRegistering';
+import type { DraftPartProps } from '../types';
 
-interface Props {
-  draft: Draft;
-  registering: Registering;
-  onOpen: (sheet: SheetName) => void;
+interface Props extends DraftPartProps {
+  totals: ReactNode;
+  refusal: RegisterRefusal | null;
+  busy: boolean;
+  onRegister: () => void;
 }
 
-export function EditorFooter({ draft, registering, onOpen }: Props) {
-  const { money } = useFormat();
-  const { refusal } = registering;
-  const lacksLines = refusal?.refusal === 'noLines' && draft.lines.length === 0;
+export function EditorFooter({ draft, totals, refusal, busy, onRegister, onOpen }: Props) {
+  const lacksLines = refusal?.refusal === 'noLines' && !draft.lines.some(goesOnDocument);
 
   return (
     <>
@@ -43,15 +41,10 @@ export function EditorFooter({ draft, registering, onOpen }: Props) {
       {lacksLines && <FieldError message={refusal.message} />}
       <View style={styles.closing}>
         <View accessible style={styles.totals}>
-          <Text variant="caption" tone="third">
-            {`Net ${money(draft.totalNet)} · VAT ${money(draft.totalVat)}`}
-          </Text>
-          <Text variant="largeFigure" aria-label={`Total ${money(draft.totalGross)}`}>
-            {money(draft.totalGross)}
-          </Text>
+          {totals}
         </View>
         <View style={styles.register}>
-          <Button label="Register" busy={registering.busy} onPress={registering.register} />
+          <Button label="Register" busy={busy} onPress={onRegister} />
         </View>
       </View>
     </>

@@ -18,7 +18,7 @@ export function LineStepper({ line, changes }: Props) {
     <Stepper
       subject={line.name}
       value={format.quantity(line.qty, line)}
-      isAtLast={decimal(line.qty).lte(1)}
+      isAtLast={!line.countState && decimal(line.qty).lte(1)}
       onStep={(by) => changes.step(line.id, by)}
       onPressValue={() => changes.edit(line.id)}
     />

@@ -1,61 +1,52 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 
 import { Plate } from '@/components/Plate';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import type { Draft } from '@/data/drafts/types';
-import { CARD_PADDING, spacing } from '@/theme/metrics';
+import type { PricedLine } from '@/data/drafts/types';
+import { spacing } from '@/theme/metrics';
 
+import { CountRow } from '../count/CountRow';
 import type { LineChanges } from '../useLineChanges';
+import { ItemRow } from './ItemRow';
 import { LineStepper } from './LineStepper';
 
 interface Props {
-  product: { productId: string; name: string };
+  productId: string;
+  name: string;
   caption: string;
-  draft: Draft;
+  line: PricedLine | undefined;
   changes: LineChanges;
 }
 
-/** One tap adds the product. From then on the row holds its line's stepper. */
-export function ProductRow({ product: { productId, name }, caption, draft, changes }: Props) {
-  const line = draft.lines.find((added) => added.productId === productId && added.isEditable);
+/** One tap adds the product. From then on the row holds its line's controls. */
+export const ProductRow = memo(function ProductRow({
+  productId,
+  name,
+  caption,
+  line,
+  changes,
+}: Props) {
+  const add = () => changes.add(productId);
 
-  const texts = (
-    <View style={styles.texts}>
-      <Text variant="rowTitle">{name}</Text>
-      <Text variant="caption" tone="third">
-        {caption}
-      </Text>
-    </View>
-  );
-
-  if (line) {
-    return (
-      <View style={styles.row}>
-        {texts}
-        <LineStepper line={line} changes={changes} />
-      </View>
-    );
-  }
+  if (line?.countState) return <CountRow line={line} changes={changes} />;
   return (
-    <Touchable
-      aria-label={`Add ${name}`}
-      aria-valuetext={caption}
-      onPress={() => changes.add(productId)}
-      style={styles.row}
+    <ItemRow
+      name={name}
+      details={
+        <Text variant="caption" tone="third">
+          {caption}
+        </Text>
+      }
+      onPress={line ? () => changes.edit(line.id) : add}
     >
-      {texts}
-      <Plate icon="plus" size="avatar" />
-    </Touchable>
+      {line ? (
+        <LineStepper line={line} changes={changes} />
+      ) : (
+        <Touchable aria-label={`Add ${name}`} hitSlop={spacing.sm} onPress={add}>
+          <Plate icon="plus" size="avatar" />
+        </Touchable>
+      )}
+    </ItemRow>
   );
-}
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingHorizontal: CARD_PADDING,
-  },
-  texts: { flex: 1, paddingVertical: spacing.md },
 });

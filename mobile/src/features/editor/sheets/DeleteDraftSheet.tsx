@@ -5,7 +5,7 @@ import { deleteDraft } from '@/data/drafts/deleteDraft';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 export function DeleteDraftSheet({ draft, onClose }: DraftSheetProps) {
   const store = useStore();

@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES } from '@vanround/domain';
+import { DOCUMENT_TYPES, isCount, isStockRelated } from '@vanround/domain';
 
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import { readStockRefreshedAt } from '@/data/stock/reads';
@@ -6,7 +6,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
 import { useStockRefresh } from '@/hooks/useStockRefresh';
 
-import type { DraftSheetProps } from './types';
+import { useWholeVan } from '../count/useWholeVan';
+import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   onNote: () => void;
@@ -16,14 +17,17 @@ interface Props extends DraftSheetProps {
 export function DraftMenu({ draft, onNote, onDelete, onClose }: Props) {
   const { shortDay, dateOf, time } = useFormat();
   const refresh = useStockRefresh();
+  const wholeVan = useWholeVan(draft.id);
   const { data: refreshedAt } = useRead(['stockRefreshedAt'], readStockRefreshedAt);
-  const rules = DOCUMENT_TYPES[draft.type];
 
   const items: MenuItem[] = [
     { icon: 'notebook-pen', label: draft.note ? 'Change the note' : 'Add a note', onPress: onNote },
     { icon: 'trash', label: 'Delete draft', destructive: true, onPress: onDelete },
   ];
-  if (rules.stock !== 'none') {
+  if (isCount(draft)) {
+    items.unshift({ icon: 'truck', label: 'Count the whole van', onPress: wholeVan.run });
+  }
+  if (isStockRelated(draft)) {
     items.unshift({
       icon: 'refresh-cw',
       label: 'Synchronise stock',
@@ -35,6 +39,11 @@ export function DraftMenu({ draft, onNote, onDelete, onClose }: Props) {
   }
 
   return (
-    <MenuSheet title={rules.label} subtitle={draft.buyer?.name} items={items} onClose={onClose} />
+    <MenuSheet
+      title={DOCUMENT_TYPES[draft.type].label}
+      subtitle={draft.buyer?.name}
+      items={items}
+      onClose={onClose}
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useStore } from '@/hooks/useStore';
 import { Scanner } from '@/widgets/scanner/Scanner';
 import type { AddScanned } from '@/widgets/scanner/useScanning';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   onSearch: () => void;

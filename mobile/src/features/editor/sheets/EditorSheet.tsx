@@ -1,40 +1,26 @@
-import type { Draft } from '@/data/drafts/types';
-
-import type { LineChanges } from '../useLineChanges';
-import { BuyerPicker } from './BuyerPicker';
+import { ReviewSheet } from '../count/ReviewSheet';
+import { RequirementSheet } from '../stock/RequirementSheet';
+import { WarehouseSheet } from '../stock/WarehouseSheet';
+import type { DraftLinesProps, DraftSheetProps, SheetName } from '../types';
+import { BuyerPicker } from '../sale/BuyerPicker';
 import { DraftMenu } from './DraftMenu';
 import { DeleteDraftSheet } from './DeleteDraftSheet';
 import { DraftScanner } from './DraftScanner';
 import { NoteSheet } from './NoteSheet';
-import { OneOffBuyerSheet } from './OneOffBuyerSheet';
-import { PaymentSheet } from './PaymentSheet';
-import { PriceChangeSheet } from './PriceChangeSheet';
-import { PriceModeSheet } from './PriceModeSheet';
+import { OneOffBuyerSheet } from '../sale/OneOffBuyerSheet';
+import { PaymentSheet } from '../sale/PaymentSheet';
+import { PriceChangeSheet } from '../sale/PriceChangeSheet';
+import { PriceModeSheet } from '../sale/PriceModeSheet';
 import { ProductPicker } from './ProductPicker';
-import { ReturnPicker } from './ReturnPicker';
+import { ReturnPicker } from '../sale/ReturnPicker';
 
-export type SheetName =
-  | 'customer'
-  | 'oneOffBuyer'
-  | 'priceMode'
-  | 'payment'
-  | 'note'
-  | 'menu'
-  | 'delete'
-  | 'products'
-  | 'scanner'
-  | 'priceChange';
-
-interface Props {
+interface Props extends DraftLinesProps, DraftSheetProps {
   name: SheetName;
-  draft: Draft;
-  changes: LineChanges;
-  onOpen: (sheet: SheetName) => void;
-  onClose: () => void;
+  onRegister: () => void;
 }
 
 /** The one sheet that the rep has open over the editor. */
-export function EditorSheet({ name, changes, onOpen, ...sheet }: Props) {
+export function EditorSheet({ name, changes, onOpen, onRegister, ...sheet }: Props) {
   const saleId = sheet.draft.correctsDocumentId;
 
   switch (name) {
@@ -46,6 +32,12 @@ export function EditorSheet({ name, changes, onOpen, ...sheet }: Props) {
       return <PriceModeSheet {...sheet} />;
     case 'payment':
       return <PaymentSheet {...sheet} />;
+    case 'warehouse':
+      return <WarehouseSheet {...sheet} />;
+    case 'requirement':
+      return <RequirementSheet onClose={sheet.onClose} />;
+    case 'review':
+      return <ReviewSheet {...sheet} onRegister={onRegister} />;
     case 'note':
       return <NoteSheet {...sheet} />;
     case 'menu':

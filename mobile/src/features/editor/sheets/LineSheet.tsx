@@ -1,4 +1,12 @@
-import { decimal, readTypedDiscount, readTypedQuantity, type Typed } from '@vanround/domain';
+import {
+  decimal,
+  hasPrices,
+  isCount,
+  readTypedCount,
+  readTypedDiscount,
+  readTypedQuantity,
+  type Typed,
+} from '@vanround/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,8 +20,8 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStore } from '@/hooks/useStore';
 import { spacing } from '@/theme/metrics';
 
-import { pricePerUnit, vanStock } from '../lineCaptions';
-import type { DraftSheetProps } from './types';
+import { lineFacts } from '../lineCaptions';
+import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   line: PricedLine;
@@ -24,14 +32,16 @@ const problemOf = (typed: Typed) => (typed.ok ? undefined : typed.message);
 export function LineSheet({ line, draft, onClose }: Props) {
   const store = useStore();
   const format = useFormat();
+  const awaitsCount = isCount(draft) && line.countState !== 'counted';
+  const savedQty = awaitsCount ? '' : line.qty;
   const savedDiscount = decimal(line.discountPct).eq(0) ? '' : line.discountPct;
-  const [qtyText, setQtyText] = useState(line.qty);
+  const [qtyText, setQtyText] = useState(savedQty);
   const [discountText, setDiscountText] = useState(savedDiscount);
   const [problems, setProblems] = useState<{ qty?: string; discount?: string }>({});
-  const takesDiscount = line.maxQty === null;
+  const takesDiscount = hasPrices(draft) && line.maxQty === null;
 
   const save = useAction(async () => {
-    const qty = readTypedQuantity(qtyText, line);
+    const qty = isCount(draft) ? readTypedCount(qtyText, line) : readTypedQuantity(qtyText, line);
     const discount = readTypedDiscount(discountText);
     setProblems({ qty: problemOf(qty), discount: problemOf(discount) });
     if (!qty.ok || !discount.ok) return;
@@ -50,8 +60,8 @@ export function LineSheet({ line, draft, onClose }: Props) {
   return (
     <FormSheet
       title={line.name}
-      subtitle={`${pricePerUnit(line.unitNet, line, draft.priceMode, format)} · ${vanStock(line.inVan, line, format)}`}
-      isChanged={qtyText !== line.qty || discountText !== savedDiscount}
+      subtitle={lineFacts(line, draft, format)}
+      isChanged={qtyText !== savedQty || discountText !== savedDiscount}
       busy={save.busy}
       onSave={save.run}
       onClose={onClose}
@@ -59,7 +69,7 @@ export function LineSheet({ line, draft, onClose }: Props) {
       <View style={styles.fields}>
         <TextField
           grow
-          label="Quantity"
+          label={isCount(draft) ? 'Counted' : 'Quantity'}
           suffix={line.unit}
           inputMode={line.weighted ? 'decimal' : 'numeric'}
           autoFocus

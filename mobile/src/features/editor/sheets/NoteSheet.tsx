@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { problemWith } from '@/utils/problemWith';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 export function NoteSheet({ draft, onClose }: DraftSheetProps) {
   const store = useStore();

@@ -1,3 +1,4 @@
+import { hasPrices } from '@vanround/domain';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -5,7 +6,7 @@ import { FullScreenSheet } from '@/components/FullScreenSheet';
 import { useFormat } from '@/hooks/useFormat';
 import { countOf } from '@/utils/countOf';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   children: ReactNode;
@@ -14,11 +15,12 @@ interface Props extends DraftSheetProps {
 /** Stays open while several products are added, with the draft's running total. */
 export function PickerSheet({ draft, onClose, children }: Props) {
   const format = useFormat();
+  const lines = countOf(draft.lines.length, 'line');
 
   return (
     <FullScreenSheet
       title="Add products"
-      subtitle={`${countOf(draft.lines.length, 'line')} · ${format.money(draft.totalGross)}`}
+      subtitle={hasPrices(draft) ? `${lines} · ${format.money(draft.totalGross)}` : lines}
       footer={<Button label="Done" onPress={onClose} />}
       onClose={onClose}
     >

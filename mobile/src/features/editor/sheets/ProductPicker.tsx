@@ -1,4 +1,4 @@
-import { roundToCent, unitPriceOf } from '@vanround/domain';
+import { hasPrices, roundToCent, unitPriceOf } from '@vanround/domain';
 
 import { EmptyState } from '@/components/EmptyState';
 import { RowList } from '@/components/RowList';
@@ -10,10 +10,11 @@ import { WhenRead } from '@/widgets/WhenRead';
 
 import { ProductRow } from '../components/ProductRow';
 import { pricePerUnit, vanStock } from '../lineCaptions';
+import { lineOf } from '../lineOf';
 import type { LineChanges } from '../useLineChanges';
 import { useOfferedProducts } from '../useOfferedProducts';
 import { PickerSheet } from './PickerSheet';
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   changes: LineChanges;
@@ -22,14 +23,18 @@ interface Props extends DraftSheetProps {
 export function ProductPicker({ draft, changes, onClose }: Props) {
   const format = useFormat();
   const { syncNow } = useSync();
-  const { typed, setTyped, read, showMore } = useOfferedProducts(draft.customerId);
+  const { typed, setTyped, read, showMore } = useOfferedProducts(draft);
   const { usual = [], others = [] } = read.data ?? {};
 
-  function renderProduct({ terms, inVan }: OfferedProduct) {
+  function captionOf({ terms, inVan }: OfferedProduct) {
+    const stock = vanStock(inVan, terms, format);
+    if (!hasPrices(draft)) return stock;
+
     const exact = unitPriceOf({ ...terms, discountPct: '0' });
-    const net = exact.eq(terms.unitNet) ? exact : roundToCent(exact);
-    const caption = `${pricePerUnit(net, terms, draft.priceMode, format)} · ${vanStock(inVan, terms, format)}`;
-    return <ProductRow product={terms} caption={caption} draft={draft} changes={changes} />;
+    // A gross price is rounded after its VAT is added, and a list price not at all.
+    const isRebatedNet = draft.priceMode === 'net' && !exact.eq(terms.unitNet);
+    const net = isRebatedNet ? roundToCent(exact) : exact;
+    return `${pricePerUnit(net, terms, draft.priceMode, format)} · ${stock}`;
   }
 
   const nothingFound = read.data?.query ? (
@@ -67,7 +72,15 @@ export function ProductPicker({ draft, changes, onClose }: Props) {
           },
         ]}
         keyOf={(product) => product.terms.productId}
-        renderItem={renderProduct}
+        renderItem={(product) => (
+          <ProductRow
+            productId={product.terms.productId}
+            name={product.terms.name}
+            caption={captionOf(product)}
+            line={lineOf(draft, product.terms.productId)}
+            changes={changes}
+          />
+        )}
         empty={
           <WhenRead read={read} subject="The products">
             {nothingFound}

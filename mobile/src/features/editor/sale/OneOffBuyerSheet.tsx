@@ -1,4 +1,4 @@
-import { buyerSchema } from '@vanround/domain';
+import { oneOffBuyerSchema } from '@vanround/domain';
 import { useState } from 'react';
 
 import { FormSheet } from '@/components/FormSheet';
@@ -8,7 +8,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { problemWith } from '@/utils/problemWith';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 export function OneOffBuyerSheet({ draft, onClose }: DraftSheetProps) {
   const store = useStore();
@@ -28,7 +28,7 @@ export function OneOffBuyerSheet({ draft, onClose }: DraftSheetProps) {
 
   const save = useAction(async () => {
     setWasTried(true);
-    if (!buyerSchema.safeParse(buyer).success) return;
+    if (!oneOffBuyerSchema.safeParse(buyer).success) return;
     await chooseBuyer(store, draft.id, { buyer });
     onClose();
   });
@@ -36,7 +36,7 @@ export function OneOffBuyerSheet({ draft, onClose }: DraftSheetProps) {
   function fieldProps(field: keyof typeof typed) {
     return {
       value: typed[field],
-      error: wasTried ? problemWith(buyerSchema.shape[field], buyer[field]) : null,
+      error: wasTried ? problemWith(oneOffBuyerSchema.shape[field], buyer[field]) : null,
       onChangeText(text: string) {
         setTyped((before) => ({ ...before, [field]: text }));
         setIsChanged(true);

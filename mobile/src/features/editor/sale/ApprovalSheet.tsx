@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useStore } from '@/hooks/useStore';
 import { AdminPinSheet } from '@/widgets/AdminPinSheet';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   requests: ApprovalRequest[];

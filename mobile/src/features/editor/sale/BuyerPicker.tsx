@@ -7,7 +7,7 @@ import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 import { CustomerPicker } from '@/widgets/customers/CustomerPicker';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   onOneOff: () => void;

@@ -8,9 +8,10 @@ import { useRead } from '@/hooks/useRead';
 import { WhenRead } from '@/widgets/WhenRead';
 
 import { ProductRow } from '../components/ProductRow';
+import { lineOf } from '../lineOf';
 import type { LineChanges } from '../useLineChanges';
-import { PickerSheet } from './PickerSheet';
-import type { DraftSheetProps } from './types';
+import { PickerSheet } from '../sheets/PickerSheet';
+import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   saleId: string;
@@ -40,9 +41,10 @@ export function ReturnPicker({ draft, saleId, changes, onClose }: Props) {
         keyOf={({ product }) => product.productId}
         renderItem={({ product, left }) => (
           <ProductRow
-            product={product}
+            productId={product.productId}
+            name={product.name}
             caption={`Up to ${format.quantity(left, product)}`}
-            draft={draft}
+            line={lineOf(draft, product.productId)}
             changes={changes}
           />
         )}

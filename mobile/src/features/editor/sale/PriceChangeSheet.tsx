@@ -9,7 +9,7 @@ import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useStore } from '@/hooks/useStore';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 export function PriceChangeSheet({ draft, onClose }: DraftSheetProps) {
   const store = useStore();

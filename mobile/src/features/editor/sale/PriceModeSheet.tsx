@@ -5,7 +5,7 @@ import { changeHeader } from '@/data/drafts/changeHeader';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
 
-import type { DraftSheetProps } from './types';
+import type { DraftSheetProps } from '../types';
 
 const OPTIONS = [
   { value: 'net', label: PRICE_MODE_LABELS.net, description: 'VAT is added to each line' },

@@ -1,4 +1,4 @@
-import { decimal, DOCUMENT_TYPES, type DocumentType, type PriceMode } from '@vanround/domain';
+import type { DocumentType, PriceMode } from '@vanround/domain';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,9 +13,10 @@ import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/metrics';
 import { LineBadges } from '@/widgets/documents/LineBadges';
 
-import { obstacleOn, pricePerUnit, vanStock } from '../lineCaptions';
+import { InVan } from '../components/InVan';
+import { obstacleOn, pricePerUnit } from '../lineCaptions';
 import type { LineChanges } from '../useLineChanges';
-import { LineStepper } from './LineStepper';
+import { LineStepper } from '../components/LineStepper';
 
 interface Props {
   line: PricedLine;
@@ -26,7 +27,6 @@ interface Props {
 
 export const LineCard = memo(function LineCard({ line, type, priceMode, changes }: Props) {
   const format = useFormat();
-  const isShort = DOCUMENT_TYPES[type].stock === 'down' && decimal(line.qty).gt(line.inVan);
   const obstacle = obstacleOn(line, format);
   const Details = line.isEditable ? Touchable : View;
 
@@ -42,10 +42,7 @@ export const LineCard = memo(function LineCard({ line, type, priceMode, changes 
           </View>
           <Text variant="caption" tone="third">
             {pricePerUnit(line.unitNet, line, priceMode, format)} ·{' '}
-            <Text variant={isShort ? 'labelStrong' : 'caption'} tone={isShort ? 'bad' : 'third'}>
-              {isShort && 'only '}
-              {vanStock(line.inVan, line, format)}
-            </Text>
+            <InVan line={line} type={type} />
           </Text>
         </View>
         <LineBadges line={line} />

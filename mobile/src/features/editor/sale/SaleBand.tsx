@@ -2,18 +2,13 @@ import { DOCUMENT_TYPES, PAYMENT_METHOD_LABELS, PRICE_MODE_LABELS } from '@vanro
 
 import { BandSelect } from '@/components/BandSelect';
 import { Cluster } from '@/components/Cluster';
-import type { Draft } from '@/data/drafts/types';
 
-import type { SheetName } from '../sheets/EditorSheet';
+import type { DraftPartProps } from '../types';
 
-interface Props {
-  draft: Draft;
-  onOpen: (sheet: SheetName) => void;
-}
-
-export function EditorBand({ draft, onOpen }: Props) {
+export function SaleBand({ draft, onOpen }: DraftPartProps) {
   const nobody = DOCUMENT_TYPES[draft.type].customer === 'optional' ? 'None' : 'Choose';
   const followsSale = draft.correctsDocumentId !== null;
+  const keepsPrices = followsSale || draft.replacesDocumentId !== null;
 
   return (
     <Cluster>
@@ -26,7 +21,7 @@ export function EditorBand({ draft, onOpen }: Props) {
       <BandSelect
         label="Prices"
         value={PRICE_MODE_LABELS[draft.priceMode]}
-        onPress={followsSale ? undefined : () => onOpen('priceMode')}
+        onPress={keepsPrices ? undefined : () => onOpen('priceMode')}
       />
       <BandSelect
         label="Payment"

@@ -1,6 +1,0 @@
-import type { Draft } from '@/data/drafts/types';
-
-export interface DraftSheetProps {
-  draft: Draft;
-  onClose: () => void;
-}
