@@ -1,8 +1,8 @@
-import type { DataChanged } from '@vanround/domain';
+import type { DataChanged, SyncSet } from '@vanround/domain';
 
 import { fetchPage } from '@/api/calls';
 import { downloadAccount, type Access } from '@/auth/auth';
-import { saveLastSync } from '@/data/account/writes';
+import { saveSyncTimes } from '@/data/account/writes';
 import type { DataSet, PulledPage } from '@/data/pulling/dataSet';
 import { isSameCursor, readCursor } from '@/data/pulling/reads';
 import { savePage } from '@/data/pulling/savePage';
@@ -23,18 +23,23 @@ export async function pull(access: Access, board: StatusBoard, wanted: Set<Pulla
       if (moved) groups = ALL_GROUPS;
     }
     await Promise.all(groups.map((group) => pullGroup(access, board, group)));
-
-    const { sets, sentItems } = board.status.get();
-    const allDone = [...sets, sentItems].every((set) => set.state === 'done');
-    if (allDone && groups.length > 0) {
-      const lastSyncAt = access.store.clock.now().toISOString();
-      await saveLastSync(access.store, lastSyncAt);
-      board.update({ lastSyncAt });
-    }
+    await noteTime(access, board, groups);
   } catch (error) {
     for (const { name } of groups)
       board.updateSet(name, { state: 'failed', error: messageOf(error) });
   }
+}
+
+async function noteTime({ store }: Access, board: StatusBoard, pulled: SetGroup[]) {
+  const { sets, sentItems } = board.status.get();
+  const behind = [...sets, sentItems].filter((set) => set.state !== 'done');
+  const isStock = ({ name }: { name: SyncSet }) => name === 'stock';
+  const now = store.clock.now().toISOString();
+
+  const lastSyncAt = pulled.length > 0 && behind.length === 0 ? now : undefined;
+  const stockRefreshedAt = pulled.some(isStock) && !behind.some(isStock) ? now : undefined;
+  if (lastSyncAt || stockRefreshedAt) await saveSyncTimes(store, { lastSyncAt, stockRefreshedAt });
+  if (lastSyncAt) board.update({ lastSyncAt });
 }
 
 async function pullAccount(access: Access) {

@@ -12,10 +12,11 @@ export async function saveSeriesCode(store: Store, seriesCode: string): Promise<
   await store.write((tx) => tx.update(installation).set({ seriesCode }));
 }
 
-export async function saveLastSync(store: Store, lastSyncAt: string): Promise<void> {
-  await store.write((tx) =>
-    tx.update(installation).set({ lastSyncAt, stockRefreshedAt: lastSyncAt }),
-  );
+export async function saveSyncTimes(
+  store: Store,
+  times: { lastSyncAt?: string; stockRefreshedAt?: string },
+): Promise<void> {
+  await store.write((tx) => tx.update(installation).set(times));
 }
 
 /**

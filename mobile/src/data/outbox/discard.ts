@@ -15,6 +15,6 @@ export function discardFailedItem(store: Store, id: string): Promise<void> {
     await tx.delete(outbox).where(isAbout(item));
     await cancelMovements(tx, [item.id]);
     const reason = `Discarded on the phone after this refusal: ${item.lastError}`;
-    await ENTITY_OUTCOMES[item.entity].discarded(tx, item.entityId, reason);
+    await ENTITY_OUTCOMES[item.entity].discarded?.(tx, item.entityId, reason);
   });
 }

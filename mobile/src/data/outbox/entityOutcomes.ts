@@ -11,7 +11,7 @@ interface EntityOutcomes {
   sent?(tx: Db, entityId: string): Promise<unknown>;
   /** An entity that has this is rejected by a 422. Any other stays in the outbox as failed. */
   rejected?(tx: Db, entityId: string, reason: string): Promise<unknown>;
-  discarded(tx: Db, entityId: string, reason: string): Promise<unknown>;
+  discarded?(tx: Db, entityId: string, reason: string): Promise<unknown>;
 }
 
 export const ENTITY_OUTCOMES: Record<OutboxItem['entity'], EntityOutcomes> = {
@@ -20,6 +20,7 @@ export const ENTITY_OUTCOMES: Record<OutboxItem['entity'], EntityOutcomes> = {
     rejected: markDocumentRejected,
     discarded: markDocumentRejected,
   },
+  undoing: {},
   cash: { sent: markCashSent, discarded: markCashDiscarded },
   // The server's row hasn't changed, so no ordinary pull would undo the discarded work.
   task: { discarded: (tx) => pullAfresh(tx, 'tasks', tasks.id) },

@@ -8,7 +8,7 @@ export const outbox = sqliteTable(
     sequence: integer().primaryKey({ autoIncrement: true }),
     /** The uuid in the body, which the server echoes. */
     id: text().notNull(),
-    entity: text({ enum: ['document', 'cash', 'task'] }).notNull(),
+    entity: text({ enum: ['document', 'undoing', 'cash', 'task'] }).notNull(),
     entityId: text().notNull(),
     method: text({ enum: ['POST', 'PATCH'] }).notNull(),
     path: text().notNull(),

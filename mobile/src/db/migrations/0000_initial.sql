@@ -66,6 +66,7 @@ CREATE TABLE `documents` (
 	`correctsDocumentId` text,
 	`correctsNumber` text,
 	`replacesDocumentId` text,
+	`creditedBefore` text,
 	`totalNet` text NOT NULL,
 	`totalVat` text NOT NULL,
 	`totalGross` text NOT NULL,

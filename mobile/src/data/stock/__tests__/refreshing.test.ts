@@ -61,3 +61,13 @@ test("a rep who is moved to another van gets that van's stock", async () => {
 
   expect(await stockOn(phone)).toEqual({ tea: '3' });
 });
+
+test('a pull of other sets does not count as a refresh', async () => {
+  const { phone } = await startWithTen();
+  const before = await readStockRefreshedAt(phone.db);
+  phone.clock.advance(60_000);
+
+  await phone.sync.retrySet('tasks');
+
+  expect(await readStockRefreshedAt(phone.db)).toBe(before);
+});
