@@ -40,6 +40,7 @@ type MovingDocument = Pick<
   | 'issueDate'
   | 'dueDate'
   | 'correctsDocumentId'
+  | 'creditedBefore'
 > & { lines: readonly Pick<DocumentLine, 'productId' | 'qty'>[] };
 
 /** What a document does to the figures, on the phone and on the server: one movement a figure. */
@@ -79,7 +80,8 @@ function moneyMovements(document: MovingDocument, userId: string): Movement[] {
   const balance = move('balance', customerId, '', amount);
   if (money === 'charge') {
     const opens = { number, dueDate: document.dueDate ?? document.issueDate };
-    return [balance, { ...move('openItem', customerId, id, amount), opens }];
+    const owed = amount.minus(document.creditedBefore ?? '0');
+    return [balance, { ...move('openItem', customerId, id, owed), opens }];
   }
   if (correctsDocumentId === null) return [balance];
   return [balance, move('openItem', customerId, correctsDocumentId, amount)];

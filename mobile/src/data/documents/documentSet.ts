@@ -1,4 +1,9 @@
-import { documentSchema, idsOf, searchTextOf, type RegisteredDocument } from '@vanround/domain';
+import {
+  idsOf,
+  pulledDocumentSchema,
+  searchTextOf,
+  type RegisteredDocument,
+} from '@vanround/domain';
 
 import { drafts } from '@/data/drafts/tables';
 import { cancelMovements } from '@/data/figures/movements';
@@ -20,7 +25,7 @@ export async function saveDocuments(tx: Db, items: RegisteredDocument[]): Promis
 
 export const documentSet = defineDataSet({
   name: 'documents',
-  itemSchema: documentSchema,
+  itemSchema: pulledDocumentSchema,
   async save(tx, items) {
     await saveDocuments(tx, items);
     await cancelMovements(tx, idsOf(items.filter((document) => document.state === 'rejected')));

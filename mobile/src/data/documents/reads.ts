@@ -38,28 +38,46 @@ export async function readDocument(db: Db, id: string): Promise<StoredDocument |
   return document ?? null;
 }
 
-/** What was returned from a sale before its rejection counts against the copy that replaced it. */
-async function readReturnedLines(db: Db, sale: RegisteredDocument): Promise<DocumentLine[]> {
-  const returns = await db
-    .select({ lines: documents.lines })
+/** The returns that stand against a sale, and against any rejected sale that it replaced. */
+export async function readReturnsFrom(
+  db: Db,
+  sale: Pick<RegisteredDocument, 'id' | 'replacesDocumentId'>,
+): Promise<RegisteredDocument[]> {
+  const own = await db
+    .select()
     .from(documents)
     .where(and(eq(documents.correctsDocumentId, sale.id), stands));
-
   const replaced = sale.replacesDocumentId && (await readDocument(db, sale.replacesDocumentId));
-  const earlier = replaced ? await readReturnedLines(db, replaced) : [];
-  const carriedOver = earlier.map((returned) => {
-    const { productId, isFree } = returned;
-    const copied = sale.lines.find(
-      (line) => line.productId === productId && line.isFree === isFree,
-    );
-    return { ...returned, correctsLineId: copied?.id ?? null };
-  });
-  return [...carriedOver, ...returns.flatMap(({ lines }) => lines)];
+  return replaced ? [...(await readReturnsFrom(db, replaced)), ...own] : own;
+}
+
+/** The document itself or, if it was rejected and copied, the last copy that took its place. */
+export async function readLatestVersion(db: Db, id: string): Promise<StoredDocument | null> {
+  const [copy] = await db
+    .select({ id: documents.id })
+    .from(documents)
+    .where(eq(documents.replacesDocumentId, id));
+  return copy ? readLatestVersion(db, copy.id) : readDocument(db, id);
+}
+
+/** A copy's lines have new ids, so a return from before the copy finds its line by product. */
+export function soldLineFor(
+  returned: DocumentLine,
+  { lines }: RegisteredDocument,
+): DocumentLine | undefined {
+  const { correctsLineId, productId, isFree } = returned;
+  return (
+    lines.find((line) => line.id === correctsLineId) ??
+    lines.find((line) => line.productId === productId && line.isFree === isFree)
+  );
 }
 
 /** Each line of a sale, with what has been returned of it. */
 export async function readOriginsOf(db: Db, sale: RegisteredDocument): Promise<LineOrigin[]> {
-  return originsOf(sale.lines, await readReturnedLines(db, sale));
+  const returned = (await readReturnsFrom(db, sale))
+    .flatMap(({ lines }) => lines)
+    .map((line) => ({ ...line, correctsLineId: soldLineFor(line, sale)?.id ?? null }));
+  return originsOf(sale.lines, returned);
 }
 
 /** The lines that can still be returned. None for a document that isn't a standing sale. */

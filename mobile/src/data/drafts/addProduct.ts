@@ -2,6 +2,8 @@ import {
   decimal,
   DOCUMENT_LIMITS,
   isCount,
+  quantityLeft,
+  smallerOf,
   toQuantity,
   type Decimal,
   type DocumentLine,
@@ -22,6 +24,7 @@ import type { LineRefusal } from './types';
 interface Addition {
   draftId: string;
   productId: string;
+  /** One, if it is left out. */
   qty?: Decimal;
 }
 
@@ -50,10 +53,17 @@ async function readPlaces(
   return quote ? [{ blank: lineAtTodaysPrice(quote, '0') }] : [];
 }
 
+/** Where less than one of a weighed product is left to return, "one more" takes that rest. */
+function raised(qty: Decimal, added: Decimal | undefined, origin?: LineOrigin): Decimal {
+  const wanted = decimal(qty).plus(added ?? '1');
+  const left = origin && decimal(quantityLeft(origin));
+  return toQuantity(added === undefined && left?.gt(qty) ? smallerOf(wanted, left) : wanted);
+}
+
 /** Adds a line for the product, or raises the quantity of the one that it has. */
 export function addProduct(
   store: Store,
-  { draftId, productId, qty: added = '1' }: Addition,
+  { draftId, productId, qty: added }: Addition,
 ): Promise<{ ok: true; line: AddedLine } | LineRefusal> {
   return store.write(async (tx) => {
     const header = await readHeader(tx, draftId);
@@ -66,7 +76,7 @@ export function addProduct(
     const places = await readPlaces(tx, header, productId, store.clock.now());
     const options = places.map(({ blank, origin }) => {
       const existing = present.find((line) => line.originLineId === blank.originLineId);
-      const qty = toQuantity(decimal(added).plus(existing?.qty ?? '0'));
+      const qty = raised(existing?.qty ?? '0', added, origin);
       return { blank, origin, existing, qty };
     });
     const option =

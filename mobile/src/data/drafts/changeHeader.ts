@@ -1,9 +1,9 @@
-import { buyerSchema, type Buyer } from '@vanround/domain';
+import { oneOffBuyerSchema, type Buyer } from '@vanround/domain';
 import { eq } from 'drizzle-orm';
 
 import type { Store } from '@/data/store';
 
-import { markPricesSeen } from './acceptNewPrices';
+import { keepsPrices, releaseKeptPrices } from './keptPrices';
 import { readHeader } from './stored';
 import { drafts, type DraftHeader } from './tables';
 
@@ -16,7 +16,12 @@ export async function changeHeader(
   draftId: string,
   change: HeaderChange,
 ): Promise<void> {
-  await store.write((tx) => tx.update(drafts).set(change).where(eq(drafts.id, draftId)));
+  await store.write(async (tx) => {
+    if (change.priceMode && keepsPrices(await readHeader(tx, draftId))) {
+      throw new Error('This draft keeps the price mode of its original');
+    }
+    await tx.update(drafts).set(change).where(eq(drafts.id, draftId));
+  });
 }
 
 /** A listed customer, a one-off buyer, or nobody. */
@@ -26,7 +31,7 @@ function partyOf(choice: BuyerChoice): Partial<DraftHeader> {
   if ('customerId' in choice) return { customerId: choice.customerId, buyer: null };
   return {
     customerId: null,
-    buyer: buyerSchema.nullable().parse(choice.buyer),
+    buyer: oneOffBuyerSchema.nullable().parse(choice.buyer),
     paymentMethod: 'cash',
   };
 }
@@ -43,6 +48,6 @@ export function chooseBuyer(store: Store, draftId: string, choice: BuyerChoice):
       .update(drafts)
       .set({ ...party, approvals: isSameCustomer ? header.approvals : [] })
       .where(eq(drafts.id, draftId));
-    if (!isSameCustomer) await markPricesSeen(tx, draftId, store.clock.now());
+    if (!isSameCustomer) await releaseKeptPrices(tx, header, () => true, store.clock.now());
   });
 }

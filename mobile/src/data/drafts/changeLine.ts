@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
 
+import { releasePromotionOf } from './keptPrices';
 import { checkQuantity } from './quantities';
 import { refuse } from './refuse';
 import { readHeader, readSource } from './stored';
@@ -37,6 +38,7 @@ async function applyChange(
   tx: Db,
   line: StoredLine,
   { qty = line.qty, discountPct = line.discountPct }: LineChange,
+  now: Date,
 ): Promise<LineResult> {
   const source = line.originLineId
     ? await readSource(tx, await readHeader(tx, line.draftId))
@@ -53,7 +55,13 @@ async function applyChange(
       countState: line.countState && 'counted',
     })
     .where(eq(draftLines.id, line.id));
+  if (!decimal(qty).eq(line.qty)) await releasePromotionOf(tx, line, now);
   return DONE;
+}
+
+async function deleteLine(tx: Db, line: StoredLine, now: Date): Promise<void> {
+  await tx.delete(draftLines).where(eq(draftLines.id, line.id));
+  await releasePromotionOf(tx, line, now);
 }
 
 export function changeLine(
@@ -62,7 +70,7 @@ export function changeLine(
 ): Promise<LineResult> {
   return store.write(async (tx) => {
     const line = await findLine(tx, lineId);
-    return line ? applyChange(tx, line, change) : DONE;
+    return line ? applyChange(tx, line, change, store.clock.now()) : DONE;
   });
 }
 
@@ -78,14 +86,18 @@ export function stepLine(
     const line = await findLine(tx, lineId);
     if (!line) return DONE;
 
+    const now = store.clock.now();
     const qty = decimal(line.qty).plus(by);
-    if (qty.gt(0)) return applyChange(tx, line, { qty: toQuantity(qty) });
-    if (line.countState) return applyChange(tx, line, { qty: '0' });
-    await tx.delete(draftLines).where(eq(draftLines.id, lineId));
+    if (qty.gt(0)) return applyChange(tx, line, { qty: toQuantity(qty) }, now);
+    if (line.countState) return applyChange(tx, line, { qty: '0' }, now);
+    await deleteLine(tx, line, now);
     return DONE;
   });
 }
 
 export async function removeLine(store: Store, lineId: string): Promise<void> {
-  await store.write((tx) => tx.delete(draftLines).where(eq(draftLines.id, lineId)));
+  await store.write(async (tx) => {
+    const line = await findLine(tx, lineId);
+    if (line) await deleteLine(tx, line, store.clock.now());
+  });
 }

@@ -1,8 +1,8 @@
 import {
-  byId,
   groupBy,
   hasPrices,
   isCount,
+  isStanding,
   sum,
   toQuantity,
   type RegisteredDocument,
@@ -10,7 +10,7 @@ import {
 import { and, eq } from 'drizzle-orm';
 
 import { isUnsettledRejection } from '@/data/documents/conditions';
-import { readDocument } from '@/data/documents/reads';
+import { readDocument, readLatestVersion, soldLineFor } from '@/data/documents/reads';
 import { documents } from '@/data/documents/tables';
 import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
@@ -24,20 +24,20 @@ import {
   sameQuantities,
   type LineChoice,
 } from './quotes';
-import { insertDraft } from './startDraft';
+import { insertDraft, type Opening } from './startDraft';
 import { drafts } from './tables';
 
-/** The copy of a return is priced from the sale, and held to what is left of it, like any return. */
-async function linesFromSale(
-  tx: Db,
-  { lines }: RegisteredDocument,
-  saleId: string,
-): Promise<LineChoice[]> {
-  const soldLines = byId((await readDocument(tx, saleId))?.lines ?? []);
-  return lines.flatMap(({ correctsLineId, qty }) => {
-    const sold = soldLines.get(correctsLineId ?? '');
-    return sold ? lineAtEarlierPrice(sold, qty) : [];
+/** The copy of a return is priced from the sale as it now stands, and held to what is left of it. */
+async function copyReturn(tx: Db, original: RegisteredDocument, saleId: string) {
+  const sale = await readLatestVersion(tx, saleId);
+  if (!sale) throw new Error('The sale is no longer on the phone');
+  if (!isStanding(sale)) throw new Error(`Its sale was rejected too. Copy ${sale.number} first.`);
+
+  const lines = original.lines.flatMap((returned) => {
+    const sold = soldLineFor(returned, sale);
+    return sold ? lineAtEarlierPrice(sold, returned.qty) : [];
   });
+  return { lines, correctsDocumentId: sale.id, customerId: sale.customerId, buyer: sale.buyer };
 }
 
 /** One line a product. Free goods are left for today's promotions to add. */
@@ -68,36 +68,55 @@ async function linesToCopy(
   prices: 'kept' | 'todays',
   now: Date,
 ): Promise<LineChoice[]> {
-  const { lines, correctsDocumentId } = original;
+  const { lines } = original;
   // Stock has moved on since, so the copy of a count lists its products to be counted afresh.
   if (isCount(original)) return lines.map((line) => uncountedLine(quoteFrom(line)));
   if (!hasPrices(original)) return sameQuantities(lines);
-  if (correctsDocumentId) return linesFromSale(tx, original, correctsDocumentId);
   if (prices === 'kept') return lines.map((line) => lineAtEarlierPrice(line, line.qty));
   return linesForToday(tx, original, now);
 }
 
-function sameDeal(original: RegisteredDocument) {
-  const { type, customerId, priceMode, paymentMethod, otherWarehouseId, correctsDocumentId } =
-    original;
-  return { type, customerId, priceMode, paymentMethod, otherWarehouseId, correctsDocumentId };
+async function insertCopy(
+  tx: Db,
+  store: Store,
+  original: RegisteredDocument,
+  extras: Partial<Opening>,
+): Promise<string> {
+  const { type, customerId, priceMode, paymentMethod, otherWarehouseId } = original;
+  const opening = { type, customerId, priceMode, paymentMethod, otherWarehouseId, ...extras };
+
+  if (original.correctsDocumentId) {
+    const { lines, ...fromSale } = await copyReturn(tx, original, original.correctsDocumentId);
+    return insertDraft(tx, store, { ...opening, ...fromSale }, lines);
+  }
+  const prices = opening.replacesDocumentId ? 'kept' : 'todays';
+  return insertDraft(
+    tx,
+    store,
+    opening,
+    await linesToCopy(tx, original, prices, store.clock.now()),
+  );
 }
 
 async function draftReplacement(tx: Db, store: Store, rejected: RegisteredDocument) {
   const [begun] = await tx.select().from(drafts).where(eq(drafts.replacesDocumentId, rejected.id));
   if (begun) return begun.id;
 
-  const { id: replacesDocumentId, buyer, note, approvals, deliveryDate } = rejected;
-  const kept = { replacesDocumentId, buyer, note, approvals, deliveryDate };
-  const lines = await linesToCopy(tx, rejected, 'kept', store.clock.now());
-  return insertDraft(tx, store, { ...sameDeal(rejected), ...kept }, lines);
+  const { id: replacesDocumentId, buyer, note, deliveryDate } = rejected;
+  // The prices are the same, but the balance and the cash may not be.
+  const approvals = rejected.approvals.filter((approval) => approval.kind === 'margin');
+  return insertCopy(tx, store, rejected, {
+    replacesDocumentId,
+    buyer,
+    note,
+    deliveryDate,
+    approvals,
+  });
 }
 
-async function draftRepeat(tx: Db, store: Store, original: RegisteredDocument) {
+function draftRepeat(tx: Db, store: Store, original: RegisteredDocument) {
   // A new sale needs the customer to be listed still, so their old details don't come along.
-  const buyer = original.customerId && !original.correctsDocumentId ? null : original.buyer;
-  const lines = await linesToCopy(tx, original, 'todays', store.clock.now());
-  return insertDraft(tx, store, { ...sameDeal(original), buyer }, lines);
+  return insertCopy(tx, store, original, { buyer: original.customerId ? null : original.buyer });
 }
 
 /**

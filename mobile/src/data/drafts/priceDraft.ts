@@ -70,9 +70,9 @@ export async function priceDraft(db: Db, header: DraftHeader, today: CalendarDat
   const products = await readQuotes(db, { productIds, customerId, today });
 
   const chosen = stored.map((line) => ({
-    ...line,
     origin: source?.origins.get(line.originLineId) ?? null,
     todaysQuote: products.get(line.productId)?.quote ?? line.seenQuote,
+    ...line,
   }));
   const lines = priceAt('todaysQuote', header, chosen, today);
   const totals = totalsOf(lines);
@@ -94,13 +94,13 @@ export async function priceDraft(db: Db, header: DraftHeader, today: CalendarDat
     const cost = costPrices.get(line.productId) ?? '0';
     const isTooCheap = !line.isFree && belowMargin.has(line.productId);
     return {
-      ...line,
       countState: null,
       maxQty: origin ? quantityLeft(origin) : null,
       isEditable: chosenById.has(line.id),
       isDiscontinued: !origin && !line.isFree && !products.has(line.productId),
       inVan: stock.get(line.productId) ?? '0',
       minimumPrice: isTooCheap ? minimumPrice(cost, company) : null,
+      ...line,
     };
   }
 

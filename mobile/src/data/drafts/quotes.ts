@@ -5,7 +5,6 @@ import {
   hasPrices,
   type CalendarDate,
   type DocumentLine,
-  type LineTerms,
 } from '@vanround/domain';
 
 import { readToday } from '@/data/account/today';
@@ -42,7 +41,9 @@ export async function readQuotes(db: Db, enquiry: Enquiry): Promise<Map<string, 
   return quoted;
 }
 
-export function quoteFrom(terms: LineTerms): Quote {
+export function quoteFrom(line: DocumentLine): Quote {
+  const { productId, name, sku, unit, weighted, unitNet, vatRate, rebatePct } = line;
+  const terms = { productId, name, sku, unit, weighted, unitNet, vatRate, rebatePct };
   return { terms, promotions: [], gifts: [] };
 }
 

@@ -17,11 +17,11 @@ async function readUnpricedDraft(db: Db, header: DraftHeader, today: CalendarDat
   );
 
   const chosen = stored.map(({ id, qty, discountPct, seenQuote }) => ({
-    ...seenQuote.terms,
     id,
     qty,
     discountPct,
     origin: null,
+    ...seenQuote.terms,
   }));
   const plainLines = priceLines({
     ...header,
@@ -35,14 +35,14 @@ async function readUnpricedDraft(db: Db, header: DraftHeader, today: CalendarDat
   const lines = plainLines.map((line) => {
     const inVan = stock.get(line.productId) ?? '0';
     return {
-      ...line,
       inVan,
-      expectedQty: isCount(header) ? inVan : null,
       countState: countStates.get(line.id) ?? null,
       maxQty: null,
       minimumPrice: null,
       isEditable: true,
       isDiscontinued: false,
+      ...line,
+      expectedQty: isCount(header) ? inVan : null,
     };
   });
   return {

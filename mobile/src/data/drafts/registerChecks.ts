@@ -5,15 +5,17 @@ import {
   findRefundProblem,
   findShortages,
   isCashRefund,
+  isCount,
   isStanding,
   type CalendarDate,
   type Decimal,
   type RegisteredDocument,
 } from '@vanround/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq, isNull } from 'drizzle-orm';
 
 import { readCashOnHand } from '@/data/account/reads';
 import { readDocument } from '@/data/documents/reads';
+import { movements } from '@/data/figures/tables';
 import type { Db } from '@/db/database';
 
 import { goesOnDocument } from './counting';
@@ -92,6 +94,16 @@ export function checkStock(draft: Draft, stockUnverified: boolean): Verdict {
   const shortages = findShortages(draft.lines, stock);
   if (shortages.length === 0) return null;
   return { ...refuse('shortage', 'There is not enough in the van'), shortages, stockUnverified };
+}
+
+/** Retried after a count, a document that failed to send would be taken off what was counted. */
+export async function checkFailedItems(db: Db, draft: Draft): Promise<Verdict> {
+  const hasFailed = and(eq(movements.figure, 'stock'), isNull(movements.sequence));
+  if (!isCount(draft) || (await db.$count(movements, hasFailed)) === 0) return null;
+  return refuse(
+    'failedItem',
+    'A document that moves stock has failed to send. Retry or discard it in Sync first.',
+  );
 }
 
 export async function checkWarehouse(db: Db, { type, otherWarehouseId }: Draft): Promise<Verdict> {

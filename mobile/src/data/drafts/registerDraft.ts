@@ -1,9 +1,14 @@
 import {
+  decimal,
   DOCUMENT_TYPES,
   documentSchema,
   dueDateOf,
   movementsOf,
   sentDocumentSchema,
+  smallerOf,
+  sum,
+  toAmount,
+  type Decimal,
   type CalendarDate,
   type RegisteredDocument,
 } from '@vanround/domain';
@@ -12,7 +17,7 @@ import type { z } from 'zod';
 import { readAccount } from '@/data/account/reads';
 import { readToday } from '@/data/account/today';
 import { saveDocuments } from '@/data/documents/documentSet';
-import { readDocument } from '@/data/documents/reads';
+import { readDocument, readReturnsFrom } from '@/data/documents/reads';
 import { takeNumber } from '@/data/numbers/takeNumber';
 import { enqueue } from '@/data/outbox/enqueue';
 import type { Store } from '@/data/store';
@@ -23,6 +28,7 @@ import { readDraft } from './readDraft';
 import { refuse } from './refuse';
 import {
   checkDraft,
+  checkFailedItems,
   checkPin,
   checkReturn,
   checkStock,
@@ -63,6 +69,18 @@ function documentFrom(draft: Draft, occasion: Occasion, newId: () => string): Re
       correctsLineId: draft.correctsDocumentId && line.correctsLineId,
     })),
   };
+}
+
+/** On the copy of a rejected sale, what that customer's returns have already taken off the debt. */
+async function readCreditedBefore(tx: Db, draft: Draft): Promise<Decimal | null> {
+  const returns = draft.replacesDocumentId ? await readReturnsFrom(tx, draft) : [];
+  const credits = returns
+    .filter(
+      ({ paymentMethod, customerId }) =>
+        paymentMethod !== 'cash' && customerId === draft.customerId,
+    )
+    .map((credit) => credit.totalGross);
+  return credits.length > 0 ? toAmount(smallerOf(sum(credits), decimal(draft.totalGross))) : null;
 }
 
 function describeInvalid({ issues: [issue] }: z.ZodError): string {
@@ -113,6 +131,7 @@ async function register(
   const refusal =
     checkDraft(draft, today) ??
     (await checkWarehouse(tx, draft)) ??
+    (await checkFailedItems(tx, draft)) ??
     checkStock(draft, stockUnverified) ??
     (await checkReturn(tx, draft)) ??
     checkPin(draft);
@@ -120,7 +139,10 @@ async function register(
 
   const { user } = await readAccount(tx);
   const occasion = { now, today, warehouseId: user.warehouseId, stockUnverified };
-  const document = documentFrom(draft, occasion, store.newId);
+  const document = {
+    ...documentFrom(draft, occasion, store.newId),
+    creditedBefore: await readCreditedBefore(tx, draft),
+  };
   const { error } = sentDocumentSchema.safeParse(document);
   if (error) return refuse('invalid', describeInvalid(error));
 

@@ -17,7 +17,7 @@ import { insertLines } from './stored';
 import { drafts, type DraftHeader } from './tables';
 import { readLikelyWarehouse } from './warehouses';
 
-type Opening = Pick<DraftHeader, 'type'> & Partial<Omit<DraftHeader, 'id' | 'createdAt'>>;
+export type Opening = Pick<DraftHeader, 'type'> & Partial<Omit<DraftHeader, 'id' | 'createdAt'>>;
 
 /** The customer's next route day, or else tomorrow. */
 async function readLikelyDelivery(

@@ -60,6 +60,7 @@ export type RegisterRefusal =
       | 'deliveryDate'
       | 'warehouse'
       | 'countAgain'
+      | 'failedItem'
       | 'productGone'
       | 'saleRejected'
       | 'tooMuchReturned'

@@ -76,9 +76,10 @@ CREATE TABLE `documents` (
 	`lines` text NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `documentsByDate` ON `documents` (`issueDate`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `documentsByDate` ON `documents` (`issueDate`,`createdAt`,`number`,`type`,`searchText`);--> statement-breakpoint
+CREATE INDEX `documentsByState` ON `documents` (`state`,`issueDate`,`createdAt`,`number`,`type`,`searchText`);--> statement-breakpoint
+CREATE INDEX `documentsByPayment` ON `documents` (`paymentMethod`,`issueDate`,`createdAt`,`type`,`state`);--> statement-breakpoint
 CREATE INDEX `documentsByCustomer` ON `documents` (`customerId`,`issueDate`,`createdAt`);--> statement-breakpoint
-CREATE INDEX `documentsByState` ON `documents` (`state`,`issueDate`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `documentsBySale` ON `documents` (`correctsDocumentId`);--> statement-breakpoint
 CREATE INDEX `documentsByReplaced` ON `documents` (`replacesDocumentId`);--> statement-breakpoint
 CREATE TABLE `draftLines` (

@@ -141,3 +141,17 @@ test('the copy of a count lists its products to be counted afresh', async () => 
 
   expect(copy.lines).toMatchObject([{ name: 'Coffee', countState: 'uncounted' }]);
 });
+
+test('a count waits for a sale that has failed to send', async () => {
+  const { phone } = await startSelling();
+  phone.network.answerWith('POST /documents', {
+    status: 409,
+    body: { code: 'conflict', reason: 'No.' },
+  });
+  await issue(phone, coffees('2'));
+  await phone.sync.whenIdle();
+
+  const result = await register(phone, await draftOf(phone, countOf({ coffee: '8' })));
+
+  expect(result).toMatchObject({ refusal: 'failedItem' });
+});

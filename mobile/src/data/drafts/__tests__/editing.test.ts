@@ -139,7 +139,9 @@ describe('its buyer', () => {
     const { phone } = await startSelling(withRebate);
     const id = await draftOf(phone, coffees('2', { paymentMethod: 'credit' }));
 
-    await chooseBuyer(phone.store, id, { buyer: { name: 'Stall 12', address: '', taxId: null } });
+    await chooseBuyer(phone.store, id, {
+      buyer: { name: 'Stall 12', address: 'Quay', taxId: null },
+    });
 
     expect(await priced(phone, id)).toMatchObject({ totalNet: '20.00', paymentMethod: 'cash' });
   });

@@ -74,6 +74,15 @@ describe('a return from a sale', () => {
     expect(await register(phone, second)).toMatchObject({ refusal: 'tooMuchReturned' });
   });
 
+  test('takes the whole of a weighed line that is under a kilo', async () => {
+    const { phone } = await startSelling({ products: [{ ...COFFEE, weighted: true }, TEA] });
+    const draftId = await startReturn(phone.store, (await issue(phone, coffees('0.35'))).id, []);
+
+    const { line } = await addProduct(phone.store, { draftId, productId: 'coffee' });
+
+    expect(line.qty).toBe('0.35');
+  });
+
   test('takes no product that was not sold', async () => {
     const { phone } = await startSelling();
     const draftId = await startReturn(phone.store, (await issue(phone, coffees('1'))).id);
