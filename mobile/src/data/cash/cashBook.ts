@@ -7,8 +7,9 @@ import {
   type CashDirection,
   type CashEntry,
   type Decimal,
+  type DocumentType,
 } from '@vanround/domain';
-import { and, count, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, between, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 
@@ -35,97 +36,125 @@ export interface CashBookLine {
   sendError: string | null;
 }
 
-const typesThatMoveMoney = DOCUMENT_TYPE_NAMES.filter(
-  (type) => DOCUMENT_TYPES[type].money !== 'none',
-);
-const refundTypes = DOCUMENT_TYPE_NAMES.filter((type) => DOCUMENT_TYPES[type].money === 'refund');
+interface CashFilter {
+  direction?: CashDirection | null;
+  /** The first and the last, both included. */
+  days?: [CalendarDate, CalendarDate];
+  customerId?: string | null;
+}
 
-function cashBook(db: Db) {
-  const entries = db
+function directionOf(type: DocumentType): CashDirection {
+  return DOCUMENT_TYPES[type].money === 'refund' ? 'out' : 'in';
+}
+
+function isEntryIn({ direction, days, customerId }: CashFilter) {
+  return and(
+    ne(cashEntries.state, 'discarded'),
+    direction ? eq(cashEntries.direction, direction) : undefined,
+    days && between(cashEntries.issueDate, ...days),
+    customerId ? eq(cashEntries.customerId, customerId) : undefined,
+  );
+}
+
+function isDocumentIn({ direction, days, customerId }: CashFilter) {
+  const types = DOCUMENT_TYPE_NAMES.filter(
+    (type) =>
+      DOCUMENT_TYPES[type].money !== 'none' && (!direction || directionOf(type) === direction),
+  );
+  return and(
+    eq(documents.paymentMethod, 'cash'),
+    ne(documents.state, 'rejected'),
+    inArray(documents.type, types),
+    days && between(documents.issueDate, ...days),
+    customerId ? eq(documents.customerId, customerId) : undefined,
+  );
+}
+
+async function readEntries(db: Db, filter: CashFilter, limit: number): Promise<CashBookLine[]> {
+  const rows = await db
     .select({
-      source: sql<CashBookLine['source']>`'cash'`.as('source'),
       id: cashEntries.id,
       number: cashEntries.number,
-      state: sql<CashEntry['state']>`${cashEntries.state}`.as('state'),
+      state: sql<CashEntry['state']>`${cashEntries.state}`,
       direction: cashEntries.direction,
       amount: cashEntries.amount,
       customerId: cashEntries.customerId,
-      name: sql<string | null>`coalesce(${cashEntries.customerName}, ${cashEntries.payerText})`.as(
-        'name',
-      ),
+      name: sql<string | null>`coalesce(${cashEntries.customerName}, ${cashEntries.payerText})`,
       note: cashEntries.note,
-      settledCount: sql<number>`json_array_length(${cashEntries.settlements})`.as('settledCount'),
+      settledCount: sql<number>`json_array_length(${cashEntries.settlements})`,
       issueDate: cashEntries.issueDate,
       createdAt: cashEntries.createdAt,
       sendError: outbox.lastError,
     })
     .from(cashEntries)
     .leftJoin(outbox, isFailedItemOf('cash', cashEntries.id))
-    .where(ne(cashEntries.state, 'discarded'));
+    .where(isEntryIn(filter))
+    .orderBy(desc(cashEntries.issueDate), desc(cashEntries.createdAt))
+    .limit(limit);
+  return rows.map((row) => ({ ...row, source: 'cash' }));
+}
 
-  const salesAndRefunds = db
+async function readSalesAndRefunds(
+  db: Db,
+  filter: CashFilter,
+  limit: number,
+): Promise<CashBookLine[]> {
+  const rows = await db
     .select({
-      source: sql<CashBookLine['source']>`'document'`,
       id: documents.id,
+      type: documents.type,
       number: documents.number,
       state: sql<CashEntry['state']>`${documents.state}`,
-      direction: sql<CashDirection>`iif(${inArray(documents.type, refundTypes)}, 'out', 'in')`,
       amount: documents.totalGross,
       customerId: documents.customerId,
       name: sql<string | null>`${documents.buyer} ->> 'name'`,
       note: documents.note,
-      settledCount: sql<number>`0`,
       issueDate: documents.issueDate,
       createdAt: documents.createdAt,
       sendError: outbox.lastError,
     })
     .from(documents)
     .leftJoin(outbox, isFailedItemOf('document', documents.id))
-    .where(
-      and(
-        eq(documents.paymentMethod, 'cash'),
-        inArray(documents.type, typesThatMoveMoney),
-        ne(documents.state, 'rejected'),
-      ),
-    );
-
-  return entries.unionAll(salesAndRefunds).as('cashBook');
+    .where(isDocumentIn(filter))
+    .orderBy(desc(documents.issueDate), desc(documents.createdAt))
+    .limit(limit);
+  return rows.map(({ type, ...row }) => ({
+    ...row,
+    source: 'document',
+    direction: directionOf(type),
+    settledCount: 0,
+  }));
 }
 
 /** Newest first. */
 export async function readCashBook(
   db: Db,
-  { direction, limit }: { direction?: CashDirection | null; limit: number },
+  { limit = Number.MAX_SAFE_INTEGER, ...filter }: CashFilter & { limit?: number },
 ): Promise<CashBookLine[]> {
-  const book = cashBook(db);
-  return db
-    .select()
-    .from(book)
-    .where(direction ? eq(book.direction, direction) : undefined)
-    .orderBy(desc(book.issueDate), desc(book.createdAt))
-    .limit(limit);
+  const entries = await readEntries(db, filter, limit);
+  const salesAndRefunds = await readSalesAndRefunds(db, filter, limit);
+  return [...entries, ...salesAndRefunds]
+    .sort(
+      (a, b) =>
+        Date.parse(b.issueDate) - Date.parse(a.issueDate) ||
+        Date.parse(b.createdAt) - Date.parse(a.createdAt),
+    )
+    .slice(0, limit);
 }
 
 export async function countCashBook(db: Db): Promise<Record<CashDirection, number>> {
-  const book = cashBook(db);
-  const [counts] = await db
-    .select({
-      in: count(sql`nullif(${book.direction}, 'out')`),
-      out: count(sql`nullif(${book.direction}, 'in')`),
-    })
-    .from(book);
-  return counts ?? { in: 0, out: 0 };
+  async function countOf(direction: CashDirection): Promise<number> {
+    const entries = await db.$count(cashEntries, isEntryIn({ direction }));
+    return entries + (await db.$count(documents, isDocumentIn({ direction })));
+  }
+  return { in: await countOf('in'), out: await countOf('out') };
 }
 
 export async function readCashTotals(
   db: Db,
   day: CalendarDate,
 ): Promise<Record<CashDirection, Decimal>> {
-  const book = cashBook(db);
-  const lines = await db
-    .select({ direction: book.direction, amount: book.amount })
-    .from(book)
-    .where(eq(book.issueDate, day));
+  const lines = await readCashBook(db, { days: [day, day] });
 
   function totalOf(direction: CashDirection): Decimal {
     return toAmount(
