@@ -138,3 +138,5 @@ export const sentDocumentSchema = documentEssentials
     }
   });
 export type SentDocument = z.infer<typeof sentDocumentSchema>;
+
+export const fiscalisationSchema = z.object({ fiscalisedAt: instantField });
