@@ -1,5 +1,10 @@
 import type { DocumentLine, Product } from '../contracts';
 import { decimal, sum, toAmount, type Decimal } from '../money';
+import { DOCUMENT_TYPES, type DocumentType } from './documentTypes';
+
+export function isPackagingNote({ type }: { type: DocumentType }): boolean {
+  return DOCUMENT_TYPES[type].lines === 'packaging';
+}
 
 /** One kind of packaging at one customer. `held` is their balance beforehand. */
 export interface PackagingSwap {

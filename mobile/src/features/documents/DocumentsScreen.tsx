@@ -40,13 +40,7 @@ export function DocumentsScreen() {
           onClose={closeSheet}
         />
       )}
-      {sheet === 'new' && (
-        <NewDocumentSheet
-          title="New document"
-          offers={({ lines }) => lines !== 'packaging'}
-          onClose={closeSheet}
-        />
-      )}
+      {sheet === 'new' && <NewDocumentSheet title="New document" onClose={closeSheet} />}
     </>
   );
 }

@@ -1,5 +1,4 @@
-import { DOCUMENT_TYPES } from '@vanround/domain';
-import { Redirect, router } from 'expo-router';
+import { router } from 'expo-router';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
@@ -18,10 +17,6 @@ export function EditorScreen({ id }: { id: string }) {
 
   const draft = read.error ? null : read.data;
 
-  if (draft?.customerId && DOCUMENT_TYPES[draft.type].lines === 'packaging') {
-    const params = { customerId: draft.customerId };
-    return <Redirect href={{ pathname: '/packaging/[customerId]', params }} />;
-  }
   if (draft) return <Editor key={draft.id} draft={draft} />;
   return (
     <Screen title="Draft">

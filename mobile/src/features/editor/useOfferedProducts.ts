@@ -22,7 +22,8 @@ export function useOfferedProducts({ type, customerId }: Draft) {
   const { limit, readPast } = usePaging(query);
 
   const read = useRead(['offeredProducts', query, customerId, kind, limit], async (db) => {
-    const usual = customerId && !query ? await readUsualProducts(db, customerId) : [];
+    const usual =
+      customerId && kind === 'goods' && !query ? await readUsualProducts(db, customerId) : [];
     const usualIds = new Set(usual.map((product) => product.terms.productId));
     const matches = await searchProducts(db, { query, customerId, kind, limit });
     const others = matches.filter((product) => !usualIds.has(product.terms.productId));

@@ -8,12 +8,13 @@ import { useStartDocument } from './useStartDocument';
 
 interface Props {
   title: string;
-  offers: (rules: DocumentRules) => boolean;
+  /** Which types to offer. All of them, if it is left out. */
+  offers?: (rules: DocumentRules) => boolean;
   customerId?: string;
   onClose: () => void;
 }
 
-export function NewDocumentSheet({ title, offers, customerId, onClose }: Props) {
+export function NewDocumentSheet({ title, offers = () => true, customerId, onClose }: Props) {
   const start = useStartDocument(startDraft);
   const types = DOCUMENT_TYPE_NAMES.filter((type) => offers(DOCUMENT_TYPES[type]));
 

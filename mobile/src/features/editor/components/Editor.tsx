@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES, hasPrices, isCount } from '@vanround/domain';
+import { DOCUMENT_TYPES, hasPrices, isCount, isPackagingNote } from '@vanround/domain';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
@@ -10,6 +10,9 @@ import { CountBand } from '../count/CountBand';
 import { CountLines } from '../count/CountLines';
 import { isReadyForReview } from '../count/countProgress';
 import { CountTotals } from '../count/CountTotals';
+import { PackagingBand } from '../packaging/PackagingBand';
+import { PackagingLines } from '../packaging/PackagingLines';
+import { PackagingTotals } from '../packaging/PackagingTotals';
 import { SaleBand } from '../sale/SaleBand';
 import { SaleLines } from '../sale/SaleLines';
 import { SaleTotals } from '../sale/SaleTotals';
@@ -27,6 +30,9 @@ import { EditorFooter } from './EditorFooter';
 function partsFor(draft: Draft) {
   if (hasPrices(draft)) return { Band: SaleBand, Lines: SaleLines, Totals: SaleTotals };
   if (isCount(draft)) return { Band: CountBand, Lines: CountLines, Totals: CountTotals };
+  if (isPackagingNote(draft)) {
+    return { Band: PackagingBand, Lines: PackagingLines, Totals: PackagingTotals };
+  }
   return { Band: StockBand, Lines: StockLines, Totals: StockTotals };
 }
 

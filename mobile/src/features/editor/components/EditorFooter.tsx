@@ -1,3 +1,4 @@
+import { isPackagingNote } from '@vanround/domain';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,22 +23,31 @@ export function EditorFooter({ draft, totals, refusal, busy, onRegister, onOpen 
 
   return (
     <>
-      <ButtonRow>
+      {isPackagingNote(draft) ? (
         <Button
-          label="Add product"
-          icon="search"
+          label="Add packaging"
+          icon="plus"
           variant="dashed"
-          grow={1}
           onPress={() => onOpen('products')}
         />
-        <Button
-          label="Scan"
-          icon="scan-barcode"
-          variant="dashed"
-          grow={2}
-          onPress={() => onOpen('scanner')}
-        />
-      </ButtonRow>
+      ) : (
+        <ButtonRow>
+          <Button
+            label="Add product"
+            icon="search"
+            variant="dashed"
+            grow={1}
+            onPress={() => onOpen('products')}
+          />
+          <Button
+            label="Scan"
+            icon="scan-barcode"
+            variant="dashed"
+            grow={2}
+            onPress={() => onOpen('scanner')}
+          />
+        </ButtonRow>
+      )}
       {lacksLines && <FieldError message={refusal.message} />}
       <View style={styles.closing}>
         <View accessible style={styles.totals}>

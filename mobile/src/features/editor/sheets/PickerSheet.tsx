@@ -1,4 +1,4 @@
-import { hasPrices } from '@vanround/domain';
+import { hasPrices, isPackagingNote } from '@vanround/domain';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/Button';
@@ -19,7 +19,7 @@ export function PickerSheet({ draft, onClose, children }: Props) {
 
   return (
     <FullScreenSheet
-      title="Add products"
+      title={isPackagingNote(draft) ? 'Add packaging' : 'Add products'}
       subtitle={hasPrices(draft) ? `${lines} · ${format.money(draft.totalGross)}` : lines}
       footer={<Button label="Done" onPress={onClose} />}
       onClose={onClose}
