@@ -1,0 +1,111 @@
+import { randomBytes } from 'node:crypto';
+
+import { decimal } from '@vanround/domain';
+
+import { findWrongSum, receiptRequestSchema, type Receipt } from './receipts';
+import { exception, NOT_FOUND, ok, type Reply } from './replies';
+
+interface Job {
+  id: string;
+  receipt: Receipt;
+  status: 'STORED' | 'PENDING' | 'DONE' | 'ERROR';
+  jpkid?: number;
+  error?: { code: number; description: string };
+}
+
+export interface PrintedReceipt {
+  requestId: string;
+  /** In cents. */
+  total: number;
+  receipt: Receipt;
+}
+
+const NO_PAPER = { status: 'ERROR', error: { code: 1, description: 'No paper' } };
+const MULTIPLE_ACCESS = 'Multiple access denied. Token has been deleted, download a new one.';
+// The protocol publishes no codes for a receipt that fails its sums, so a driver can't rely on one.
+const WRONG_SUM_CODE = 9999;
+
+/** A receipt is stored, and prints only once it is confirmed and there is paper. */
+export function createQueue(onMultipleAccess: () => void) {
+  const jobs = new Map<string, Job>();
+  const printed: PrintedReceipt[] = [];
+  let hasPaper = true;
+
+  const findWaiting = () => [...jobs.values()].find((job) => job.status === 'PENDING');
+
+  function printWaiting() {
+    const job = findWaiting();
+    if (!job || !hasPaper) return;
+
+    const { id, receipt } = job;
+    const description = findWrongSum(receipt);
+    if (description) {
+      jobs.set(id, { ...job, status: 'ERROR', error: { code: WRONG_SUM_CODE, description } });
+      return;
+    }
+    printed.push({
+      requestId: id,
+      total: decimal(receipt.summary.total).times(100).toNumber(),
+      receipt,
+    });
+    jobs.set(id, { ...job, status: 'DONE', jpkid: printed.length });
+  }
+
+  function send(body: unknown): Reply {
+    const parsed = receiptRequestSchema.safeParse(body);
+    if (!parsed.success) {
+      const errors = parsed.error.issues.map(
+        (issue) => `${issue.path.join('/')} : ${issue.message}`,
+      );
+      return exception(400, 8, 'JSON Validation Error', { errors: errors.slice(0, 10) });
+    }
+    const id = randomBytes(16).toString('hex');
+    jobs.set(id, { id, receipt: parsed.data.receipt, status: 'STORED' });
+    return { status: 201, body: { request: { id, status: 'STORED' } } };
+  }
+
+  function confirm(id: string): Reply {
+    const job = jobs.get(id);
+    if (!job) return NOT_FOUND;
+    if (findWaiting()) {
+      onMultipleAccess();
+      return exception(403, 6, MULTIPLE_ACCESS);
+    }
+    // The protocol doesn't say what confirming twice does. Here it does the worst: it prints again.
+    job.status = 'PENDING';
+    printWaiting();
+    return ok({ request: { id, status: 'CONFIRMED' } });
+  }
+
+  function check(id: string): Reply {
+    const job = jobs.get(id);
+    if (!job) return NOT_FOUND;
+    const { status, jpkid, error } = job;
+    return ok({
+      device: hasPaper ? { status: 'OK' } : NO_PAPER,
+      request: { id, status, jpkid, error },
+    });
+  }
+
+  function cancel(id: string): Reply {
+    const job = jobs.get(id);
+    if (!job) return NOT_FOUND;
+    if (job.status !== 'STORED') return exception(400, 9, 'Deletion not allowed.');
+    jobs.delete(id);
+    return ok({ request: { status: 'DELETED' } });
+  }
+
+  function setPaper(isLoaded: boolean) {
+    hasPaper = isLoaded;
+    printWaiting();
+  }
+
+  function count(): Reply {
+    const unprocessed = [...jobs.values()].filter((job) =>
+      ['STORED', 'PENDING'].includes(job.status),
+    );
+    return ok({ requests_in_queue: unprocessed.length });
+  }
+
+  return { printed, send, confirm, check, cancel, count, setPaper, erase: () => jobs.clear() };
+}
