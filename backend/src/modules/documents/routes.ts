@@ -1,15 +1,22 @@
-import { acknowledgementSchema, sentDocumentSchema, uuidField } from '@vanround/domain';
+import {
+  acknowledgementSchema,
+  fiscalisationSchema,
+  sentDocumentSchema,
+  uuidField,
+} from '@vanround/domain';
 import { z } from 'zod';
 
 import { repOf } from '../../http/access';
 import type { Routes } from '../../http/routes';
 import { envelopeOf } from '../feed/envelope';
-import { createIntake } from '../feed/intake';
+import { createIntake, oneByOne } from '../feed/intake';
+import { bookFiscalisation } from './fiscalisation';
 import { markUndone } from './markUndone';
 import { bookDocuments } from './service';
 
 export const documentRoutes: Routes = async (app) => {
-  const take = createIntake('document', bookDocuments);
+  const takeDocument = createIntakeDocument('document', bookDocuments);
+  const takeFiscalisation = createIntake('fiscalisation', oneByOne(bookFiscalisation));
 
   app.post(
     '/documents',
@@ -21,6 +28,20 @@ export const documentRoutes: Routes = async (app) => {
       },
     },
     (request) => take({ ...envelopeOf(request), id: request.body.id, item: request.body }),
+  );
+
+  app.post(
+    '/documents/:id/fiscalisation',
+    {
+      schema: {
+        summary: 'Report that a receipt was fiscalised',
+        params: z.object({ id: uuidField }),
+        body: fiscalisationSchema,
+        response: { 200: acknowledgementSchema },
+      },
+    },
+    (request) =>
+      takeFiscalisation({ ...envelopeOf(request), id: request.params.id, item: request.body }),
   );
 
   app.post(

@@ -14,6 +14,7 @@ export type Flag =
   | 'cashShort'
   | 'warehouseChanged'
   | 'numberRepeated'
+  | 'receiptRejected'
   | 'originalMissing';
 
 /** For the movements of one item that took more than their figure held. */
