@@ -4,8 +4,12 @@ import { camera } from './camera';
 import { clock } from './clock';
 import { DatePicker } from './DatePicker';
 import { network } from './network';
+import { createNovitusPrinter } from './novitus/novitusPrinter';
+import { PageView } from './PageView';
 import { preferences } from './preferences';
+import { printer } from './printer';
 import { secureStore } from './secureStore';
+import { sharePdf } from './sharePdf';
 import { openDatabase } from './sqlite';
 import type { Devices } from './types';
 import { vibrate } from './vibrate';
@@ -18,6 +22,10 @@ export const phoneDevices: Devices = {
   clock,
   newId: randomUUID,
   DatePicker,
+  PageView,
   camera,
+  printer,
+  fiscalPrinter: createNovitusPrinter({ network, clock, secureStore }),
+  sharePdf,
   vibrate,
 };

@@ -1,6 +1,11 @@
 import type { CalendarDate } from '@vanround/domain';
 import type { ComponentType } from 'react';
 
+import type { Printout } from '@/printouts/page';
+
+import type { FiscalPrinter } from './fiscalPrinter';
+import type { PageViewProps, Printer } from './printing';
+
 export type SqlValue = string | number | null;
 
 export interface SqliteConnection {
@@ -90,6 +95,11 @@ export interface EngineDevices {
 export interface Devices extends EngineDevices {
   /** Mounted while it is open, and presents itself. */
   DatePicker: ComponentType<DatePickerProps>;
+  /** Shows a printout, and fills its parent. */
+  PageView: ComponentType<PageViewProps>;
   camera: Camera;
+  printer: Printer;
+  fiscalPrinter: FiscalPrinter;
+  sharePdf(printout: Printout): Promise<void>;
   vibrate(outcome: 'success' | 'error'): void;
 }
