@@ -15,7 +15,7 @@ import { markUndone } from './markUndone';
 import { bookDocuments } from './service';
 
 export const documentRoutes: Routes = async (app) => {
-  const takeDocument = createIntakeDocument('document', bookDocuments);
+  const takeDocument = createIntake('document', bookDocuments);
   const takeFiscalisation = createIntake('fiscalisation', oneByOne(bookFiscalisation));
 
   app.post(
@@ -27,7 +27,7 @@ export const documentRoutes: Routes = async (app) => {
         response: { 200: acknowledgementSchema },
       },
     },
-    (request) => take({ ...envelopeOf(request), id: request.body.id, item: request.body }),
+    (request) => takeDocument({ ...envelopeOf(request), id: request.body.id, item: request.body }),
   );
 
   app.post(
