@@ -1,15 +1,18 @@
 import { randomBytes } from 'node:crypto';
 
 import { decimal } from '@vanround/domain';
+import { z } from 'zod';
 
 import { findWrongSum, receiptRequestSchema, type Receipt } from './receipts';
 import { exception, NOT_FOUND, ok, type Reply } from './replies';
 
 interface Job {
   id: string;
-  receipt: Receipt;
+  /** Null for a request to read the printer's status. */
+  receipt: Receipt | null;
   status: 'STORED' | 'PENDING' | 'DONE' | 'ERROR';
   jpkid?: number;
+  response?: object;
   error?: { code: number; description: string };
 }
 
@@ -25,6 +28,20 @@ const MULTIPLE_ACCESS = 'Multiple access denied. Token has been deleted, downloa
 // The protocol publishes no codes for a receipt that fails its sums, so a driver can't rely on one.
 const WRONG_SUM_CODE = 9999;
 
+const statusRequestSchema = z.object({ status: z.strictObject({ type: z.literal('device') }) });
+
+// ZW is the letter for goods that are exempt from VAT.
+const TAX_RATES = { A: '23.00', B: '13.50', C: '9.00', D: '0.00', E: 'ZW' };
+const DEVICE = {
+  name: 'Simulator',
+  tax_rates: Object.entries(TAX_RATES).map(([name, value]) => ({ name, value })),
+};
+
+function refuseAsInvalid({ issues }: z.ZodError): Reply {
+  const errors = issues.map((issue) => `${issue.path.join('/')} : ${issue.message}`);
+  return exception(400, 8, 'JSON Validation Error', { errors: errors.slice(0, 10) });
+}
+
 /** A receipt is stored, and prints only once it is confirmed and there is paper. */
 export function createQueue(onMultipleAccess: () => void) {
   const jobs = new Map<string, Job>();
@@ -35,7 +52,7 @@ export function createQueue(onMultipleAccess: () => void) {
 
   function printWaiting() {
     const job = findWaiting();
-    if (!job || !hasPaper) return;
+    if (!job?.receipt || !hasPaper) return;
 
     const { id, receipt } = job;
     const description = findWrongSum(receipt);
@@ -51,17 +68,20 @@ export function createQueue(onMultipleAccess: () => void) {
     jobs.set(id, { ...job, status: 'DONE', jpkid: printed.length });
   }
 
+  function store(receipt: Receipt | null): Reply {
+    const id = randomBytes(16).toString('hex');
+    jobs.set(id, { id, receipt, status: 'STORED' });
+    return { status: 201, body: { request: { id, status: 'STORED' } } };
+  }
+
   function send(body: unknown): Reply {
     const parsed = receiptRequestSchema.safeParse(body);
-    if (!parsed.success) {
-      const errors = parsed.error.issues.map(
-        (issue) => `${issue.path.join('/')} : ${issue.message}`,
-      );
-      return exception(400, 8, 'JSON Validation Error', { errors: errors.slice(0, 10) });
-    }
-    const id = randomBytes(16).toString('hex');
-    jobs.set(id, { id, receipt: parsed.data.receipt, status: 'STORED' });
-    return { status: 201, body: { request: { id, status: 'STORED' } } };
+    return parsed.success ? store(parsed.data.receipt) : refuseAsInvalid(parsed.error);
+  }
+
+  function askStatus(body: unknown): Reply {
+    const parsed = statusRequestSchema.safeParse(body);
+    return parsed.success ? store(null) : refuseAsInvalid(parsed.error);
   }
 
   function confirm(id: string): Reply {
@@ -72,7 +92,8 @@ export function createQueue(onMultipleAccess: () => void) {
       return exception(403, 6, MULTIPLE_ACCESS);
     }
     // The protocol doesn't say what confirming twice does. Here it does the worst: it prints again.
-    job.status = 'PENDING';
+    if (job.receipt) jobs.set(id, { ...job, status: 'PENDING' });
+    else jobs.set(id, { ...job, status: 'DONE', response: { status: { device: DEVICE } } });
     printWaiting();
     return ok({ request: { id, status: 'CONFIRMED' } });
   }
@@ -80,10 +101,10 @@ export function createQueue(onMultipleAccess: () => void) {
   function check(id: string): Reply {
     const job = jobs.get(id);
     if (!job) return NOT_FOUND;
-    const { status, jpkid, error } = job;
+    const { status, jpkid, error, response } = job;
     return ok({
       device: hasPaper ? { status: 'OK' } : NO_PAPER,
-      request: { id, status, jpkid, error },
+      request: { id, status, jpkid, error, response },
     });
   }
 
@@ -107,5 +128,15 @@ export function createQueue(onMultipleAccess: () => void) {
     return ok({ requests_in_queue: unprocessed.length });
   }
 
-  return { printed, send, confirm, check, cancel, count, setPaper, erase: () => jobs.clear() };
+  return {
+    printed,
+    send,
+    askStatus,
+    confirm,
+    check,
+    cancel,
+    count,
+    setPaper,
+    erase: () => jobs.clear(),
+  };
 }

@@ -7,7 +7,7 @@ import { exception, NOT_FOUND, ok, type Reply } from './replies';
 import { createTokens } from './tokens';
 
 export type Step = 'token' | 'send' | 'confirm' | 'check' | 'cancel';
-type Operation = Step | 'probe' | 'count';
+type Operation = Step | 'probe' | 'count' | 'askStatus';
 
 const OPERATIONS: Record<string, Operation> = {
   'GET /api/v1': 'probe',
@@ -18,6 +18,9 @@ const OPERATIONS: Record<string, Operation> = {
   'PUT /api/v1/receipt/:id': 'confirm',
   'GET /api/v1/receipt/:id': 'check',
   'DELETE /api/v1/receipt/:id': 'cancel',
+  'POST /api/v1/status': 'askStatus',
+  'PUT /api/v1/status/:id': 'confirm',
+  'GET /api/v1/status/:id': 'check',
 };
 
 const REQUEST_ID = /\w{32}$/;
@@ -58,9 +61,9 @@ export async function startNovitusSimulator(options: SimulatorOptions = {}) {
 
     const refusal = tokens.refuseUnlessValid(headers.authorization);
     if (refusal) return refusal;
-    if (operation !== 'send') return queue[operation](id);
+    if (operation !== 'send' && operation !== 'askStatus') return queue[operation](id);
     try {
-      return queue.send(JSON.parse(body));
+      return queue[operation](JSON.parse(body));
     } catch {
       return exception(400, 7, 'JSON Parse Error');
     }
