@@ -68,18 +68,24 @@ export function fetchStock(api: ApiClient, warehouseId: string) {
 
 interface QueuedCall {
   id: string;
+  entityId: string;
   sequence: number;
   method: 'POST' | 'PATCH';
   path: string;
   body: unknown;
 }
 
-export function sendQueued(api: ApiClient, { id, sequence, method, path, body }: QueuedCall) {
+export function sendQueued(
+  api: ApiClient,
+  { id, entityId, sequence, method, path, body }: QueuedCall,
+) {
+  // An edit has a uuid of its own, so that a second edit is not taken for a repeat.
+  const echo = method === 'PATCH' ? id : entityId;
   return api.request({
     method,
     path,
     body,
     headers: { [SEQUENCE_HEADER]: String(sequence) },
-    reply: acknowledgementSchema.refine((acknowledgement) => acknowledgement.id === id),
+    reply: acknowledgementSchema.refine((acknowledgement) => acknowledgement.id === echo),
   });
 }

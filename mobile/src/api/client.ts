@@ -1,6 +1,7 @@
 import { apiErrorSchema } from '@vanround/domain';
 import type { z } from 'zod';
 
+import { exchangeJson } from '@/devices/exchangeJson';
 import type { EngineDevices } from '@/devices/types';
 
 import { NoAnswerError, RefusedError, TryLaterError, UnauthorisedError } from './errors';
@@ -31,30 +32,24 @@ export interface ApiClient {
 }
 
 export function createClient(options: ClientOptions): ApiClient {
-  const { network, clock } = options.devices;
   const underWay = new Set<AbortController>();
   let closed = false;
 
-  async function exchange({ method, path, body, headers, timeoutMs }: Call<unknown>) {
+  async function exchange({
+    method,
+    path,
+    body,
+    headers,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+  }: Call<unknown>) {
+    const request = { method, body, timeoutMs, headers: { ...options.headers, ...headers } };
     const controller = new AbortController();
-    const cancelTimeout = clock.after(timeoutMs ?? DEFAULT_TIMEOUT_MS, () => controller.abort());
     underWay.add(controller);
     try {
-      const response = await network.fetch(options.apiUrl + path, {
-        method,
-        headers: {
-          ...options.headers,
-          ...headers,
-          ...(body !== undefined && { 'content-type': 'application/json' }),
-        },
-        body: JSON.stringify(body),
-        signal: controller.signal,
-      });
-      return { status: response.status, json: parseJson(await response.text()) };
+      return await exchangeJson(options.devices, options.apiUrl + path, request, controller);
     } catch (cause) {
       throw new NoAnswerError(controller.signal.aborted ? 'No answer' : 'No connection', { cause });
     } finally {
-      cancelTimeout();
       underWay.delete(controller);
     }
   }
@@ -79,14 +74,6 @@ export function createClient(options: ClientOptions): ApiClient {
       for (const controller of underWay) controller.abort();
     },
   };
-}
-
-function parseJson(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
 }
 
 // Only a refusal in the API's own format is believed: a hotel's Wi-Fi page can have any status.

@@ -4,10 +4,10 @@ import { bytesToHex, hexToBytes } from '@noble/hashes/utils.js';
 import { pinHashSchema, type PinHash } from '@vanround/domain';
 import { z } from 'zod';
 
+import { storedValue } from '@/devices/storedValue';
 import type { EngineDevices } from '@/devices/types';
 
 import { nameFrom } from './nameFrom';
-import { secret } from './secret';
 
 const TRIES_BEFORE_LOCK = 5;
 const FIRST_LOCK_MS = 60_000;
@@ -34,15 +34,17 @@ async function hashOf(pin: string, { salt, iterations }: Omit<PinHash, 'hash'>):
 }
 
 /** The company's admin PIN, checked offline. All its reps on this phone share the lock. */
-export function createAdminPin({ secureStore, clock }: EngineDevices, companyCode: string) {
+export function createAdminPin({ secureStore, clock, newId }: EngineDevices, companyCode: string) {
   const company = nameFrom(companyCode);
-  const officeHash = secret(secureStore, `pin-hash-${company}`, pinHashSchema);
-  const wrongTries = secret(secureStore, `pin-tries-${company}`, wrongTriesSchema);
+  const officeHash = storedValue(secureStore, `pin-hash-${company}`, pinHashSchema);
+  const ownHash = storedValue(secureStore, `own-pin-hash-${company}`, pinHashSchema);
+  const wrongTries = storedValue(secureStore, `pin-tries-${company}`, wrongTriesSchema);
 
-  /** A new PIN from the office also lifts the lock. */
+  /** A new PIN from the office replaces this phone's own, and lifts the lock. */
   async function takeFromOffice(latest: PinHash | null): Promise<void> {
     if (latest?.hash === (await officeHash.read())?.hash) return;
     await wrongTries.write(null);
+    await ownHash.write(null);
     await officeHash.write(latest);
   }
 
@@ -57,7 +59,7 @@ export function createAdminPin({ secureStore, clock }: EngineDevices, companyCod
   }
 
   async function check(pin: string): Promise<PinCheck> {
-    const expected = await officeHash.read();
+    const expected = (await ownHash.read()) ?? (await officeHash.read());
     if (!expected) return { kind: 'notSet' };
 
     const now = clock.now().getTime();
@@ -76,5 +78,14 @@ export function createAdminPin({ secureStore, clock }: EngineDevices, companyCod
     return triesLeft > 0 ? { kind: 'wrong', triesLeft } : { kind: 'locked', until: lockEnd(tries) };
   }
 
-  return { takeFromOffice, check };
+  /** Changes the PIN on this phone. Check the current one first. */
+  async function change(pin: string): Promise<void> {
+    const fromOffice = await officeHash.read();
+    if (!fromOffice) throw new Error('The office has to set the first PIN');
+
+    const method = { salt: newId().replaceAll('-', ''), iterations: fromOffice.iterations };
+    await ownHash.write({ ...method, hash: await hashOf(pin, method) });
+  }
+
+  return { takeFromOffice, check, change };
 }

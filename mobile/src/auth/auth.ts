@@ -7,13 +7,14 @@ import { readInstallation } from '@/data/account/reads';
 import type { StoredAccount } from '@/data/account/tables';
 import { saveAccount, saveSeriesCode } from '@/data/account/writes';
 import type { Store } from '@/data/store';
+import { storedValue } from '@/devices/storedValue';
 import type { EngineDevices } from '@/devices/types';
 import { observable, type Observable } from '@/utils/observable';
 
 import { createAdminPin, type AdminPin } from './adminPin';
 import { ensureDeviceId, wasMadeHere } from './deviceId';
+import { openPhoneSettings, type PhoneSettings } from './phoneSettings';
 import { createRepStores } from './repStores';
-import { secret } from './secret';
 
 const storedSessionSchema = z.object({
   token: z.string(),
@@ -28,13 +29,16 @@ export interface Access {
   store: Store;
   api: ApiClient;
   adminPin: AdminPin;
+  settings: PhoneSettings;
   account: Observable<StoredAccount>;
 }
 
-export async function downloadAccount({ api, store, adminPin }: Omit<Access, 'account'>) {
+export async function downloadAccount({ api, store, adminPin, settings }: Omit<Access, 'account'>) {
   const latest = await fetchAccount(api);
   await adminPin.takeFromOffice(latest.adminPinHash);
-  return saveAccount(store, latest);
+  await settings.takeFromOffice(latest.company);
+  const company = { ...latest.company, ...settings.current.get().ownPricing };
+  return saveAccount(store, { ...latest, company });
 }
 
 interface AuthOptions {
@@ -45,12 +49,13 @@ interface AuthOptions {
 
 export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
   const stores = createRepStores(devices);
-  const storedSession = secret(devices.secureStore, 'session', storedSessionSchema);
+  const storedSession = storedValue(devices.secureStore, 'session', storedSessionSchema);
 
-  function connect({ token, companyCode }: StoredSession, store: Store, deviceId: string) {
+  async function connect({ token, companyCode }: StoredSession, store: Store, deviceId: string) {
     const headers = { authorization: `Bearer ${token}`, [DEVICE_HEADER]: deviceId };
     const api = createClient({ apiUrl, devices, headers, onUnauthorised });
-    return { token, store, api, adminPin: createAdminPin(devices, companyCode) };
+    const settings = await openPhoneSettings(devices.preferences, companyCode);
+    return { token, store, api, settings, adminPin: createAdminPin(devices, companyCode) };
   }
 
   /** Opens the stored session without touching the network. */
@@ -64,7 +69,7 @@ export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
     if (!installation?.account) return null;
     if (!(await wasMadeHere(devices.preferences, installation.deviceId))) return null;
 
-    const connection = connect(session, store, installation.deviceId);
+    const connection = await connect(session, store, installation.deviceId);
     return { ...connection, account: observable(installation.account) };
   }
 
@@ -74,7 +79,7 @@ export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
 
     const store = await stores.open(session);
     const deviceId = await ensureDeviceId(store, devices.preferences);
-    const connection = connect(session, store, deviceId);
+    const connection = await connect(session, store, deviceId);
     const { seriesCode } = await registerDevice(connection.api, deviceId);
     await saveSeriesCode(store, seriesCode);
     const { account } = await downloadAccount(connection);

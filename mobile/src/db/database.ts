@@ -1,6 +1,7 @@
 import { drizzle, type RemoteCallback, type SqliteRemoteDatabase } from 'drizzle-orm/sqlite-proxy';
 
 import type { SqliteConnection } from '@/devices/types';
+import { takingTurns } from '@/utils/takingTurns';
 
 import { migrate } from './migrate';
 import { StorageError } from './StorageError';
@@ -35,13 +36,7 @@ function createHandle(runStatement: RemoteCallback, together: Db['together']): D
  * one turn, so nothing ever runs inside someone else's transaction.
  */
 export async function prepareDatabase(connection: SqliteConnection): Promise<Database> {
-  let lastTurn: Promise<unknown> = Promise.resolve();
-
-  function takeTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-    const turn = lastTurn.then(work);
-    lastTurn = Promise.allSettled([turn]);
-    return turn;
-  }
+  const takeTurn = takingTurns();
 
   const runStatement: RemoteCallback = async (sql, params, method) => {
     if (method === 'get') throw new Error('Take the first row of a select instead of get()');

@@ -3,20 +3,15 @@ import { createFormat, type CalendarDate, type Format } from '@vanround/domain';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AppState } from 'react-native';
 
-import type { AdminPin } from '@/auth/adminPin';
 import type { StoredAccount } from '@/data/account/tables';
-import type { Store } from '@/data/store';
 import type { Session } from '@/sync/engine';
-import type { Sync } from '@/sync/sync';
 
 import { useDateIn } from './useDateIn';
 import { useObservable } from './useObservable';
 import { useProvided } from './useProvided';
 
 interface SessionValue {
-  store: Store;
-  sync: Sync;
-  adminPin: AdminPin;
+  session: Session;
   account: StoredAccount;
   format: Format;
   today: CalendarDate;
@@ -33,7 +28,7 @@ async function readAgain(queryClient: QueryClient): Promise<void> {
 }
 
 export function SessionProvider({ session, children }: { session: Session; children: ReactNode }) {
-  const { store, sync, adminPin } = session;
+  const { store, sync } = session;
   const [queryClient] = useState(() => new QueryClient());
   const account = useObservable(session.account);
   const { locale, currency, timeZone } = account.company;
@@ -55,8 +50,8 @@ export function SessionProvider({ session, children }: { session: Session; child
   }, [sync]);
 
   const value = useMemo(
-    () => ({ store, sync, adminPin, account, format, today }),
-    [store, sync, adminPin, account, format, today],
+    () => ({ session, account, format, today }),
+    [session, account, format, today],
   );
 
   return (

@@ -3,5 +3,5 @@ import type { AdminPin } from '@/auth/adminPin';
 import { useSession } from './SessionProvider';
 
 export function useAdminPin(): AdminPin {
-  return useSession().adminPin;
+  return useSession().session.adminPin;
 }

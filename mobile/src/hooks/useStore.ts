@@ -3,5 +3,5 @@ import type { Store } from '@/data/store';
 import { useSession } from './SessionProvider';
 
 export function useStore(): Store {
-  return useSession().store;
+  return useSession().session.store;
 }

@@ -3,5 +3,5 @@ import type { Sync } from '@/sync/sync';
 import { useSession } from './SessionProvider';
 
 export function useSync(): Sync {
-  return useSession().sync;
+  return useSession().session.sync;
 }

@@ -1,11 +1,11 @@
-import type { Account } from '@vanround/domain';
+import type { Account, CompanySettings } from '@vanround/domain';
 
 import { customers } from '../customers/tables';
 import { dropIncludedMovements } from '../figures/movements';
 import { pullAfresh } from '../pulling/pullAfresh';
 import { stockLevels } from '../stock/tables';
 import type { Store } from '../store';
-import { readInstallation } from './reads';
+import { readAccount, readInstallation } from './reads';
 import { installation } from './tables';
 
 export async function saveSeriesCode(store: Store, seriesCode: string): Promise<void> {
@@ -17,6 +17,15 @@ export async function saveSyncTimes(
   times: { lastSyncAt?: string; stockRefreshedAt?: string },
 ): Promise<void> {
   await store.write((tx) => tx.update(installation).set(times));
+}
+
+export function saveCompanySettings(store: Store, change: Partial<CompanySettings>) {
+  return store.write(async (tx) => {
+    const before = await readAccount(tx);
+    const account = { ...before, company: { ...before.company, ...change } };
+    await tx.update(installation).set({ account });
+    return account;
+  });
 }
 
 /**

@@ -33,7 +33,7 @@ export function confirmUndone(store: Store, id: string): Promise<Confirmation> {
     await enqueue(
       tx,
       {
-        id,
+        id: store.newId(),
         entity: 'undoing',
         entityId: id,
         path: `/documents/${id}/undone`,

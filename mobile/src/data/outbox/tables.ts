@@ -6,9 +6,8 @@ export const outbox = sqliteTable(
   {
     /** The sending order. AUTOINCREMENT keeps it rising after the table has been emptied. */
     sequence: integer().primaryKey({ autoIncrement: true }),
-    /** The uuid in the body, which the server echoes. */
     id: text().notNull(),
-    entity: text({ enum: ['document', 'undoing', 'cash', 'task'] }).notNull(),
+    entity: text({ enum: ['document', 'undoing', 'fiscalisation', 'cash', 'task'] }).notNull(),
     entityId: text().notNull(),
     method: text({ enum: ['POST', 'PATCH'] }).notNull(),
     path: text().notNull(),

@@ -126,6 +126,12 @@ CREATE TABLE `movements` (
 );
 --> statement-breakpoint
 CREATE INDEX `movementsBySource` ON `movements` (`sourceId`);--> statement-breakpoint
+CREATE TABLE `fiscalisations` (
+	`documentId` text PRIMARY KEY NOT NULL,
+	`requestId` text NOT NULL,
+	`fiscalisedAt` text
+);
+--> statement-breakpoint
 CREATE TABLE `numberSeries` (
 	`type` text PRIMARY KEY NOT NULL,
 	`prefix` text NOT NULL,

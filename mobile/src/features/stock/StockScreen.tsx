@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
@@ -39,7 +40,16 @@ export function StockScreen() {
       <Screen
         title="Stock"
         subtitle={vanName}
-        actions={<BandAction icon="refresh-cw" label="Synchronise stock" onPress={refresh.run} />}
+        actions={
+          <>
+            <BandAction
+              icon="printer"
+              label="Print the van stock"
+              onPress={() => router.navigate('/reports/stock')}
+            />
+            <BandAction icon="refresh-cw" label="Synchronise stock" onPress={refresh.run} />
+          </>
+        }
         band={
           <Cluster>
             <BandFigure label="Net value" value={value ? format.money(value) : '–'} />

@@ -1,0 +1,97 @@
+import { aCustomer, aProduct, aPromotion, aRebateRule, inVan, issue } from '@vanround/dev/testing';
+
+import { copyToDraft } from '@/data/drafts/copyToDraft';
+import { readOutbox } from '@/data/outbox/reads';
+
+import { failedWith, FISCALISED, printer, startWithPrinter, startWithReceipt } from './withPrinter';
+
+test('the office hears of it although the receipt was sent earlier', async () => {
+  const { phone, office, receipt, fiscalise } = await startWithReceipt();
+
+  await fiscalise(receipt);
+  await phone.sync.whenIdle();
+
+  expect((await office.readFeed()).map((item) => item.kind)).toEqual(['document', 'fiscalisation']);
+});
+
+test.each(['gross', 'net'])(
+  'the fiscal total is the gross total to the cent in %s mode',
+  async (priceMode) => {
+    const { sell, fiscalise } = await startWithPrinter({
+      customers: [aCustomer({ id: 'shop', rebateGroupId: 'shops', taxId: '526-10-40-828' })],
+      products: [
+        aProduct({ id: 'rebated', netPrice: '0.99' }),
+        aProduct({ id: 'roundsUp', netPrice: '0.9856', name: 'Ż'.repeat(200), unit: 'bottle' }),
+        aProduct({ id: 'weighed', netPrice: '14.4449', vatRate: '8', weighted: true }),
+      ],
+      'rebate-rules': [aRebateRule({ rebateGroupId: 'shops', productId: 'rebated', percent: '5' })],
+      promotions: [
+        aPromotion({
+          requiredItems: [{ productId: 'rebated', qty: '3' }],
+          rewardType: 'freeItem',
+          rewardValue: '1',
+        }),
+      ],
+      stock: inVan({ rebated: '10', roundsUp: '10', weighed: '10' }),
+    });
+    const lines = { rebated: '7', roundsUp: '10', weighed: '1.257' };
+    const receipt = await sell({ customerId: 'shop', paymentMethod: 'cash', priceMode, lines });
+
+    await fiscalise(receipt);
+
+    expect(printer.receipts).toMatchObject([{ total: Math.round(receipt.totalGross * 100) }]);
+  },
+);
+
+test('a pull does not clear a fiscalisation that the server has yet to hear of', async () => {
+  const { phone, receipt, fiscalise, isFiscalised } = await startWithReceipt();
+  phone.network.dropRequest('POST /documents');
+  await fiscalise(receipt);
+
+  await phone.sync.retrySet('documents');
+
+  expect(await isFiscalised(receipt)).toBe(true);
+});
+
+test('a VAT rate without a letter is named', async () => {
+  const { receipt, fiscalise } = await startWithReceipt();
+
+  const outcome = await fiscalise(receipt, { pairing: { address: printer.url, vatLetters: {} } });
+
+  expect(outcome).toEqual(failedWith('23% VAT has no letter'));
+});
+
+describe('a receipt that a 422 rejects', () => {
+  async function reject({ fiscalisedFirst }) {
+    const day = await startWithPrinter();
+    await day.phone.sync.whenIdle();
+    day.phone.network.dropRequest('POST /documents');
+    const receipt = await day.sell();
+    if (fiscalisedFirst) await day.fiscalise(receipt);
+
+    const body = { code: 'refused', reason: 'Not this one' };
+    day.phone.network.answerWith('POST /documents', { status: 422, body });
+    await day.phone.syncNow();
+    return { ...day, receipt };
+  }
+
+  test('cannot be fiscalised', async () => {
+    const { receipt, fiscalise } = await reject({ fiscalisedFirst: false });
+
+    expect(await fiscalise(receipt)).toEqual(failedWith('Only a registered receipt'));
+  });
+
+  test('takes its unsent fiscalisation out of the outbox', async () => {
+    const { phone } = await reject({ fiscalisedFirst: true });
+
+    expect(await readOutbox(phone.db)).toEqual([]);
+  });
+
+  test('makes its copy ask before being fiscalised again', async () => {
+    const { phone, receipt, fiscalise } = await reject({ fiscalisedFirst: true });
+    const copy = await issue(phone, await copyToDraft(phone.store, receipt.id));
+
+    expect(await fiscalise(copy)).toEqual({ kind: 'copyOfFiscalised', number: receipt.number });
+    expect(await fiscalise(copy, { evenIfCopy: true })).toEqual(FISCALISED);
+  });
+});

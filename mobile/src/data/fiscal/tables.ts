@@ -1,0 +1,9 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+/** The receipts that the fiscal printer has printed, or may have. */
+export const fiscalisations = sqliteTable('fiscalisations', {
+  documentId: text().primaryKey(),
+  requestId: text().notNull(),
+  /** Null until the outcome is known. */
+  fiscalisedAt: text(),
+});
