@@ -30,7 +30,10 @@ export default defineConfig({
     cwd: '..',
     env: { CI: '1', EXPO_OFFLINE: '1', HOST: '127.0.0.1', PORT: '0' },
     // Playwright puts the named groups in the environment, in capitals.
-    wait: { stdout: /Preview +(?<preview_url>\S+)\s+Backend +(?<backend_url>\S+)\s/ },
+    wait: {
+      stdout:
+        /Preview +(?<preview_url>\S+)\s+Backend +(?<backend_url>\S+)\s+Switchboard +(?<switchboard_url>\S+)\s/,
+    },
     timeout: 120_000,
     gracefulShutdown: { signal: 'SIGINT', timeout: 15_000 },
   },

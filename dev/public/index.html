@@ -30,6 +30,18 @@
       textarea {
         outline: none;
       }
+      output {
+        position: fixed;
+        inset: 8px 8px auto;
+        padding: 12px 16px;
+        border-radius: 14px;
+        background: #f4f4f5;
+        color: #09090b;
+        font:
+          14px/1.4 system-ui,
+          sans-serif;
+        pointer-events: none;
+      }
     </style>
   </head>
   <body>

@@ -3,7 +3,9 @@ import { parseArgs } from 'node:util';
 import getPort, { portNumbers } from 'get-port';
 
 import { loadDemo } from '../demo';
+import { startNovitusSimulator } from '../novitus/simulator';
 import { createScratchDatabase, openDevDatabase, PostgresUnavailable } from '../postgres/databases';
+import { startSwitchboard } from '../switchboard/startSwitchboard';
 import { startBackend } from './startBackend';
 import { startExpo } from './startExpo';
 import { welcome } from './welcome';
@@ -34,12 +36,31 @@ async function run(): Promise<void> {
   const demo = await loadDemo({ apiUrl: backend.url, databaseUrl });
   cleanUps.push(demo.stop);
 
-  const apiPort = Number(new URL(backend.url).port);
-  const expo = startExpo({ port: await freePortFrom(8081), apiPort });
+  const fiscalPrinter = await startNovitusSimulator({ host, port: await freePortFrom(4200) });
+  cleanUps.push(fiscalPrinter.stop);
+
+  const switchboard = await startSwitchboard(fiscalPrinter, {
+    host,
+    port: await freePortFrom(4100),
+  });
+  cleanUps.push(switchboard.stop);
+
+  const expo = startExpo(await freePortFrom(8081), {
+    EXPO_PUBLIC_API_PORT: new URL(backend.url).port,
+    EXPO_PUBLIC_SWITCHBOARD_PORT: String(switchboard.port),
+    EXPO_PUBLIC_FISCAL_PRINTER_PORT: String(fiscalPrinter.port),
+  });
   cleanUps.push(expo.stop);
 
   const phoneUrl = await expo.waitForPhoneUrl();
-  console.log(welcome({ phoneUrl, previewUrl: expo.previewUrl, apiUrl: backend.url }));
+  console.log(
+    welcome({
+      phoneUrl,
+      previewUrl: expo.previewUrl,
+      apiUrl: backend.url,
+      switchboardUrl: switchboard.url,
+    }),
+  );
 
   await Promise.race([interrupted, expo.exited]);
 }

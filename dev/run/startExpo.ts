@@ -17,7 +17,7 @@ export interface RunningExpo {
   stop(): Promise<void>;
 }
 
-export function startExpo({ port, apiPort }: { port: number; apiPort: number }): RunningExpo {
+export function startExpo(port: number, appSettings: Record<string, string>): RunningExpo {
   const expo = spawn(process.execPath, [expoCli, 'start', '--go', '--port', String(port)], {
     cwd: path.join(import.meta.dirname, '..'),
     stdio: 'inherit',
@@ -28,7 +28,7 @@ export function startExpo({ port, apiPort }: { port: number; apiPort: number }):
       // The welcome text has the QR code, beside the addresses and the logins.
       EXPO_NO_QR_CODE: '1',
       ...process.env,
-      EXPO_PUBLIC_API_PORT: String(apiPort),
+      ...appSettings,
     },
   });
   const previewUrl = `http://localhost:${port}`;

@@ -6,9 +6,10 @@ interface Addresses {
   phoneUrl: string;
   previewUrl: string;
   apiUrl: string;
+  switchboardUrl: string;
 }
 
-export function welcome({ phoneUrl, previewUrl, apiUrl }: Addresses): string {
+export function welcome({ phoneUrl, previewUrl, apiUrl, switchboardUrl }: Addresses): string {
   const logins = DEMO_LOGINS.map((login) =>
     row(login.companyCode, login.username, login.password, login.description),
   );
@@ -19,6 +20,7 @@ export function welcome({ phoneUrl, previewUrl, apiUrl }: Addresses): string {
     row('Expo Go', phoneUrl),
     row('Preview', previewUrl),
     row('Backend', apiUrl),
+    row('Switchboard', switchboardUrl),
     '',
     row('Company code', 'Username', 'Password'),
     ...logins,
