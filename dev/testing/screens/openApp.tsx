@@ -3,12 +3,14 @@ import { act, cleanupAsync } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import type { PropsWithChildren } from 'react';
 
+import { createNovitusPrinter } from '@/devices/novitus/novitusPrinter';
 import type { Devices } from '@/devices/types';
 import { AppProvider } from '@/hooks/AppProvider';
 
 import type { TestPhone } from '../phone/testPhone';
 import { testCamera } from './camera';
 import { DatePicker } from './datePicker';
+import { testPrinting } from './printing';
 import { startInForeground } from './system';
 
 /** Opens the real app on the phone, killing it first if it is running. */
@@ -16,6 +18,8 @@ export async function openApp(phone: TestPhone, route = '/'): Promise<void> {
   const { engine, devices: engineDevices } = phone.launch();
   const devices: Devices = {
     ...engineDevices,
+    ...testPrinting(),
+    fiscalPrinter: createNovitusPrinter(engineDevices),
     DatePicker,
     camera: testCamera(phone.clock),
     vibrate: () => {},
