@@ -8,5 +8,6 @@ export * from './format';
 export * from './lists';
 export * from './money';
 export * from './pricing';
+export * from './reports';
 export * from './search';
 export * from './tasks';

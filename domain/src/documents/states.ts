@@ -1,4 +1,5 @@
-import type { DocumentState } from '../contracts';
+import type { DocumentState, RegisteredDocument } from '../contracts';
+import { DOCUMENT_TYPES } from './documentTypes';
 
 export const DOCUMENT_STATE_LABELS: Record<DocumentState, string> = {
   draft: 'Draft',
@@ -13,4 +14,10 @@ export const STANDING_STATES: DocumentState[] = ['registered', 'queued', 'sent']
 
 export function isStanding({ state }: { state: DocumentState }): boolean {
   return STANDING_STATES.includes(state);
+}
+
+export function awaitsFiscalisation(
+  document: Pick<RegisteredDocument, 'type' | 'state' | 'fiscalised'>,
+): boolean {
+  return DOCUMENT_TYPES[document.type].isFiscal && isStanding(document) && !document.fiscalised;
 }

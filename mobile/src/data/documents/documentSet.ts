@@ -7,6 +7,7 @@ import {
 
 import { drafts } from '@/data/drafts/tables';
 import { cancelMovements } from '@/data/figures/movements';
+import { flagFiscalised } from '@/data/fiscal/records';
 import { defineDataSet } from '@/data/pulling/dataSet';
 import { isOneOf, upsertRows } from '@/db/bulk';
 import type { Db } from '@/db/database';
@@ -29,6 +30,7 @@ export const documentSet = defineDataSet({
   async save(tx, items) {
     await saveDocuments(tx, items);
     await cancelMovements(tx, idsOf(items.filter((document) => document.state === 'rejected')));
+    await flagFiscalised(tx, idsOf(items));
   },
   remove: (tx, ids) => tx.delete(documents).where(isOneOf(documents.id, ids)),
 });

@@ -1,4 +1,4 @@
-import type { DocumentType, RegisteredDocument } from '@vanround/domain';
+import type { CalendarDate, DocumentType, RegisteredDocument } from '@vanround/domain';
 import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 
 import { outbox } from '@/data/outbox/tables';
@@ -55,6 +55,10 @@ export async function searchDocuments(
   filter: DocumentFilter & { limit: number },
 ): Promise<DocumentSummary[]> {
   return selectNewestFirst(db, matches(filter)).limit(filter.limit);
+}
+
+export async function readDocumentsOfDay(db: Db, day: CalendarDate): Promise<DocumentSummary[]> {
+  return selectNewestFirst(db, eq(documents.issueDate, day));
 }
 
 export async function countDocumentsByState(

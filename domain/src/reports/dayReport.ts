@@ -1,0 +1,59 @@
+import type { CalendarDate } from '../calendar';
+import type { PaymentMethod, RegisteredDocument, Task } from '../contracts';
+import { DOCUMENT_TYPE_NAMES, DOCUMENT_TYPES, isStanding, type DocumentType } from '../documents';
+import { groupBy } from '../lists';
+import { sum, toAmount, type Decimal } from '../money';
+import type { SettlementList } from './settlementList';
+
+export interface ReportedTask extends Pick<
+  Task,
+  'title' | 'state' | 'reason' | 'reasonDetails' | 'finishedAt'
+> {
+  customerName: string | null;
+}
+
+export interface ReportedDocument extends Pick<
+  RegisteredDocument,
+  'number' | 'type' | 'state' | 'paymentMethod' | 'totalGross' | 'fiscalised' | 'rejectReason'
+> {
+  buyerName: string | null;
+}
+
+export interface DayReport {
+  day: CalendarDate;
+  tasks: ReportedTask[];
+  documents: ReportedDocument[];
+  cash: SettlementList;
+}
+
+export interface DocumentGroup {
+  type: DocumentType;
+  /** Null for a type that moves no money. */
+  paymentMethod: PaymentMethod | null;
+  count: number;
+  totalGross: Decimal;
+}
+
+/** The documents that stand, by type and payment method. */
+export function groupDocuments(documents: readonly ReportedDocument[]): DocumentGroup[] {
+  return DOCUMENT_TYPE_NAMES.flatMap((type) => {
+    const ofType = documents.filter((document) => document.type === type && isStanding(document));
+    const movesMoney = DOCUMENT_TYPES[type].money !== 'none';
+    const byPayment = groupBy(ofType, (document) => (movesMoney ? document.paymentMethod : null));
+
+    return [...byPayment].map(([paymentMethod, group]) => ({
+      type,
+      paymentMethod,
+      count: group.length,
+      totalGross: toAmount(sum(group.map((document) => document.totalGross))),
+    }));
+  });
+}
+
+export function salesLessReturns(groups: readonly DocumentGroup[]): Decimal {
+  function totalOf(money: 'charge' | 'refund') {
+    const matching = groups.filter((group) => DOCUMENT_TYPES[group.type].money === money);
+    return sum(matching.map((group) => group.totalGross));
+  }
+  return toAmount(totalOf('charge').minus(totalOf('refund')));
+}

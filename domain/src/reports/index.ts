@@ -1,0 +1,2 @@
+export * from './dayReport';
+export * from './settlementList';

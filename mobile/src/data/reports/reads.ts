@@ -1,0 +1,52 @@
+import {
+  byId,
+  idsOf,
+  settlementListOf,
+  type CalendarDate,
+  type DayReport,
+  type Period,
+  type SettlementList,
+  type ZoneCalendar,
+} from '@vanround/domain';
+
+import { readCashOnHand } from '@/data/account/reads';
+import { readCashBook } from '@/data/cash/cashBook';
+import { cashEntries } from '@/data/cash/tables';
+import { readDocumentsOfDay } from '@/data/documents/lists';
+import { readTodaysTasks } from '@/data/tasks/lists';
+import { isOneOf } from '@/db/bulk';
+import type { Db } from '@/db/database';
+
+/** Not today: a phone with a wrong clock may have dated something later. */
+const LAST_POSSIBLE_DAY = '2999-12-31';
+
+export function readSettlementList(
+  db: Db,
+  choice: Period & { customerId: string | null },
+): Promise<SettlementList> {
+  return db.together(async (tx) => {
+    const book = await readCashBook(tx, { days: [choice.from, LAST_POSSIBLE_DAY] });
+    const settlingIds = idsOf(book.filter((line) => line.settledCount > 0));
+    const entries = byId(
+      await tx.select().from(cashEntries).where(isOneOf(cashEntries.id, settlingIds)),
+    );
+
+    const oldestFirst = book
+      .map((line) => ({ settlements: entries.get(line.id)?.settlements ?? [], ...line }))
+      .reverse();
+    return settlementListOf(choice, oldestFirst, await readCashOnHand(tx));
+  });
+}
+
+export function readDayReport(
+  db: Db,
+  day: CalendarDate,
+  calendar: Pick<ZoneCalendar, 'startOf'>,
+): Promise<DayReport> {
+  return db.together(async (tx) => ({
+    day,
+    tasks: await readTodaysTasks(tx, day, calendar),
+    documents: (await readDocumentsOfDay(tx, day)).reverse(),
+    cash: await readSettlementList(tx, { from: day, to: day, customerId: null }),
+  }));
+}

@@ -1,0 +1,107 @@
+import {
+  awaitsFiscalisation,
+  describeReason,
+  DOCUMENT_TYPES,
+  groupDocuments,
+  hasPrices,
+  isStanding,
+  PAYMENT_METHOD_LABELS,
+  salesLessReturns,
+  tallyTasks,
+  TASK_STATE_LABELS,
+  type DayReport,
+  type DocumentGroup,
+  type ReportedDocument,
+  type ReportedTask,
+} from '@vanround/domain';
+
+import type { Content } from '../html';
+import { page, type PrintContext, type Printout } from '../page';
+import { facts, section, signatures, totals, withDetail } from '../parts';
+import { table, type Column } from '../table';
+import { cashTotals, nothing, repAndVan } from './reportParts';
+
+function taskOutcomes({ format, paper }: PrintContext, tasks: ReportedTask[]): Content {
+  if (tasks.length === 0) return nothing('No tasks were planned.');
+
+  const columns: Column<ReportedTask>[] = [
+    { heading: 'Task', cell: (task) => withDetail(task.title, task.customerName) },
+    {
+      heading: 'Outcome',
+      cell: (task) => withDetail(TASK_STATE_LABELS[task.state], describeReason(task)),
+    },
+    {
+      heading: 'Time',
+      isNumber: true,
+      isA4Only: true,
+      cell: (task) => task.finishedAt && format.time(task.finishedAt),
+    },
+  ];
+  return table(paper, columns, tasks);
+}
+
+function documentTotals({ format, paper }: PrintContext, documents: ReportedDocument[]): Content {
+  const groups = groupDocuments(documents);
+  if (groups.length === 0) return nothing('No documents were registered.');
+
+  const columns: Column<DocumentGroup>[] = [
+    { heading: 'Type', cell: (group) => DOCUMENT_TYPES[group.type].label },
+    {
+      heading: 'Payment',
+      cell: (group) => group.paymentMethod && PAYMENT_METHOD_LABELS[group.paymentMethod],
+    },
+    { heading: 'Count', isNumber: true, cell: (group) => format.number(group.count) },
+    {
+      heading: 'Gross',
+      isNumber: true,
+      cell: (group) => hasPrices(group) && format.money(group.totalGross),
+    },
+  ];
+  return [
+    table(paper, columns, groups),
+    totals([], ['Sales less returns', format.money(salesLessReturns(groups))]),
+  ];
+}
+
+function listed({ format, paper }: PrintContext, documents: ReportedDocument[]): Content {
+  const detailOf = ({ buyerName, rejectReason }: ReportedDocument) =>
+    [buyerName, rejectReason].filter(Boolean).join(' · ');
+  const columns: Column<ReportedDocument>[] = [
+    { heading: 'Document', cell: (document) => withDetail(document.number, detailOf(document)) },
+    {
+      heading: 'Gross',
+      isNumber: true,
+      cell: (document) => hasPrices(document) && format.money(document.totalGross),
+    },
+  ];
+  return documents.length > 0 ? table(paper, columns, documents) : nothing('None.');
+}
+
+export function dayPrintout(
+  context: PrintContext,
+  { day, tasks, documents, cash }: DayReport,
+): Printout {
+  const tally = tallyTasks(tasks);
+  const rejected = documents.filter((document) => !isStanding(document));
+
+  return page(context, {
+    title: 'Day report',
+    reference: context.format.fullDate(day),
+    body: [
+      facts([
+        ...repAndVan(context),
+        ['Tasks done', `${tally.done} of ${tally.all}`],
+        ['Not done', String(tally.notDone)],
+      ]),
+      section('Tasks', taskOutcomes(context, tasks)),
+      section('Documents', documentTotals(context, documents)),
+      rejected.length > 0 && section('Rejected, and not counted', listed(context, rejected)),
+      section(
+        'Receipts not yet fiscalised',
+        listed(context, documents.filter(awaitsFiscalisation)),
+      ),
+      section('Cash', cashTotals(context.format, cash)),
+      signatures('Rep', 'Checked by'),
+    ],
+  });
+}
