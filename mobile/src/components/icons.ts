@@ -25,6 +25,7 @@ import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import FileChartColumn from 'lucide-react-native/icons/file-chart-column';
 import FileClock from 'lucide-react-native/icons/file-clock';
 import FileText from 'lucide-react-native/icons/file-text';
 import Flashlight from 'lucide-react-native/icons/flashlight';
@@ -32,11 +33,13 @@ import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
+import KeyRound from 'lucide-react-native/icons/key-round';
 import Keyboard from 'lucide-react-native/icons/keyboard';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
+import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -49,6 +52,7 @@ import PackagePlus from 'lucide-react-native/icons/package-plus';
 import Percent from 'lucide-react-native/icons/percent';
 import Phone from 'lucide-react-native/icons/phone';
 import Plus from 'lucide-react-native/icons/plus';
+import Printer from 'lucide-react-native/icons/printer';
 import Receipt from 'lucide-react-native/icons/receipt';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -58,7 +62,9 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
+import Share2 from 'lucide-react-native/icons/share-2';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Stamp from 'lucide-react-native/icons/stamp';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
@@ -101,6 +107,7 @@ export const icons = {
   ellipsis: Ellipsis,
   eye: Eye,
   'eye-off': EyeOff,
+  'file-chart-column': FileChartColumn,
   'file-clock': FileClock,
   'file-text': FileText,
   flashlight: Flashlight,
@@ -108,11 +115,13 @@ export const icons = {
   'hand-coins': HandCoins,
   history: History,
   info: Info,
+  'key-round': KeyRound,
   keyboard: Keyboard,
   link: Link,
   'list-checks': ListChecks,
   'list-filter': ListFilter,
   'lock-keyhole': LockKeyhole,
+  'lock-keyhole-open': LockKeyholeOpen,
   'log-out': LogOut,
   mail: Mail,
   'map-pin': MapPin,
@@ -125,6 +134,7 @@ export const icons = {
   percent: Percent,
   phone: Phone,
   plus: Plus,
+  printer: Printer,
   receipt: Receipt,
   'receipt-text': ReceiptText,
   'refresh-cw': RefreshCw,
@@ -134,7 +144,9 @@ export const icons = {
   search: Search,
   'search-x': SearchX,
   settings: Settings,
+  'share-2': Share2,
   'shield-check': ShieldCheck,
+  stamp: Stamp,
   store: Store,
   tag: Tag,
   trash: Trash,

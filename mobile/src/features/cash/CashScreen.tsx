@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { BandAction } from '@/components/BandAction';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { Screen } from '@/components/Screen';
@@ -20,6 +21,13 @@ export function CashScreen() {
     <Screen
       title="Cash"
       subtitle={format.longDay(today)}
+      actions={
+        <BandAction
+          icon="printer"
+          label="Print a settlement list"
+          onPress={() => router.navigate('/reports/settlements')}
+        />
+      }
       band={figures && <CashBand onHand={figures.onHand} today={figures.today} />}
       footer={
         <ButtonRow>

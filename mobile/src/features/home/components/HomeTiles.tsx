@@ -10,13 +10,14 @@ const TILES = [
   { icon: 'file-text', label: 'Documents', route: '/documents' },
   { icon: 'package', label: 'Stock', route: '/stock' },
   { icon: 'wallet', label: 'Cash', route: '/cash' },
+  { icon: 'file-chart-column', label: 'Day report', route: '/reports/day' },
   { icon: 'refresh-cw', label: 'Sync', route: '/sync' },
   { icon: 'settings', label: 'Settings', route: '/settings' },
 ] as const;
 
-// Left to wrap by themselves, three to a line would leave the last tile alone.
+// Left to wrap by themselves, three to a line would leave the last line uneven.
 const WIDE_ROWS = [TILES.slice(0, 4), TILES.slice(4)];
-const NARROW_ROWS = [TILES.slice(0, 2), TILES.slice(2, 4), TILES.slice(4)];
+const NARROW_ROWS = [TILES.slice(0, 2), TILES.slice(2, 4), TILES.slice(4, 6), TILES.slice(6)];
 const WIDTH_FOR_FOUR = 360;
 
 export function HomeTiles({ unsent }: { unsent?: number }) {

@@ -1,0 +1,5 @@
+import { DayReportScreen } from '@/features/reports/DayReportScreen';
+
+export default function DayReportRoute() {
+  return <DayReportScreen />;
+}

@@ -1,0 +1,5 @@
+import { SettlementsScreen } from '@/features/reports/SettlementsScreen';
+
+export default function SettlementsRoute() {
+  return <SettlementsScreen />;
+}

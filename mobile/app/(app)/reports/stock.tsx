@@ -1,0 +1,5 @@
+import { StockReportScreen } from '@/features/reports/StockReportScreen';
+
+export default function StockReportRoute() {
+  return <StockReportScreen />;
+}

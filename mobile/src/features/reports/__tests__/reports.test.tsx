@@ -1,0 +1,95 @@
+import { aCustomer, aProduct, aTask, inVan, issue, startDay } from '@vanround/dev/testing';
+import { openApp, pickDate, previewedPage, tap, waitFor } from '@vanround/dev/testing/screens';
+
+import { markNotDone } from '@/data/tasks/markNotDone';
+
+/** Starting with 100.00, the rep has sold a coffee for 12.30 in cash to each of two customers. */
+async function sellTwoCoffees() {
+  const { phone } = await startDay({
+    cashOnHand: '100.00',
+    customers: [aCustomer({ id: 'deli', name: 'Deli' }), aCustomer({ id: 'kiosk', name: 'Kiosk' })],
+    products: [aProduct({ id: 'coffee' })],
+    stock: inVan({ coffee: '10' }),
+    tasks: [aTask({ id: 'visit', title: 'Check chiller' })],
+  });
+  await issue(phone, { customerId: 'deli', lines: { coffee: '1' } });
+  const receipt = await issue(phone, {
+    type: 'receipt',
+    customerId: 'kiosk',
+    lines: { coffee: '1' },
+  });
+  return { phone, receipt };
+}
+
+function expectPageToSay(words) {
+  return waitFor(async () => {
+    const text = (await previewedPage()).replace(/(<[^>]*>|\s)+/g, ' ');
+    expect(text).toContain(words);
+  });
+}
+
+describe('the settlement list', () => {
+  test('opens from Cash, for today and everyone', async () => {
+    await openApp((await sellTwoCoffees()).phone, '/cash');
+
+    await tap('Print a settlement list');
+
+    await expectPageToSay('Opening cash €100.00 In €24.60 Out €0.00 Closing cash €124.60');
+  });
+
+  test('can be for one customer', async () => {
+    await openApp((await sellTwoCoffees()).phone, '/reports/settlements');
+
+    await tap('Customer: Everyone');
+    await tap('Kiosk');
+
+    await expectPageToSay('Customer Kiosk Settlements 1');
+  });
+
+  test('can be for a range of days', async () => {
+    const { phone } = await sellTwoCoffees();
+    phone.clock.set('2027-01-09T09:00:00Z');
+    await openApp(phone, '/reports/settlements');
+
+    await tap('Days: Today');
+    await tap(/^From/);
+    await pickDate('2027-01-06');
+    await tap('Done');
+
+    await expectPageToSay('Settlements 2');
+  });
+});
+
+describe('the day report', () => {
+  test('opens from Home, with each task’s outcome and reason', async () => {
+    const { phone } = await sellTwoCoffees();
+    await markNotDone(phone.store, { taskId: 'visit', reason: 'Closed' });
+    await openApp(phone);
+
+    await tap('Day report');
+
+    await expectPageToSay('Check chiller Not done Closed');
+  });
+
+  test('totals the documents by type and payment', async () => {
+    await openApp((await sellTwoCoffees()).phone, '/reports/day');
+
+    await expectPageToSay('Invoice Cash 1 €12.30 Receipt Cash 1 €12.30 Sales less returns €24.60');
+  });
+
+  test('names the receipts not yet fiscalised', async () => {
+    const { phone, receipt } = await sellTwoCoffees();
+
+    await openApp(phone, '/reports/day');
+
+    await expectPageToSay(`Receipts not yet fiscalised Document Gross ${receipt.number}`);
+  });
+});
+
+test('the van stock report opens from Stock, with what the sales have left', async () => {
+  await openApp((await sellTwoCoffees()).phone, '/stock');
+
+  await tap('Print the van stock');
+
+  await expectPageToSay('8 pack €10.00 €80.00');
+});
