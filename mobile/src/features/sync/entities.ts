@@ -8,6 +8,7 @@ export const entities: Record<OutboxEntry['entity'], { icon: IconName; open(id: 
   task: { icon: 'list-checks', open: openTask },
   document: { icon: 'file-text', open: (id) => openDocument({ id }) },
   undoing: { icon: 'undo-2', open: (id) => openDocument({ id }) },
+  fiscalisation: { icon: 'stamp', open: (id) => openDocument({ id }) },
   cash: { icon: 'hand-coins', open: openCashEntry },
 };
 

@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES, hasPrices } from '@vanround/domain';
+import { awaitsFiscalisation, DOCUMENT_TYPES, hasPrices } from '@vanround/domain';
 import { memo } from 'react';
 
 import { Plate } from '@/components/Plate';
@@ -31,6 +31,7 @@ export const DocumentRow = memo(function DocumentRow({ document, title, subtitle
         <>
           {hasPrices(document) && <Text variant="amount">{sign + format.money(totalGross)}</Text>}
           <StateBadge state={state} sendError={sendError} />
+          {awaitsFiscalisation(document) && <Badge label="To fiscalise" tone="highlight" />}
         </>
       }
       onPress={() => openDocument(document)}

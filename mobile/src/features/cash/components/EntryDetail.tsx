@@ -1,6 +1,8 @@
 import { decimal, sum, toAmount } from '@vanround/domain';
+import { router } from 'expo-router';
 
 import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { Cluster } from '@/components/Cluster';
 import { Figure } from '@/components/Figure';
@@ -28,6 +30,13 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
   return (
     <ScrollScreen
       scrolledTitle={entry.number ?? undefined}
+      footer={
+        <Button
+          label="Print preview"
+          icon="printer"
+          onPress={() => router.navigate({ pathname: '/print/cash/[id]', params: { id } })}
+        />
+      }
       band={<EntryBand entry={entry} />}
       edgeCard={
         <Card>

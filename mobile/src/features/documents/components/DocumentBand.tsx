@@ -24,6 +24,7 @@ export function DocumentBand({ document }: { document: RegisteredDocument }) {
       <Cluster>
         <BandPill label={DOCUMENT_STATE_LABELS[state]} {...stateLooks[state]} />
         <BandPill label={`${format.relativeDay(issueDate, today)}, ${format.time(createdAt)}`} />
+        {document.fiscalised && <BandPill icon="stamp" label="Fiscalised" />}
         {document.stockUnverified && <BandPill icon="wifi-off" label="Stock unverified" />}
       </Cluster>
       {customerId && buyer ? (

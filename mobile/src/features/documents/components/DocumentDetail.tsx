@@ -1,6 +1,9 @@
-import { DOCUMENT_TYPES, hasPrices, isStanding } from '@vanround/domain';
+import { awaitsFiscalisation, DOCUMENT_TYPES, hasPrices, isStanding } from '@vanround/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { BandAction } from '@/components/BandAction';
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { ScrollScreen } from '@/components/ScrollScreen';
@@ -30,6 +33,10 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
   const { lines, stock } = DOCUMENT_TYPES[document.type];
   const asksForGoods = lines === 'moved' && stock === 'none' && isStanding(document);
 
+  function openPreview() {
+    router.navigate({ pathname: '/print/document/[id]', params: { id: document.id } });
+  }
+
   function returnGoods() {
     if (returnable.length > 1) setSheet('return');
     else void takeBack.run(document.id);
@@ -44,6 +51,7 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
     <>
       <ScrollScreen
         scrolledTitle={document.number}
+        actions={<BandAction icon="printer" label="Print preview" onPress={openPreview} />}
         band={<DocumentBand document={document} />}
         edgeCard={<KeyFigures document={document} />}
         footer={
@@ -67,6 +75,14 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
           <Rejection document={document} linked={linked} onUndone={() => setSheet('undone')} />
         )}
         {document.sendError ? <NotSentBanner id={document.id} reason={document.sendError} /> : null}
+        {awaitsFiscalisation(document) && (
+          <Banner
+            tone="waiting"
+            icon="stamp"
+            message="This receipt is still to be fiscalised"
+            onPress={openPreview}
+          />
+        )}
         <PackagingOffer sale={document} />
         <Lines document={document} onShowAll={() => setSheet('lines')} />
         {hasPrices(document) && <VatSummary document={document} />}

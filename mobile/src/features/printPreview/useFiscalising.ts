@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { fiscaliseReceipt, type FiscalOutcome } from '@/data/fiscal/fiscaliseReceipt';
+import { markNotPrinted, markPrinted } from '@/data/fiscal/records';
+import { useAction } from '@/hooks/useAction';
+import { useDevices } from '@/hooks/useDevices';
+import { useSettings } from '@/hooks/useSettings';
+import { useStore } from '@/hooks/useStore';
+
+/** What the rep said to a question that an earlier attempt raised. */
+type Answer = 'itPrinted' | 'itDidNotPrint' | 'fiscaliseTheCopy';
+
+export type Fiscalising = ReturnType<typeof useFiscalising>;
+
+export function useFiscalising(documentId: string) {
+  const store = useStore();
+  const printer = useDevices().fiscalPrinter;
+  const pairing = useSettings().fiscalPrinter;
+  const [outcome, setOutcome] = useState<FiscalOutcome | null>(null);
+
+  const attempt = useAction(async (answer?: Answer) => {
+    setOutcome(null);
+    if (answer === 'itPrinted') return markPrinted(store, documentId);
+    if (answer === 'itDidNotPrint') await markNotPrinted(store, documentId);
+
+    // A copy that has been to the printer once was agreed to then.
+    const evenIfCopy = answer !== undefined;
+    setOutcome(await fiscaliseReceipt(store, printer, { documentId, pairing, evenIfCopy }));
+  });
+
+  return {
+    outcome,
+    needsPairing: outcome?.kind === 'notPaired' && !pairing,
+    busy: attempt.busy,
+    start: () => attempt.run(),
+    answer: (answer: Answer) => attempt.run(answer),
+    answerLater: () => setOutcome(null),
+  };
+}
