@@ -1,4 +1,4 @@
-import { plusDays, type ErpCustomer } from '@vanround/domain';
+import { plusDays, type CalendarDate, type ErpCustomer } from '@vanround/domain';
 
 import { DEPOT, type DemoRep } from '../companies';
 import { CUSTOMER_ON_HOLD, CUSTOMERS } from '../customers';
@@ -27,11 +27,14 @@ const BASKETS: Record<string, string>[] = [
   { 'DEL-105': '2.14', 'DEL-102': '0.86', 'BAK-102': '5', 'PAN-106': '6', 'DRK-102': '2' },
 ];
 
-export function salesMadeAt(visits: PastVisit[]): PastDocument[] {
+export function salesMadeAt(visits: PastVisit[], today: CalendarDate): PastDocument[] {
   return visits.flatMap((visit, index) => {
     const customer = CUSTOMERS.find(({ id }) => id === visit.task.customerId);
     const deal = customer && dealAt(visit, customer);
-    return deal ? { ...deal, customer, at: visit.finishedAt, basket: inTurn(BASKETS, index) } : [];
+    const isOfToday = visit.task.dueDate === today;
+    return deal
+      ? { ...deal, customer, isOfToday, at: visit.finishedAt, basket: inTurn(BASKETS, index) }
+      : [];
   });
 }
 

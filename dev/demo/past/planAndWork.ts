@@ -33,7 +33,7 @@ export async function planAndWork({ apiUrl, office, rep, now, withTrade }: Optio
 
   if (withTrade) {
     const documents = writeUp(
-      [...salesMadeAt(visits), ...vanPaperwork(rep, now)],
+      [...salesMadeAt(visits, today), ...vanPaperwork(rep, now)],
       phone.seriesCode,
     );
     for (const document of documents) await phone.send('POST', '/documents', document);

@@ -27,6 +27,8 @@ export interface PastDocument {
   customer?: ErpCustomer;
   paymentMethod?: PaymentMethod;
   otherWarehouseId?: string;
+  /** Today's receipt is left for the rep to fiscalise. */
+  isOfToday?: boolean;
 }
 
 /** Prices and numbers the documents as a phone would have. */
@@ -56,7 +58,7 @@ function registered(document: PastDocument, number: string): SentDocument {
     otherWarehouseId,
     priceMode,
     paymentMethod,
-    fiscalised: isFiscal,
+    fiscalised: isFiscal && !document.isOfToday,
     createdAt: at.toISOString(),
     issueDate,
     dueDate: dueDateOf({ type, paymentMethod }, issueDate, customer?.paymentDays ?? 0),

@@ -118,6 +118,7 @@ test('Acceptance check 11: a registered invoice offers no way to delete it', asy
   await addCoffee(1);
 
   await tap('Register');
+  await tap('Details');
 
   await see('Copy to new draft');
   expect(screen.queryByRole('button', { name: /delete|more/i })).not.toBeOnTheScreen();
