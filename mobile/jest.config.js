@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Without this, jest-expo replaces fetch with a stub and no test reaches the backend.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
@@ -14,11 +16,17 @@ const uncompiled = [
 
 function compiledFor(platform) {
   return {
+    // Reading a global is slow in Jest's sandbox, and React and Drizzle read these all the time.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transform: {
       '\\.m?[jt]sx?$': [
         'babel-jest',
-        { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform } },
+        {
+          // With lazy imports, a test file loads only the screens that it opens.
+          presets: [['babel-preset-expo', { lazyImports: true }]],
+          caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform },
+        },
       ],
     },
     transformIgnorePatterns: [
@@ -48,6 +56,8 @@ function screensOn(platform) {
 
 module.exports = {
   projects: [engine, screensOn('android')],
+  // The default is one worker on two cores, which would idle whenever it waits for the backend.
+  maxWorkers: Math.min(availableParallelism(), 4),
   globalSetup: setUp('startBackend.mjs'),
   globalTeardown: setUp('stopBackend.mjs'),
   // The first screen test of a run also compiles the app.

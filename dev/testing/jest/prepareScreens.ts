@@ -1,4 +1,10 @@
+import { beforeEach } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
 
 // Screens wait for a real backend, on machines that may be busy.
 configure({ asyncUtilTimeout: 15_000 });
+
+// In development React takes a stack trace for every element, and Jest makes each 100 frames deep.
+beforeEach(() => {
+  Error.stackTraceLimit = 10;
+});
