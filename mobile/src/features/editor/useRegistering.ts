@@ -23,9 +23,11 @@ export function useRegistering({ id, type }: Draft) {
     const outcome = await registerDraft(store, id, sync.refreshStock);
     if (!outcome.ok) return setRefusal(outcome);
 
-    show(`${DOCUMENT_TYPES[type].label} registered`);
+    const { label, money } = DOCUMENT_TYPES[type];
+    const pathname = money === 'none' ? '/documents/[id]' : '/print/document/[id]';
+    show(`${label} registered`);
     // The session may have ended while the stock was being checked.
-    if (navigation.isFocused()) router.replace({ pathname: '/documents/[id]', params: { id } });
+    if (navigation.isFocused()) router.replace({ pathname, params: { id } });
   });
 
   return { register: run, busy, refusal, dismissRefusal: () => setRefusal(null) };

@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { BandAction } from '@/components/BandAction';
 import { Button } from '@/components/Button';
 import { readDocument } from '@/data/documents/reads';
+import { goesOnDocument } from '@/data/drafts/counting';
 import { readDraft } from '@/data/drafts/readDraft';
 import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
@@ -40,7 +41,7 @@ export function DocumentPreviewScreen({ id }: { id: string }) {
         printoutOf={(context, shown) =>
           'number' in shown
             ? documentPrintout(context, shown)
-            : draftPrintout(context, shown, today)
+            : draftPrintout(context, { ...shown, lines: shown.lines.filter(goesOnDocument) }, today)
         }
         mainAction={
           registered &&

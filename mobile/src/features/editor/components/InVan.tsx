@@ -1,4 +1,4 @@
-import { decimal, DOCUMENT_TYPES, type DocumentType } from '@vanround/domain';
+import { decimal, DOCUMENT_TYPES, uncountedQuantity, type DocumentType } from '@vanround/domain';
 
 import { Text } from '@/components/Text';
 import type { PricedLine } from '@/data/drafts/types';
@@ -9,7 +9,7 @@ import { vanStock } from '../lineCaptions';
 /** The van's stock of a line's product, as a warning when the line takes more than that. */
 export function InVan({ line, type }: { line: PricedLine; type: DocumentType }) {
   const stock = vanStock(line.inVan, line, useFormat());
-  const isShort = DOCUMENT_TYPES[type].stock === 'down' && decimal(line.qty).gt(line.inVan);
+  const isShort = DOCUMENT_TYPES[type].stock === 'down' && uncountedQuantity(line).gt(line.inVan);
 
   if (isShort)
     return (

@@ -1,6 +1,8 @@
 import { DOCUMENT_TYPES, isCount, isStockRelated } from '@vanround/domain';
+import { router } from 'expo-router';
 
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
+import { goesOnDocument } from '@/data/drafts/counting';
 import { readStockRefreshedAt } from '@/data/stock/reads';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
@@ -24,6 +26,14 @@ export function DraftMenu({ draft, onNote, onDelete, onClose }: Props) {
     { icon: 'notebook-pen', label: draft.note ? 'Change the note' : 'Add a note', onPress: onNote },
     { icon: 'trash', label: 'Delete draft', destructive: true, onPress: onDelete },
   ];
+  if (draft.lines.some(goesOnDocument)) {
+    items.unshift({
+      icon: 'printer',
+      label: 'Print preview',
+      onPress: () =>
+        router.navigate({ pathname: '/print/document/[id]', params: { id: draft.id } }),
+    });
+  }
   if (isCount(draft)) {
     items.unshift({ icon: 'truck', label: 'Count the whole van', onPress: wholeVan.run });
   }

@@ -1,4 +1,3 @@
-import { isStanding } from '@vanround/domain';
 import { router } from 'expo-router';
 
 import { BottomSheet } from '@/components/BottomSheet';
@@ -7,7 +6,7 @@ import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Text } from '@/components/Text';
-import { searchDocuments } from '@/data/documents/lists';
+import { readOpenRequirements } from '@/data/documents/lists';
 import { startGoodsReceipt } from '@/data/drafts/startGoodsReceipt';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
@@ -21,10 +20,8 @@ const LATEST = 10;
 export function RequirementSheet({ onClose }: { onClose: () => void }) {
   const store = useStore();
   const format = useFormat();
-  const read = useRead(['latestRequirements'], (db) =>
-    searchDocuments(db, { type: 'requirement', limit: LATEST }),
-  );
-  const requirements = read.data?.filter(isStanding) ?? [];
+  const read = useRead(['openRequirements'], (db) => readOpenRequirements(db, LATEST));
+  const requirements = read.data ?? [];
 
   // The filled draft takes the place of the empty one, which is deleted as its screen goes.
   const start = useAction(async (requirementId: string) => {
@@ -53,7 +50,9 @@ export function RequirementSheet({ onClose }: { onClose: () => void }) {
         </RowGroup>
       ) : (
         <WhenRead read={read} subject="The requirements">
-          <Text tone="second">You have made no requirements. Add or scan the goods instead.</Text>
+          <Text tone="second">
+            No requirement is waiting for its goods. Add or scan the goods instead.
+          </Text>
         </WhenRead>
       )}
     </BottomSheet>
