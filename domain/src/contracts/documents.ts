@@ -64,6 +64,11 @@ const lineDetails = z.object({
   rebatePct: percentField,
   promotionName: textField(200).nullable(),
   isFree: z.boolean().describe("A promotion's free goods"),
+  countedQty: quantityField
+    .nullish()
+    .describe(
+      'On the copy of a rejected document, the part that a later count has already put right',
+    ),
   expectedQty: signedQuantityField.nullable().describe('On a count, what the van should have held'),
   correctsLineId: uuidField.nullable().describe('On a return, the line of the sale'),
 });
@@ -106,7 +111,16 @@ const documentDetails = z.object({
   replacesDocumentId: uuidField.nullable().describe('The rejected document that this is a copy of'),
   creditedBefore: amountField
     .nullish()
-    .describe('On such a copy, what returns from the rejected sale have taken off the debt'),
+    .describe(
+      'On such a copy, what returns and payments on the rejected sale have taken off the debt',
+    ),
+  sourceDocumentIds: z
+    .array(uuidField)
+    .max(DOCUMENT_LIMITS.lines)
+    .nullish()
+    .describe(
+      'The requirement that a goods receipt loads, or the sales that a packaging note covers',
+    ),
   stockUnverified: z.boolean(),
   approvals: z.array(approvalSchema).max(DOCUMENT_LIMITS.lines + 1),
 });

@@ -1,10 +1,14 @@
 import type { DocumentLine } from '../contracts';
 import { groupBy } from '../lists';
 import { sum, toQuantity, type Decimal } from '../money';
+import { uncountedQuantity } from './counts';
 
-type WantedLine = Pick<DocumentLine, 'productId' | 'name' | 'unit' | 'weighted' | 'qty'>;
+type WantedLine = Pick<
+  DocumentLine,
+  'productId' | 'name' | 'unit' | 'weighted' | 'qty' | 'countedQty'
+>;
 
-export interface Shortage extends Omit<WantedLine, 'qty'> {
+export interface Shortage extends Omit<WantedLine, 'qty' | 'countedQty'> {
   wanted: Decimal;
   available: Decimal;
   short: Decimal;
@@ -17,9 +21,9 @@ export function findShortages(
 ): Shortage[] {
   const shortages: Shortage[] = [];
   for (const [productId, group] of groupBy(lines, (line) => line.productId)) {
-    const wanted = sum(group.map((line) => line.qty));
+    const wanted = sum(group.map(uncountedQuantity));
     const available = stock.get(productId) ?? '0';
-    if (wanted.lte(available)) continue;
+    if (wanted.eq(0) || wanted.lte(available)) continue;
 
     const [{ name, unit, weighted }] = group;
     shortages.push({

@@ -1,5 +1,5 @@
 import type { CashEntry, DocumentLine, OpenItem, RegisteredDocument } from '../contracts';
-import { DOCUMENT_TYPES } from '../documents';
+import { DOCUMENT_TYPES, uncountedQuantity } from '../documents';
 import { groupBy } from '../lists';
 import { decimal, sum, type Decimal, type Exact } from '../money';
 
@@ -41,7 +41,7 @@ type MovingDocument = Pick<
   | 'dueDate'
   | 'correctsDocumentId'
   | 'creditedBefore'
-> & { lines: readonly Pick<DocumentLine, 'productId' | 'qty'>[] };
+> & { lines: readonly Pick<DocumentLine, 'productId' | 'qty' | 'countedQty'>[] };
 
 /** What a document does to the figures, on the phone and on the server: one movement a figure. */
 export function movementsOf(document: MovingDocument, userId: string): Movement[] {
@@ -60,10 +60,11 @@ function goodsMovements({ type, warehouseId, customerId, lines }: MovingDocument
     const qty = sum(group.map((line) => line.qty));
     if (stock === 'set') return [{ ...move('stock', warehouseId, productId, qty), isCount: true }];
 
-    const intoVan = stock === 'down' ? qty.neg() : qty;
+    const sign = stock === 'down' ? -1 : 1;
+    const intoVan = sum(group.map(uncountedQuantity)).times(sign);
     const ofVan = move('stock', warehouseId, productId, intoVan);
     if (kind !== 'packaging' || customerId === null) return [ofVan];
-    return [ofVan, move('packaging', customerId, productId, intoVan.neg())];
+    return [ofVan, move('packaging', customerId, productId, qty.times(-sign))];
   });
 }
 

@@ -2,6 +2,7 @@ import { and, eq, not, sql } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 
 import { isFailedItemOf } from '@/data/outbox/reads';
+import { isOneOf } from '@/db/bulk';
 
 import { documents } from './tables';
 
@@ -18,3 +19,11 @@ export const isUnsettledRejection = and(
 
 /** Joins a document to its outbox item, if that waits for the rep's Retry. */
 export const isItsFailedItem = isFailedItemOf('document', documents.id);
+
+/** A goods receipt that loads one of these requirements, or a packaging note for one of these sales. */
+export function isMadeFrom(ids: readonly string[]) {
+  return sql`${documents.id} in (
+    select made.id from ${documents} made, json_each(made.sourceDocumentIds) source
+    where made.sourceDocumentIds is not null and ${isOneOf(sql`source.value`, ids)}
+  )`;
+}

@@ -1,11 +1,17 @@
-import type { CalendarDate, DocumentType, RegisteredDocument } from '@vanround/domain';
+import {
+  idsOf,
+  isStanding,
+  type CalendarDate,
+  type DocumentType,
+  type RegisteredDocument,
+} from '@vanround/domain';
 import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
 
 import { outbox } from '@/data/outbox/tables';
 import type { Db } from '@/db/database';
 import { containsWords } from '@/db/search';
 
-import { isItsFailedItem, isUnsettledRejection } from './conditions';
+import { isItsFailedItem, isMadeFrom, isUnsettledRejection } from './conditions';
 import { documents } from './tables';
 
 type State = RegisteredDocument['state'];
@@ -76,13 +82,28 @@ export async function countDocumentsByState(
   return counts;
 }
 
-/** The returns made from a document, and the copy that replaced it. */
+/** What was made from a document: returns, packaging notes, goods receipts, or its replacement. */
 export async function readLinkedDocuments(db: Db, id: string): Promise<DocumentSummary[]> {
-  const isLinked = or(eq(documents.correctsDocumentId, id), eq(documents.replacesDocumentId, id));
+  const isLinked = or(
+    eq(documents.correctsDocumentId, id),
+    eq(documents.replacesDocumentId, id),
+    isMadeFrom([id]),
+  );
   return selectNewestFirst(db, isLinked);
 }
 
 /** Goods and money changed hands for these, but they count in no figure. */
 export async function readUnsettledRejections(db: Db): Promise<DocumentSummary[]> {
   return selectNewestFirst(db, isUnsettledRejection);
+}
+
+/** Of the latest requirements, those that no goods receipt has loaded yet. */
+export async function readOpenRequirements(db: Db, limit: number): Promise<DocumentSummary[]> {
+  const latest = (await searchDocuments(db, { type: 'requirement', limit })).filter(isStanding);
+  const receipts = await db
+    .select({ state: documents.state, sources: documents.sourceDocumentIds })
+    .from(documents)
+    .where(isMadeFrom(idsOf(latest)));
+  const loaded = receipts.filter(isStanding).flatMap(({ sources }) => sources ?? []);
+  return latest.filter(({ id }) => !loaded.includes(id));
 }

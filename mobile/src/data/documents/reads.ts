@@ -3,6 +3,7 @@ import {
   DOCUMENT_TYPE_NAMES,
   DOCUMENT_TYPES,
   groupBy,
+  idsOf,
   isStanding,
   originsOf,
   quantityLeft,
@@ -38,17 +39,25 @@ export async function readDocument(db: Db, id: string): Promise<StoredDocument |
   return document ?? null;
 }
 
+/** The rejected document that this one replaces, then the one that that replaced, and so on. */
+export async function readReplacedBy(
+  db: Db,
+  { replacesDocumentId }: Pick<RegisteredDocument, 'replacesDocumentId'>,
+): Promise<StoredDocument[]> {
+  const original = replacesDocumentId && (await readDocument(db, replacesDocumentId));
+  return original ? [original, ...(await readReplacedBy(db, original))] : [];
+}
+
 /** The returns that stand against a sale, and against any rejected sale that it replaced. */
 export async function readReturnsFrom(
   db: Db,
   sale: Pick<RegisteredDocument, 'id' | 'replacesDocumentId'>,
 ): Promise<RegisteredDocument[]> {
-  const own = await db
+  const saleIds = idsOf([sale, ...(await readReplacedBy(db, sale))]);
+  return db
     .select()
     .from(documents)
-    .where(and(eq(documents.correctsDocumentId, sale.id), stands));
-  const replaced = sale.replacesDocumentId && (await readDocument(db, sale.replacesDocumentId));
-  return replaced ? [...(await readReturnsFrom(db, replaced)), ...own] : own;
+    .where(and(isOneOf(documents.correctsDocumentId, saleIds), stands));
 }
 
 /** The document itself or, if it was rejected and copied, the last copy that took its place. */

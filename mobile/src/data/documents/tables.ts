@@ -7,6 +7,7 @@ import type {
   PriceMode,
   RegisteredDocument,
 } from '@vanround/domain';
+import { isNotNull } from 'drizzle-orm';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /** Registered documents. Each holds its own copy of the buyer and the lines, which never change. */
@@ -35,6 +36,7 @@ export const documents = sqliteTable(
     correctsDocumentId: text(),
     correctsNumber: text(),
     replacesDocumentId: text(),
+    sourceDocumentIds: text({ mode: 'json' }).$type<string[]>(),
     creditedBefore: text(),
     totalNet: text().notNull(),
     totalVat: text().notNull(),
@@ -71,6 +73,9 @@ export const documents = sqliteTable(
       table.state,
     ),
     index('documentsByCustomer').on(table.customerId, table.issueDate, table.createdAt),
+    index('documentsWithSources')
+      .on(table.sourceDocumentIds)
+      .where(isNotNull(table.sourceDocumentIds)),
     index('documentsBySale').on(table.correctsDocumentId),
     index('documentsByReplaced').on(table.replacesDocumentId),
   ],

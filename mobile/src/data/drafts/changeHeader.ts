@@ -46,7 +46,7 @@ export function chooseBuyer(store: Store, draftId: string, choice: BuyerChoice):
     const isSameCustomer = party.customerId === header.customerId;
     await tx
       .update(drafts)
-      .set({ ...party, approvals: isSameCustomer ? header.approvals : [] })
+      .set(isSameCustomer ? party : { ...party, approvals: [], sourceDocumentIds: null })
       .where(eq(drafts.id, draftId));
     if (!isSameCustomer) await releaseKeptPrices(tx, header, () => true, store.clock.now());
   });

@@ -102,7 +102,7 @@ async function draftReplacement(tx: Db, store: Store, rejected: RegisteredDocume
   const [begun] = await tx.select().from(drafts).where(eq(drafts.replacesDocumentId, rejected.id));
   if (begun) return begun.id;
 
-  const { id: replacesDocumentId, buyer, note, deliveryDate } = rejected;
+  const { id: replacesDocumentId, buyer, note, deliveryDate, sourceDocumentIds } = rejected;
   // The prices are the same, but the balance and the cash may not be.
   const approvals = rejected.approvals.filter((approval) => approval.kind === 'margin');
   return insertCopy(tx, store, rejected, {
@@ -110,6 +110,7 @@ async function draftReplacement(tx: Db, store: Store, rejected: RegisteredDocume
     buyer,
     note,
     deliveryDate,
+    sourceDocumentIds,
     approvals,
   });
 }

@@ -1,17 +1,22 @@
 import {
   DOCUMENT_TYPES,
+  idsOf,
   isStanding,
   packagingNeededFor,
   type RegisteredDocument,
 } from '@vanround/domain';
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, isNull, or } from 'drizzle-orm';
 
-import { readDocument } from '@/data/documents/reads';
+import { isMadeFrom } from '@/data/documents/conditions';
+import { readDocument, readReplacedBy } from '@/data/documents/reads';
 import { documents } from '@/data/documents/tables';
 import { changeCell } from '@/data/packaging/changeSwap';
 import { readProducts } from '@/data/products/reads';
 import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
+
+import { findDraftMadeFrom, readHeader } from './stored';
+import { drafts } from './tables';
 
 export interface OfferedPackaging {
   packagingId: string;
@@ -19,20 +24,28 @@ export interface OfferedPackaging {
   qty: number;
 }
 
-/** The packaging that went out with a sale, until a note for that customer is registered. */
+/** A note made from the sale or its rejected original, or one that the rep wrote by hand afterwards. */
+async function hasItsNote(db: Db, sale: RegisteredDocument, customerId: string): Promise<boolean> {
+  const originals = await readReplacedBy(db, sale);
+  const soldAt = (originals.at(-1) ?? sale).createdAt;
+  const isByHandSince = and(isNull(documents.sourceDocumentIds), gte(documents.createdAt, soldAt));
+  const isItsNote = and(
+    eq(documents.customerId, customerId),
+    eq(documents.type, 'packagingOut'),
+    or(isMadeFrom(idsOf([sale, ...originals])), isByHandSince),
+  );
+  return (await db.$count(documents, isItsNote)) > 0;
+}
+
+/** The packaging that went out with a sale, until its note is registered. */
 export async function readPackagingOffer(
   db: Db,
   sale: RegisteredDocument,
 ): Promise<OfferedPackaging[]> {
-  const { customerId, type, lines, createdAt } = sale;
+  const { customerId, type, lines } = sale;
   if (!customerId || !isStanding(sale) || DOCUMENT_TYPES[type].money !== 'charge') return [];
 
-  const isLaterNote = and(
-    eq(documents.customerId, customerId),
-    eq(documents.type, 'packagingOut'),
-    gte(documents.createdAt, createdAt),
-  );
-  if ((await db.$count(documents, isLaterNote)) > 0) return [];
+  if (await hasItsNote(db, sale, customerId)) return [];
 
   const products = await readProducts(
     db,
@@ -47,18 +60,26 @@ export async function readPackagingOffer(
   });
 }
 
-/** Fills in the customer's packaging note from a sale. Returns the draft's id. */
+/** Adds a sale's packaging, once, to the customer's note. Returns the draft's id. */
 export function startPackagingNote(store: Store, saleId: string): Promise<string> {
   return store.write(async (tx) => {
     const sale = await readDocument(tx, saleId);
     if (!sale?.customerId) throw new Error('Packaging is issued to a listed customer');
 
-    let draftId: string | undefined;
+    let draftId = await findDraftMadeFrom(tx, idsOf([sale, ...(await readReplacedBy(tx, sale))]));
+    if (draftId) return draftId;
+
     for (const { packagingId, qty } of await readPackagingOffer(tx, sale)) {
       const cell = { customerId: sale.customerId, side: 'packagingOut', packagingId } as const;
-      draftId = await changeCell(tx, store, cell, (entered) => entered || qty);
+      draftId = await changeCell(tx, store, cell, (entered) => entered + qty);
     }
     if (!draftId) throw new Error('This sale has no packaging left to issue');
+
+    const covered = (await readHeader(tx, draftId)).sourceDocumentIds ?? [];
+    await tx
+      .update(drafts)
+      .set({ sourceDocumentIds: [...covered, saleId] })
+      .where(eq(drafts.id, draftId));
     return draftId;
   });
 }

@@ -4,6 +4,7 @@ import { readVanStock } from '@/data/stock/reads';
 import type { Db } from '@/db/database';
 
 import { priceDraft } from './priceDraft';
+import { withCountedGoods } from './replacing';
 import { findHeader, readParty, readStoredLines } from './stored';
 import type { DraftHeader } from './tables';
 import type { Draft } from './types';
@@ -61,6 +62,7 @@ export function readDraft(db: Db, draftId: string, today: CalendarDate): Promise
   return db.together(async (tx) => {
     const header = await findHeader(tx, draftId);
     if (!header) return null;
-    return hasPrices(header) ? priceDraft(tx, header, today) : readUnpricedDraft(tx, header, today);
+    const read = hasPrices(header) ? priceDraft : readUnpricedDraft;
+    return withCountedGoods(tx, await read(tx, header, today));
   });
 }

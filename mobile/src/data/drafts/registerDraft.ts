@@ -1,14 +1,9 @@
 import {
-  decimal,
   DOCUMENT_TYPES,
   documentSchema,
   dueDateOf,
   movementsOf,
   sentDocumentSchema,
-  smallerOf,
-  sum,
-  toAmount,
-  type Decimal,
   type CalendarDate,
   type RegisteredDocument,
 } from '@vanround/domain';
@@ -17,7 +12,7 @@ import type { z } from 'zod';
 import { readAccount } from '@/data/account/reads';
 import { readToday } from '@/data/account/today';
 import { saveDocuments } from '@/data/documents/documentSet';
-import { readDocument, readReturnsFrom } from '@/data/documents/reads';
+import { readDocument } from '@/data/documents/reads';
 import { takeNumber } from '@/data/numbers/takeNumber';
 import { enqueue } from '@/data/outbox/enqueue';
 import type { Store } from '@/data/store';
@@ -36,6 +31,7 @@ import {
   isWorthRefreshingStock,
   needsStockCheck,
 } from './registerChecks';
+import { readCreditedBefore } from './replacing';
 import type { Draft, RegisterRefusal } from './types';
 
 export type Registration = { ok: true; number: string } | RegisterRefusal;
@@ -69,18 +65,6 @@ function documentFrom(draft: Draft, occasion: Occasion, newId: () => string): Re
       correctsLineId: draft.correctsDocumentId && line.correctsLineId,
     })),
   };
-}
-
-/** On the copy of a rejected sale, what that customer's returns have already taken off the debt. */
-async function readCreditedBefore(tx: Db, draft: Draft): Promise<Decimal | null> {
-  const returns = draft.replacesDocumentId ? await readReturnsFrom(tx, draft) : [];
-  const credits = returns
-    .filter(
-      ({ paymentMethod, customerId }) =>
-        paymentMethod !== 'cash' && customerId === draft.customerId,
-    )
-    .map((credit) => credit.totalGross);
-  return credits.length > 0 ? toAmount(smallerOf(sum(credits), decimal(draft.totalGross))) : null;
 }
 
 function describeInvalid({ issues: [issue] }: z.ZodError): string {

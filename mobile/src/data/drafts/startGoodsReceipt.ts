@@ -3,10 +3,14 @@ import type { Store } from '@/data/store';
 
 import { sameQuantities } from './quotes';
 import { insertDraft } from './startDraft';
+import { findDraftMadeFrom } from './stored';
 
 /** Drafts the loading of what a requirement asked for. Returns the draft's id. */
 export function startGoodsReceipt(store: Store, requirementId: string): Promise<string> {
   return store.write(async (tx) => {
+    const begun = await findDraftMadeFrom(tx, [requirementId]);
+    if (begun) return begun;
+
     const requirement = await readDocument(tx, requirementId);
     if (!requirement) throw new Error('This document is no longer on the phone');
 
@@ -14,7 +18,12 @@ export function startGoodsReceipt(store: Store, requirementId: string): Promise<
     return insertDraft(
       tx,
       store,
-      { type: 'goodsReceipt', otherWarehouseId, note: `For requirement ${number}` },
+      {
+        type: 'goodsReceipt',
+        otherWarehouseId,
+        sourceDocumentIds: [requirementId],
+        note: `For requirement ${number}`,
+      },
       sameQuantities(lines),
     );
   });

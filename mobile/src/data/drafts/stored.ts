@@ -14,6 +14,15 @@ export async function findHeader(db: Db, draftId: string): Promise<DraftHeader |
   return header ?? null;
 }
 
+export async function findDraftMadeFrom(
+  db: Db,
+  documentIds: readonly string[],
+): Promise<string | undefined> {
+  const headers = await db.select().from(drafts);
+  return headers.find((header) => header.sourceDocumentIds?.some((id) => documentIds.includes(id)))
+    ?.id;
+}
+
 export async function readHeader(db: Db, draftId: string): Promise<DraftHeader> {
   const header = await findHeader(db, draftId);
   if (!header) throw new Error('This draft has been registered or deleted');

@@ -33,6 +33,7 @@ export const drafts = sqliteTable('drafts', {
   otherWarehouseId: text(),
   correctsDocumentId: text(),
   replacesDocumentId: text(),
+  sourceDocumentIds: text({ mode: 'json' }).$type<string[]>(),
   approvals: text({ mode: 'json' }).$type<Approval[]>().notNull().default([]),
   createdAt: text().notNull(),
 });

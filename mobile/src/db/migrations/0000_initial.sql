@@ -66,6 +66,7 @@ CREATE TABLE `documents` (
 	`correctsDocumentId` text,
 	`correctsNumber` text,
 	`replacesDocumentId` text,
+	`sourceDocumentIds` text,
 	`creditedBefore` text,
 	`totalNet` text NOT NULL,
 	`totalVat` text NOT NULL,
@@ -80,6 +81,7 @@ CREATE INDEX `documentsByDate` ON `documents` (`issueDate`,`createdAt`,`number`,
 CREATE INDEX `documentsByState` ON `documents` (`state`,`issueDate`,`createdAt`,`number`,`type`,`searchText`);--> statement-breakpoint
 CREATE INDEX `documentsByPayment` ON `documents` (`paymentMethod`,`issueDate`,`createdAt`,`type`,`state`);--> statement-breakpoint
 CREATE INDEX `documentsByCustomer` ON `documents` (`customerId`,`issueDate`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `documentsWithSources` ON `documents` (`sourceDocumentIds`) WHERE "documents"."sourceDocumentIds" is not null;--> statement-breakpoint
 CREATE INDEX `documentsBySale` ON `documents` (`correctsDocumentId`);--> statement-breakpoint
 CREATE INDEX `documentsByReplaced` ON `documents` (`replacesDocumentId`);--> statement-breakpoint
 CREATE TABLE `draftLines` (
@@ -109,6 +111,7 @@ CREATE TABLE `drafts` (
 	`otherWarehouseId` text,
 	`correctsDocumentId` text,
 	`replacesDocumentId` text,
+	`sourceDocumentIds` text,
 	`approvals` text DEFAULT '[]' NOT NULL,
 	`createdAt` text NOT NULL
 );

@@ -1,5 +1,7 @@
 import { draftOf, issue, register } from '@vanround/dev/testing';
 
+import { readLinkedDocuments, readOpenRequirements } from '@/data/documents/lists';
+
 import { startGoodsReceipt } from '../startGoodsReceipt';
 import { freeWithThreeCoffees, startSelling } from './shop';
 
@@ -38,6 +40,26 @@ describe('a requirement', () => {
     await issue(phone, { ...REQUIREMENT, otherWarehouseId: 'south' });
 
     expect(await issue(phone, REQUIREMENT)).toMatchObject({ otherWarehouseId: 'south' });
+  });
+
+  test('has one draft receipt, however often it is started', async () => {
+    const phone = await startWithDepots('depot');
+    const { id } = await issue(phone, REQUIREMENT);
+
+    const first = await startGoodsReceipt(phone.store, id);
+
+    expect(await startGoodsReceipt(phone.store, id)).toBe(first);
+  });
+
+  test('that has been received leads to its receipt, and is no longer offered', async () => {
+    const phone = await startWithDepots('depot');
+    const { id } = await issue(phone, REQUIREMENT);
+    const waiting = await issue(phone, REQUIREMENT);
+
+    const receipt = await issue(phone, await startGoodsReceipt(phone.store, id));
+
+    expect(await readLinkedDocuments(phone.db, id)).toMatchObject([{ id: receipt.id }]);
+    expect(await readOpenRequirements(phone.db, 10)).toMatchObject([{ id: waiting.id }]);
   });
 
   test('fills in a goods receipt', async () => {

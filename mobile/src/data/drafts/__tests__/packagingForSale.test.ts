@@ -1,8 +1,17 @@
 import { aPackaging, draftOf, inVan, issue } from '@vanround/dev/testing';
 
 import { addProduct } from '../addProduct';
+import { copyToDraft } from '../copyToDraft';
 import { readPackagingOffer, startPackagingNote } from '../packagingForSale';
-import { COFFEE, coffees, freeWithThreeCoffees, priced, startSelling, TEA } from './shop';
+import {
+  COFFEE,
+  coffees,
+  freeWithThreeCoffees,
+  priced,
+  rejectAtOffice,
+  startSelling,
+  TEA,
+} from './shop';
 
 function startWithCoffeeInCrates(data = {}) {
   return startSelling({
@@ -46,6 +55,38 @@ test('the offer ends when the note is registered', async () => {
   await issue(phone, await startPackagingNote(phone.store, sale.id));
 
   expect(await readPackagingOffer(phone.db, sale)).toEqual([]);
+});
+
+test('the crates of two sales add up on one note', async () => {
+  const { phone } = await startWithCoffeeInCrates();
+  await startPackagingNote(phone.store, (await issue(phone, coffees('3'))).id);
+
+  const id = await startPackagingNote(phone.store, (await issue(phone, coffees('2'))).id);
+
+  expect((await priced(phone, id)).lines).toMatchObject([{ qty: '5' }]);
+});
+
+test('the note for one sale leaves the offer on another', async () => {
+  const { phone } = await startWithCoffeeInCrates();
+  const first = await issue(phone, coffees('3'));
+  const second = await issue(phone, coffees('2'));
+
+  await issue(phone, await startPackagingNote(phone.store, second.id));
+
+  expect(await readPackagingOffer(phone.db, first)).toMatchObject([{ qty: 3 }]);
+});
+
+test('the copy of a rejected sale does not offer its crates again', async () => {
+  const day = await startWithCoffeeInCrates();
+  const { phone } = day;
+  const sale = await issue(phone, coffees('3'));
+  await issue(phone, await startPackagingNote(phone.store, sale.id));
+  await rejectAtOffice(day, sale);
+  phone.clock.advance(60_000);
+
+  const copy = await issue(phone, await copyToDraft(phone.store, sale.id));
+
+  expect(await readPackagingOffer(phone.db, copy)).toEqual([]);
 });
 
 test.each([

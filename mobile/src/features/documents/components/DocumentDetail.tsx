@@ -10,6 +10,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { copyToDraft } from '@/data/drafts/copyToDraft';
 import { startGoodsReceipt } from '@/data/drafts/startGoodsReceipt';
 import { startReturn } from '@/data/drafts/startReturn';
+import { openDocument } from '@/widgets/documents/openDocument';
 import { PackagingOffer } from '@/widgets/documents/PackagingOffer';
 import { useStartDocument } from '@/widgets/documents/useStartDocument';
 import { NotSentBanner } from '@/widgets/sync/NotSentBanner';
@@ -32,10 +33,11 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
   const closeSheet = () => setSheet(null);
   const { lines, stock } = DOCUMENT_TYPES[document.type];
   const asksForGoods = lines === 'moved' && stock === 'none' && isStanding(document);
-
   function openPreview() {
     router.navigate({ pathname: '/print/document/[id]', params: { id: document.id } });
   }
+
+  const loading = asksForGoods ? linked.find(isStanding) : undefined;
 
   function returnGoods() {
     if (returnable.length > 1) setSheet('return');
@@ -59,7 +61,7 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
             {returnable.length > 0 && (
               <Button label="Return goods" variant="secondary" grow={1} onPress={returnGoods} />
             )}
-            {asksForGoods && (
+            {asksForGoods && !loading && (
               <Button
                 label="Receive goods"
                 variant="secondary"
@@ -81,6 +83,14 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
             icon="stamp"
             message="This receipt is still to be fiscalised"
             onPress={openPreview}
+          />
+        )}
+        {loading && (
+          <Banner
+            tone="good"
+            icon="circle-check"
+            message={`Received in ${loading.number}`}
+            onPress={() => openDocument(loading)}
           />
         )}
         <PackagingOffer sale={document} />
