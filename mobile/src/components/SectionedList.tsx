@@ -60,7 +60,7 @@ export function SectionedList<Item>({
           {header}
         </View>
       }
-      ListEmptyComponent={<View style={styles.empty}>{empty}</View>}
+      ListEmptyComponent={empty ? <View style={styles.empty}>{empty}</View> : null}
       ListFooterComponent={
         <>
           {footer ? <View style={styles.block}>{footer}</View> : null}
