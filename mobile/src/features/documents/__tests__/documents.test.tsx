@@ -9,8 +9,6 @@ import {
 } from '@vanround/dev/testing';
 import { openApp, pressBack, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
 
-import { startGoodsReceipt } from '@/data/drafts/startGoodsReceipt';
-
 const SALE = { customerId: 'larder', paymentMethod: 'cash', lines: { coffee: '2', bread: '1' } };
 const ORDER = { type: 'order', customerId: 'deli', lines: { coffee: '1' } };
 
@@ -240,15 +238,4 @@ describe('a sale that the office rejects', () => {
     await see('Good morning');
     await seeNo(/rejected/);
   });
-});
-
-test('a requirement that has been received says where, and cannot be received again', async () => {
-  const { phone } = await startSelling();
-  const requirement = await issue(phone, { type: 'requirement', lines: { coffee: '24' } });
-  const receipt = await issue(phone, await startGoodsReceipt(phone.store, requirement.id));
-
-  await openApp(phone, `/documents/${requirement.id}`);
-
-  await see(`Received in ${receipt.number}`);
-  await seeNo('Receive goods');
 });

@@ -1,6 +1,8 @@
 import { aPackaging, draftOf, issue } from '@vanround/dev/testing';
 import { openApp, screen, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
 
+import { startGoodsReceipt } from '@/data/drafts/startGoodsReceipt';
+
 import { readVanStock } from '@/data/stock/reads';
 
 import { ItemRow } from '../components/ItemRow';
@@ -145,4 +147,15 @@ describe('moving goods', () => {
 
     expect(await screen.findByLabelText('Quantity of Tea: 24')).toBeVisible();
   });
+});
+
+test('a requirement that has been received says where, and cannot be received again', async () => {
+  const { phone } = await openShop();
+  const requirement = await issue(phone, { type: 'requirement', lines: { coffee: '24' } });
+  const receipt = await issue(phone, await startGoodsReceipt(phone.store, requirement.id));
+
+  await openApp(phone, `/documents/${requirement.id}`);
+
+  await see(`Received in ${receipt.number}`);
+  await seeNo('Receive goods');
 });
