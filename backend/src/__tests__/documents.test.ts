@@ -36,6 +36,15 @@ describe('the documents set', () => {
     expect((await (await signIn('anna')).pull('documents')).items).toMatchObject([body]);
   });
 
+  test("keeps a document's links, and what a count has absorbed of a line", async () => {
+    const { register, phone } = await openVan();
+    const sourceDocumentIds = [randomUUID()];
+    await register({ sourceDocumentIds, line: { countedQty: '4' } });
+    expect((await phone.pull('documents')).items).toMatchObject([
+      { sourceDocumentIds, lines: [{ countedQty: '4' }] },
+    ]);
+  });
+
   test("holds nothing of another rep's", async () => {
     const { register, signIn } = await openVan();
     await register();

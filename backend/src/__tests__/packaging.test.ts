@@ -18,7 +18,7 @@ async function vanWithCrates() {
 
 test('packagings are pulled as they were pushed', async () => {
   const { phone } = await vanWithCrates();
-  expect((await phone.pull('packagings')).items).toEqual([crate]);
+  expect((await phone.pull('packagings')).items).toEqual([{ ...crate, withdrawn: false }]);
 });
 
 test('issuing and accepting move crates between the van and the customer, and no money', async () => {
@@ -52,4 +52,21 @@ test('a product and a packaging cannot share an id', async () => {
   const { office } = await vanWithCrates();
   expect((await office.tryPush('products', aProduct({ id: 'crate' }))).status).toBe(422);
   expect((await office.tryPush('packagings', { ...crate, id: 'cola' })).status).toBe(422);
+});
+
+test.each([
+  ['products', 'cola'],
+  ['packagings', 'crate'],
+])('deleted %s still in the van reach a new phone as withdrawn', async (set, id) => {
+  const { office, phone } = await vanWithCrates();
+  await office.delete(set, id);
+  expect((await phone.pull(set)).items).toMatchObject([{ id, withdrawn: true }]);
+});
+
+test('a deleted product that the van never held is only a deletion', async () => {
+  const { office, signIn } = await vanWithCrates();
+  const ben = await signIn('ben');
+  await ben.pull('products');
+  await office.delete('products', 'cola');
+  expect(await ben.pull('products')).toMatchObject({ items: [], deleted: ['cola'] });
 });

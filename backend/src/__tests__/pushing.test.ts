@@ -1,4 +1,4 @@
-import { customerSchema, planSchema, productSchema, taskSchema } from '@vanround/domain';
+import { customerSchema, planSchema, pulledProductSchema, taskSchema } from '@vanround/domain';
 import { describe, expect, test } from 'vitest';
 
 import { startBackend } from './support/backend';
@@ -19,7 +19,7 @@ const threeColas = {
 
 test.each([
   ['customers', aCustomer(), customerSchema, { address: '', creditLimit: '0.00', routeDay: null }],
-  ['products', aProduct(), productSchema, { sku: 'cola', costPrice: '0.00', barcodes: [] }],
+  ['products', aProduct(), pulledProductSchema, { sku: 'cola', costPrice: '0.00', barcodes: [] }],
   ['plans', aPlan(), planSchema, { note: '', endDate: aPlan().startDate }],
   ['tasks', aTask(), taskSchema, { state: 'open', checklist: [], notes: '' }],
 ])('new %s get a default for each field left out', async (set, item, schema, defaults) => {

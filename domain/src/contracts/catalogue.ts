@@ -42,6 +42,10 @@ export const packagingSchema = z.object({
 });
 export type Packaging = z.infer<typeof packagingSchema>;
 
+const withdrawn = z.boolean().describe('The office has deleted it, but some may still be held');
+export const pulledProductSchema = productSchema.extend({ withdrawn });
+export const pulledPackagingSchema = packagingSchema.extend({ withdrawn });
+
 export const rebateRuleSchema = z.object({
   id: idField,
   rebateGroupId: idField,

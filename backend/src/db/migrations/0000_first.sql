@@ -99,6 +99,7 @@ CREATE TABLE "documents" (
 	"correctsNumber" text,
 	"replacesDocumentId" text,
 	"creditedBefore" numeric(24, 2),
+	"sourceDocumentIds" json,
 	"fiscalised" boolean NOT NULL,
 	"stockUnverified" boolean NOT NULL,
 	"approvals" json NOT NULL,

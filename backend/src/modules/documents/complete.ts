@@ -39,6 +39,7 @@ export function completeDocument(
     correctsNumber: original?.userId === rep.user.id ? original.number : null,
     replacesDocumentId: null,
     creditedBefore: null,
+    sourceDocumentIds: null,
     stockUnverified: false,
     approvals: [],
     ...sent,

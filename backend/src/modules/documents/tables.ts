@@ -29,6 +29,7 @@ export const documents = pgTable(
     correctsNumber: text(),
     replacesDocumentId: text(),
     creditedBefore: amount(),
+    sourceDocumentIds: json().$type<string[]>(),
     fiscalised: boolean().notNull(),
     stockUnverified: boolean().notNull(),
     approvals: json().$type<RegisteredDocument['approvals']>().notNull(),

@@ -1,5 +1,5 @@
 import { distinct, type Decimal, type FigureKey, type Movement } from '@vanround/domain';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { Scope, Write } from '../companies/company';
@@ -15,6 +15,15 @@ export type FigureName = FigureKey['figure'];
 
 export function isFigureOf({ companyId }: Scope, figure: FigureName, ownerId: string): SQL {
   return sql`${and(eq(figures.companyId, companyId), eq(figures.figure, figure), eq(figures.ownerId, ownerId))}`;
+}
+
+/** Whether any of the figures that meet the condition is kept for this item. */
+export function hasFigure({ db, companyId }: Scope, itemId: Column, condition: SQL): SQL {
+  const itemIds = db
+    .select({ id: figures.itemId })
+    .from(figures)
+    .where(and(eq(figures.companyId, companyId), condition));
+  return inArray(itemId, itemIds);
 }
 
 export function ownersOf(keys: readonly FigureKey[], names: readonly FigureName[]): string[] {

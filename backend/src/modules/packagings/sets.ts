@@ -1,6 +1,9 @@
-import { erpPackagingSchema, packagingSchema, type ErpPackaging } from '@vanround/domain';
+import { erpPackagingSchema, pulledPackagingSchema, type ErpPackaging } from '@vanround/domain';
 
+import { isAnyOf } from '../../db/sql';
 import { storeBatch, type PushedSet } from '../erp/batches';
+import { figures } from '../figures/tables';
+import { hasFigure } from '../figures/values';
 import { products } from '../products/tables';
 import { refuseSharedIds } from '../stock/sharedIds';
 import { everyRep, type PulledSet } from '../sync/pages';
@@ -8,8 +11,11 @@ import { packagings } from './tables';
 
 export const pulledPackagings: PulledSet = {
   table: packagings,
-  itemSchema: packagingSchema,
+  itemSchema: pulledPackagingSchema,
+  computedFields: () => ({ withdrawn: packagings.deleted }),
   isVisibleTo: everyRep,
+  isHeldBy: (rep) =>
+    hasFigure(rep.company, packagings.id, isAnyOf(figures.figure, ['stock', 'packaging'])),
 };
 
 export const pushedPackagings: PushedSet<ErpPackaging> = {

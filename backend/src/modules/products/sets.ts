@@ -1,17 +1,23 @@
-import { erpProductSchema, productSchema, type ErpProduct } from '@vanround/domain';
+import { erpProductSchema, pulledProductSchema, type ErpProduct } from '@vanround/domain';
 import { sql } from 'drizzle-orm';
 
 import { storeBatch, type PushedSet } from '../erp/batches';
+import { hasFigure } from '../figures/values';
 import { packagings } from '../packagings/tables';
+import { isStockOf } from '../stock/service';
 import { refuseSharedIds } from '../stock/sharedIds';
 import { everyRep, type PulledSet } from '../sync/pages';
 import { products } from './tables';
 
 export const pulledProducts: PulledSet = {
   table: products,
-  itemSchema: productSchema,
-  computedFields: () => ({ sku: sql`coalesce(${products.sku}, ${products.id})` }),
+  itemSchema: pulledProductSchema,
+  computedFields: () => ({
+    sku: sql`coalesce(${products.sku}, ${products.id})`,
+    withdrawn: products.deleted,
+  }),
   isVisibleTo: everyRep,
+  isHeldBy: (rep) => hasFigure(rep.company, products.id, isStockOf(rep)),
 };
 
 export const pushedProducts: PushedSet<ErpProduct> = {

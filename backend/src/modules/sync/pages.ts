@@ -17,6 +17,8 @@ export interface PulledSet {
   pageSize?: number;
   isVisibleTo(rep: Rep): SQL;
   wasVisibleTo?(rep: Rep): SQL;
+  /** A deleted row that the rep may still hold goods of is sent as an item as well. */
+  isHeldBy?(rep: Rep): SQL;
 }
 
 export function everyRep(): SQL {
@@ -38,17 +40,18 @@ export async function readPage(
   const { db, companyId } = rep.company;
   const { table, pageSize = PAGE_SIZE } = set;
   const isPresent = sql<boolean>`(not ${table.deleted} and ${set.isVisibleTo(rep)})`;
+  const isItem = sql<boolean>`${or(isPresent, set.isHeldBy?.(rep))}`;
   // A phone without a cursor holds no rows, so it needs no deletions.
   const isNews = cursor.since
     ? and(
         isPast(table, cursor.since, cursor.afterId),
         or(set.isVisibleTo(rep), set.wasVisibleTo?.(rep)),
       )
-    : isPresent;
+    : isItem;
   const changes = and(eq(table.companyId, companyId), isNews);
 
   const found = await db
-    .select({ id: table.id, stamp: table.stamp, isPresent, item: itemFields(rep, set) })
+    .select({ id: table.id, stamp: table.stamp, isPresent, isItem, item: itemFields(rep, set) })
     .from(table)
     .where(changes)
     .orderBy(table.stamp, table.id)
@@ -57,7 +60,7 @@ export async function readPage(
   const hasMore = found.length > rows.length;
 
   return {
-    items: rows.filter((row) => row.isPresent).map((row) => row.item),
+    items: rows.filter((row) => row.isItem).map((row) => row.item),
     deleted: rows.filter((row) => !row.isPresent).map((row) => row.id),
     next: nextCursor(rows.at(-1), hasMore, rep.clock),
     hasMore,
