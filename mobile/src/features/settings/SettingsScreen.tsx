@@ -9,18 +9,36 @@ import { Text } from '@/components/Text';
 import { readOutboxCounts } from '@/data/outbox/reads';
 import { useRead } from '@/hooks/useRead';
 import { countOf } from '@/utils/countOf';
+import { AdminPinSheet } from '@/widgets/AdminPinSheet';
 
 import { AccountSection } from './components/AccountSection';
+import { AdminSection } from './components/AdminSection';
+import { ChangePinSheet } from './components/ChangePinSheet';
+import { FiscalPrinterSheet } from './components/FiscalPrinterSheet';
+import { MarginSheet, PriceModeSheet } from './components/PricingSheets';
+import { PrinterSheet } from './components/PrinterSheet';
 import { SignOutSheet } from './components/SignOutSheet';
+import { useAdminGate } from './useAdminGate';
+
+const sheets = {
+  printer: PrinterSheet,
+  fiscalPrinter: FiscalPrinterSheet,
+  priceMode: PriceModeSheet,
+  margin: MarginSheet,
+  pin: ChangePinSheet,
+};
 
 export function SettingsScreen() {
   const unsent = useRead(['outboxCounts'], readOutboxCounts).data?.unsent;
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const gate = useAdminGate();
+  const Sheet = gate.opened && !gate.opened.needsPin && sheets[gate.opened.setting];
 
   return (
     <>
       <ScrollScreen title="Settings">
         <AccountSection />
+        <AdminSection isUnlocked={gate.isUnlocked} onOpen={gate.open} />
         {unsent ? (
           <Banner
             tone="waiting"
@@ -41,6 +59,16 @@ export function SettingsScreen() {
           Vanround {Constants.expoConfig?.version}
         </Text>
       </ScrollScreen>
+      {gate.opened?.needsPin && (
+        <AdminPinSheet
+          title="For administrators"
+          message="The office has the PIN for these settings."
+          confirmLabel="Unlock"
+          onApproved={gate.unlock}
+          onClose={gate.close}
+        />
+      )}
+      {Sheet && <Sheet onClose={gate.close} />}
       {isSigningOut && <SignOutSheet onClose={() => setIsSigningOut(false)} />}
     </>
   );

@@ -11,7 +11,9 @@ import { spacing } from '@/theme/metrics';
 export function PackagingHeld({ balance }: { balance: StoredCustomer['packagingBalance'] }) {
   const format = useFormat();
   const ids = Object.keys(balance);
-  const kinds = useRead(['packagingKinds', ids], (db) => readProducts(db, ids, null)).data;
+  const kinds = useRead(['packagingKinds', ids], (db) =>
+    readProducts(db, ids, null, { withWithdrawn: true }),
+  ).data;
 
   return (
     <View accessible style={styles.line}>
