@@ -103,6 +103,12 @@ export function isStockRelated({ type }: { type: DocumentType }): boolean {
   return stock !== 'none' || lines === 'moved';
 }
 
+/** What the office has withdrawn can be counted, moved and taken back, but not sold or issued. */
+export function takesWithdrawn({ type }: { type: DocumentType }): boolean {
+  const { stock, customer } = DOCUMENT_TYPES[type];
+  return stock === 'down' ? customer === 'none' : stock !== 'none';
+}
+
 export function documentNumber(prefix: string, seriesCode: string, counter: number): string {
   return `${prefix}/${seriesCode}/${String(counter).padStart(5, '0')}`;
 }

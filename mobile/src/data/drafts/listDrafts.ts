@@ -16,8 +16,7 @@ export interface DraftSummary {
 }
 
 const lineCount = sql<number>`(
-  select count(*) from ${draftLines}
-  where ${draftLines.draftId} = ${drafts.id} and ${draftLines.countState} is not 'uncounted'
+  select count(*) from ${draftLines} where ${draftLines.draftId} = ${drafts.id}
 )`;
 
 /** It has no lines, and no note that the rep would miss. */

@@ -3,6 +3,7 @@ import {
   minimumPrice,
   priceLines,
   quantityLeft,
+  takesWithdrawn,
   totalsOf,
   byId,
   type CalendarDate,
@@ -67,7 +68,12 @@ export async function priceDraft(db: Db, header: DraftHeader, today: CalendarDat
   const source = await readSource(db, header);
   const stored = await readStoredLines(db, header.id);
   const productIds = stored.map((line) => line.productId);
-  const products = await readQuotes(db, { productIds, customerId, today });
+  const products = await readQuotes(db, {
+    productIds,
+    customerId,
+    today,
+    withWithdrawn: takesWithdrawn(header),
+  });
 
   const chosen = stored.map((line) => ({
     origin: source?.origins.get(line.originLineId) ?? null,

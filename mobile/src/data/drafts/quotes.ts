@@ -3,6 +3,7 @@ import {
   giftProductId,
   groupBy,
   hasPrices,
+  takesWithdrawn,
   type CalendarDate,
   type DocumentLine,
 } from '@vanround/domain';
@@ -22,11 +23,12 @@ interface Enquiry {
   productIds: readonly string[];
   customerId: string | null;
   today: CalendarDate;
+  withWithdrawn?: boolean;
 }
 
-/** By product id. A product that the office has deleted has no entry. */
+/** By product id. A withdrawn product has no entry unless it is asked for. */
 export async function readQuotes(db: Db, enquiry: Enquiry): Promise<Map<string, QuotedProduct>> {
-  const products = await readProducts(db, enquiry.productIds, enquiry.customerId);
+  const products = await readProducts(db, enquiry.productIds, enquiry.customerId, enquiry);
   const { promotions: running, giftTerms } = await readPromotionsFor(db, enquiry);
   const byFirstProduct = groupBy(running, (promotion) => promotion.requiredItems[0]?.productId);
 
@@ -61,7 +63,12 @@ export async function readQuotesFor(
   now: Date,
 ): Promise<Map<string, Quote>> {
   const today = await readToday(db, now);
-  const quoted = await readQuotes(db, { productIds, customerId: document.customerId, today });
+  const quoted = await readQuotes(db, {
+    productIds,
+    customerId: document.customerId,
+    today,
+    withWithdrawn: takesWithdrawn(document),
+  });
   const kind = productKindOf(document);
 
   const quotes = new Map<string, Quote>();

@@ -30,6 +30,11 @@ export async function readMovements(
     .orderBy(sql`${movements.sequence} nulls last`);
 }
 
+export async function carriesCount(db: Db, sourceId: string): Promise<boolean> {
+  const isItsCount = and(eq(movements.sourceId, sourceId), eq(movements.isCount, true));
+  return (await db.$count(movements, isItsCount)) > 0;
+}
+
 export function addMovements(
   tx: Db,
   sourceId: string,

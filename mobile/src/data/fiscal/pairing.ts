@@ -1,4 +1,5 @@
 import { decimal, distinct, toQuantity, type Decimal } from '@vanround/domain';
+import { and, not } from 'drizzle-orm';
 import { z } from 'zod';
 
 import type { Db } from '@/db/database';
@@ -19,7 +20,7 @@ export async function readVatRates(db: Db): Promise<Decimal[]> {
   const rows = await db
     .selectDistinct({ rate: products.vatRate })
     .from(products)
-    .where(isOfKind('goods'));
+    .where(and(isOfKind('goods'), not(products.withdrawn)));
   return distinct(rows.map((row) => toQuantity(row.rate))).sort((a, b) => decimal(b).cmp(a));
 }
 

@@ -3,7 +3,7 @@ import { and, eq, gt } from 'drizzle-orm';
 import type { RefusedError } from '@/api/errors';
 import type { Db } from '@/db/database';
 
-import { cancelMovements, renumberMovements } from '../figures/movements';
+import { cancelMovements, carriesCount, renumberMovements } from '../figures/movements';
 import type { Store } from '../store';
 import { ENTITY_OUTCOMES } from './entityOutcomes';
 import { isAbout, readNextToSend } from './reads';
@@ -48,7 +48,8 @@ export function markRefused(store: Store, item: OutboxItem, refusal: RefusedErro
   const { rejected } = ENTITY_OUTCOMES[item.entity];
 
   return store.write(async (tx) => {
-    if (rejected && refusal.status === 422) {
+    // A count can't wait for a Retry: taken late, it would wipe out the sales made since.
+    if (rejected && (refusal.status === 422 || (await carriesCount(tx, item.id)))) {
       await tx.delete(outbox).where(isItem(item));
       await cancelMovements(tx, [item.id]);
       await rejected(tx, item.entityId, refusal.message);

@@ -43,6 +43,7 @@ export async function changeCell(
       .where(eq(draftLines.id, line.id));
   } else {
     const quotes = await readQuotesFor(tx, opening, [packagingId], store.clock.now());
+    if (quotes.size === 0) throw new Error('The office has withdrawn this packaging');
     const lines = [...quotes.values()].map((quote) => lineAtTodaysPrice(quote, String(qty)));
     await insertLines(tx, draftId, lines, store.newId);
   }

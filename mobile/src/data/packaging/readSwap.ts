@@ -1,17 +1,10 @@
-import {
-  DOCUMENT_LIMITS,
-  distinct,
-  type LineTerms,
-  type Decimal,
-  type PackagingSwap,
-} from '@vanround/domain';
+import { DOCUMENT_LIMITS, distinct, type Decimal, type PackagingSwap } from '@vanround/domain';
 import { and, desc, eq } from 'drizzle-orm';
 
 import { readCustomer } from '@/data/customers/reads';
 import { readStoredLines } from '@/data/drafts/stored';
 import { drafts, type StoredLine } from '@/data/drafts/tables';
-import { searchProducts } from '@/data/products/reads';
-import { readVanStock } from '@/data/stock/reads';
+import { readProducts, searchProducts, type OfferedProduct } from '@/data/products/reads';
 import type { Db } from '@/db/database';
 
 export type SwapSide = 'packagingOut' | 'packagingIn';
@@ -61,26 +54,17 @@ function quantityIn(lines: StoredLine[], packagingId: string): number {
   return Number(lines.find((line) => line.productId === packagingId)?.qty ?? 0);
 }
 
-/** A kind that the office has deleted stays in sight while it is on a draft. */
-async function readKinds(
-  db: Db,
-  drafted: StoredLine[],
-): Promise<{ terms: LineTerms; inVan: Decimal }[]> {
+/** A withdrawn kind stays in sight while the customer holds some, or it is on a draft. */
+async function readKinds(db: Db, idsInUse: string[]): Promise<OfferedProduct[]> {
   const listed = await searchProducts(db, {
     query: '',
     customerId: null,
     kind: 'packaging',
     limit: DOCUMENT_LIMITS.lines,
   });
-  const deleted = new Map(drafted.map((line) => [line.productId, line.seenQuote.terms]));
-  for (const { terms } of listed) deleted.delete(terms.productId);
-  if (deleted.size === 0) return listed;
-
-  const stock = await readVanStock(db, [...deleted.keys()]);
-  return [
-    ...listed,
-    ...[...deleted].map(([id, terms]) => ({ terms, inVan: stock.get(id) ?? '0' })),
-  ];
+  const others = await readProducts(db, idsInUse, null, { withWithdrawn: true });
+  for (const { terms } of listed) others.delete(terms.productId);
+  return [...listed, ...others.values()];
 }
 
 /** Null for a customer who is not on the phone and has no draft. */
@@ -92,7 +76,11 @@ export function readSwap(db: Db, customerId: string): Promise<Swap | null> {
     const customer = await readCustomer(tx, customerId);
     if (!customer && drafted.length === 0) return null;
 
-    const kinds = (await readKinds(tx, drafted)).map(({ terms, inVan }) => ({
+    const idsInUse = [
+      ...Object.keys(customer?.packagingBalance ?? {}),
+      ...drafted.map((line) => line.productId),
+    ];
+    const kinds = (await readKinds(tx, idsInUse)).map(({ terms, inVan }) => ({
       packagingId: terms.productId,
       name: terms.name,
       deposit: terms.unitNet,

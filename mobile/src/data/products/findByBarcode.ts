@@ -17,13 +17,17 @@ export type Scan =
   | { kind: 'notFound' }
   | { kind: 'invalid' };
 
-/** A product's own barcode wins, even if it starts like a weighted one. */
+/**
+ * A product's own barcode wins, even if it starts like a weighted one. A withdrawn product gives
+ * way to one that has taken over its code.
+ */
 export async function findByBarcode(db: Db, text: string): Promise<Scan> {
   const [exact] = await db
     .select(scannedColumns)
     .from(barcodes)
     .innerJoin(products, eq(products.id, barcodes.productId))
     .where(eq(barcodes.code, barcodeKey(text)))
+    .orderBy(products.withdrawn)
     .limit(1);
   if (exact) return { kind: 'found', product: exact, qty: '1' };
 
@@ -35,6 +39,7 @@ export async function findByBarcode(db: Db, text: string): Promise<Scan> {
     .select(scannedColumns)
     .from(products)
     .where(eq(products.scaleCode, barcode.productCode))
+    .orderBy(products.withdrawn)
     .limit(1);
   return weighed ? { kind: 'found', product: weighed, qty: barcode.qty } : { kind: 'notFound' };
 }

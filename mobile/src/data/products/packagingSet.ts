@@ -1,15 +1,22 @@
-import { packagingSchema, searchTextOf, termsOfPackaging, type Packaging } from '@vanround/domain';
+import {
+  pulledPackagingSchema,
+  searchTextOf,
+  termsOfPackaging,
+  type Packaging,
+} from '@vanround/domain';
 
-import { isOneOf, upsertRows } from '@/db/bulk';
+import { upsertRows } from '@/db/bulk';
 
 import { defineDataSet } from '../pulling/dataSet';
+import { withdraw } from './productSet';
 import { products } from './tables';
 
-function toRow(packaging: Packaging) {
+function toRow(packaging: Packaging & { withdrawn: boolean }) {
   return {
     ...termsOfPackaging(packaging),
     id: packaging.id,
     isPackaging: true,
+    withdrawn: packaging.withdrawn,
     netPrice: packaging.depositNet,
     costPrice: '0',
     searchText: searchTextOf(packaging.name),
@@ -18,7 +25,7 @@ function toRow(packaging: Packaging) {
 
 export const packagingSet = defineDataSet({
   name: 'packagings',
-  itemSchema: packagingSchema,
+  itemSchema: pulledPackagingSchema,
   save: (tx, items) => upsertRows(tx, products, items.map(toRow)),
-  remove: (tx, ids) => tx.delete(products).where(isOneOf(products.id, ids)),
+  remove: withdraw,
 });

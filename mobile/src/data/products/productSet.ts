@@ -1,7 +1,7 @@
 import {
   barcodeKey,
   idsOf,
-  productSchema,
+  pulledProductSchema,
   scaleCodeOf,
   searchTextOf,
   type Product,
@@ -13,7 +13,9 @@ import type { Db } from '@/db/database';
 import { defineDataSet } from '../pulling/dataSet';
 import { barcodes, products } from './tables';
 
-function toRow(product: Product) {
+type PulledProduct = Product & { withdrawn: boolean };
+
+function toRow(product: PulledProduct) {
   return {
     ...product,
     scaleCode: scaleCodeOf(product),
@@ -25,20 +27,19 @@ function toBarcodeRows(product: Product) {
   return product.barcodes.map((code) => ({ productId: product.id, code: barcodeKey(code) }));
 }
 
-async function save(tx: Db, items: Product[]): Promise<void> {
+async function save(tx: Db, items: PulledProduct[]): Promise<void> {
   await upsertRows(tx, products, items.map(toRow));
   await tx.delete(barcodes).where(isOneOf(barcodes.productId, idsOf(items)));
   await upsertRows(tx, barcodes, items.flatMap(toBarcodeRows));
 }
 
-async function remove(tx: Db, ids: string[]): Promise<void> {
-  await tx.delete(products).where(isOneOf(products.id, ids));
-  await tx.delete(barcodes).where(isOneOf(barcodes.productId, ids));
+export async function withdraw(tx: Db, ids: string[]): Promise<void> {
+  await tx.update(products).set({ withdrawn: true }).where(isOneOf(products.id, ids));
 }
 
 export const productSet = defineDataSet({
   name: 'products',
-  itemSchema: productSchema,
+  itemSchema: pulledProductSchema,
   save,
-  remove,
+  remove: withdraw,
 });

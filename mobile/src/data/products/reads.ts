@@ -1,5 +1,5 @@
 import { idsOf, termsOf, type Decimal, type LineTerms } from '@vanround/domain';
-import { and, not, sql } from 'drizzle-orm';
+import { and, inArray, not, or, sql } from 'drizzle-orm';
 
 import { isOneOf } from '@/db/bulk';
 import type { Db } from '@/db/database';
@@ -7,6 +7,7 @@ import { containsWords } from '@/db/search';
 
 import { readRebateRules } from '../prices/reads';
 import { readVanStock } from '../stock/reads';
+import { stockLevels } from '../stock/tables';
 import { products, type StoredProduct } from './tables';
 
 /** A product on one customer's terms. Without a customer there is no rebate. */
@@ -26,6 +27,8 @@ export function isOfKind(kind: ProductKind) {
   return { goods: not(isPackaging), packaging: isPackaging, any: undefined }[kind];
 }
 
+const isListed = not(products.withdrawn);
+
 async function offer(
   db: Db,
   found: StoredProduct[],
@@ -44,13 +47,17 @@ async function offer(
   }));
 }
 
-/** By product id. A product that the office has deleted has no entry. */
+/** By product id. A withdrawn product has no entry unless it is asked for. */
 export async function readProducts(
   db: Db,
   ids: readonly string[],
   customerId: string | null,
+  { withWithdrawn = false } = {},
 ): Promise<Map<string, OfferedProduct>> {
-  const found = await db.select().from(products).where(isOneOf(products.id, ids));
+  const found = await db
+    .select()
+    .from(products)
+    .where(and(isOneOf(products.id, ids), withWithdrawn ? undefined : isListed));
   const offered = await offer(db, found, customerId);
   return new Map(offered.map((product) => [product.terms.productId, product]));
 }
@@ -59,18 +66,22 @@ interface ProductSearch {
   query: string;
   customerId: string | null;
   kind?: ProductKind;
+  /** Also finds the withdrawn products that this van has carried. */
+  withWithdrawn?: boolean;
   limit: number;
 }
 
 /** The first matches of a name, SKU or barcode, in order of name. */
 export async function searchProducts(
   db: Db,
-  { query, customerId, kind = 'goods', limit }: ProductSearch,
+  { query, customerId, kind = 'goods', withWithdrawn, limit }: ProductSearch,
 ): Promise<OfferedProduct[]> {
+  const carried = db.select({ id: stockLevels.productId }).from(stockLevels);
+  const isOffered = withWithdrawn ? or(isListed, inArray(products.id, carried)) : isListed;
   const found = await db
     .select()
     .from(products)
-    .where(and(containsWords(products.searchText, query), isOfKind(kind)))
+    .where(and(containsWords(products.searchText, query), isOfKind(kind), isOffered))
     .orderBy(products.searchText)
     .limit(limit);
   return offer(db, found, customerId);

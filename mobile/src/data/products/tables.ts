@@ -7,6 +7,8 @@ export const products = sqliteTable(
     id: text().primaryKey(),
     /** The van holds packaging like goods, so it shares this table. Its price is its deposit. */
     isPackaging: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The office has deleted it, but some may still be in the van or at a customer. */
+    withdrawn: integer({ mode: 'boolean' }).notNull(),
     name: text().notNull(),
     sku: text().notNull(),
     unit: text().notNull(),

@@ -188,6 +188,7 @@ CREATE INDEX `barcodesByCode` ON `barcodes` (`code`);--> statement-breakpoint
 CREATE TABLE `products` (
 	`id` text PRIMARY KEY NOT NULL,
 	`isPackaging` integer DEFAULT false NOT NULL,
+	`withdrawn` integer NOT NULL,
 	`name` text NOT NULL,
 	`sku` text NOT NULL,
 	`unit` text NOT NULL,

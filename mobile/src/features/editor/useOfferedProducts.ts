@@ -1,3 +1,4 @@
+import { takesWithdrawn } from '@vanround/domain';
 import { useState } from 'react';
 
 import { readBoughtLast } from '@/data/documents/reads';
@@ -17,15 +18,16 @@ async function readUsualProducts(db: Db, customerId: string): Promise<OfferedPro
 /** The product search. Until the rep types, what the customer bought last comes first. */
 export function useOfferedProducts({ type, customerId }: Draft) {
   const kind = productKindOf({ type });
+  const withWithdrawn = takesWithdrawn({ type });
   const [typed, setTyped] = useState('');
   const query = typed.trim();
   const { limit, readPast } = usePaging(query);
 
-  const read = useRead(['offeredProducts', query, customerId, kind, limit], async (db) => {
+  const read = useRead(['offeredProducts', query, customerId, type, limit], async (db) => {
     const usual =
       customerId && kind === 'goods' && !query ? await readUsualProducts(db, customerId) : [];
     const usualIds = new Set(usual.map((product) => product.terms.productId));
-    const matches = await searchProducts(db, { query, customerId, kind, limit });
+    const matches = await searchProducts(db, { query, customerId, kind, withWithdrawn, limit });
     const others = matches.filter((product) => !usualIds.has(product.terms.productId));
     return { query, usual, others, rowsRead: matches.length };
   });

@@ -47,6 +47,16 @@ describe('a count of the whole van', () => {
     expect(screen.queryByText('Coffee')).toBeNull();
   });
 
+  test('keeps a line in place under that filter once it is counted', async () => {
+    await openCount();
+    await tap('Uncounted 3');
+
+    await tap('Same as expected: Coffee');
+    await see('Uncounted 2');
+
+    expect(screen.getByText('Coffee')).toBeVisible();
+  });
+
   test('shows its differences before it is registered', async () => {
     await openCount();
     await count('Coffee', '8');

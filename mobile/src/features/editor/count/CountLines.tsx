@@ -1,3 +1,4 @@
+import { idsOf } from '@vanround/domain';
 import { useState } from 'react';
 
 import { EmptyState } from '@/components/EmptyState';
@@ -16,11 +17,21 @@ const FILTERS = [
   { value: 'differing', label: 'Differences' },
 ] as const;
 
+type Filter = (typeof FILTERS)[number]['value'];
+
 export function CountLines({ draft, changes, onOpen }: DraftLinesProps) {
-  const [filter, setFilter] = useState<(typeof FILTERS)[number]['value']>('all');
+  const [filter, setFilter] = useState<Filter>('all');
+  // A line stays until a chip is chosen again, or the next would slide under the rep's thumb.
+  const [keptIds, setKeptIds] = useState<string[]>([]);
   const wholeVan = useWholeVan(draft.id);
   const progress = countProgress(draft.lines);
   const hasLines = draft.lines.length > 0;
+  const shownIds = new Set([...keptIds, ...idsOf(progress[filter])]);
+
+  function choose(chosen: Filter) {
+    setFilter(chosen);
+    setKeptIds(idsOf(progress[chosen]));
+  }
 
   function renderEmpty() {
     if (!hasLines) {
@@ -65,12 +76,12 @@ export function CountLines({ draft, changes, onOpen }: DraftLinesProps) {
                 count: progress[option.value].length,
               }))}
               value={filter}
-              onChange={setFilter}
+              onChange={choose}
             />
           )}
         </>
       }
-      sections={[{ key: 'lines', data: progress[filter] }]}
+      sections={[{ key: 'lines', data: draft.lines.filter((line) => shownIds.has(line.id)) }]}
       keyOf={(line) => line.id}
       renderItem={(line) => <CountRow line={line} changes={changes} />}
       empty={renderEmpty()}
