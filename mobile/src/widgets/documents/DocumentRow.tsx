@@ -1,6 +1,7 @@
 import { awaitsFiscalisation, DOCUMENT_TYPES, hasPrices } from '@vanround/domain';
 import { memo } from 'react';
 
+import { Badge } from '@/components/Badge';
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
