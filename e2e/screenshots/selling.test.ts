@@ -20,8 +20,10 @@ test('a sale', async ({ page, rep }) => {
   await photographInTheDark(page, 'editor');
 
   await rep.tap('Register');
-  await rep.button('Return goods').waitFor();
+  await rep.button('Print').waitFor();
   await rep.text('Invoice registered').waitFor({ state: 'hidden' });
+  await photograph(page, 'print-preview');
+  await rep.tap('Details');
   await photograph(page, 'document');
 
   await rep.goHome();

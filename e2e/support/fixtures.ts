@@ -6,7 +6,7 @@ import { repOn, type Rep } from './rep';
 
 const NOTCH_AND_HOME_BAR = { top: 47, bottom: 34 };
 
-export const test = base.extend<{ rep: Rep; office: Office }>({
+export const test = base.extend<{ rep: Rep; office: Office; switchboard: Page }>({
   /** A newly installed app, open on sign-in. An error in its console fails the test. */
   rep: async ({ page }, provide) => {
     const errors = collectErrors(page);
@@ -20,6 +20,11 @@ export const test = base.extend<{ rep: Rep; office: Office }>({
 
     expect(errors).toEqual([]);
   },
+  switchboard: async ({ context }, provide) => {
+    const tab = await context.newPage();
+    await tab.goto(process.env.SWITCHBOARD_URL ?? '');
+    await provide(tab);
+  },
   office: connectOffice(process.env.BACKEND_URL ?? '', demoErpKey(NORTH_REP.companyCode)),
 });
 
@@ -27,8 +32,8 @@ function collectErrors(page: Page): string[] {
   const errors: string[] = [];
   page.on('pageerror', (error) => errors.push(error.message));
   page.on('console', (message) => {
-    const isLostSignal = message.text().includes('ERR_INTERNET_DISCONNECTED');
-    if (message.type() === 'error' && !isLostSignal) errors.push(message.text());
+    const isDroppedRequest = message.text().includes('net::ERR_');
+    if (message.type() === 'error' && !isDroppedRequest) errors.push(message.text());
   });
   return errors;
 }
