@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 
 export interface Problem {
+  /** The pushed set, where the problem lies in a batch. */
+  set?: string;
   /** Leads to the field, such as `['items', 3, 'name']`. */
   path: PropertyKey[];
   message: string;
@@ -39,10 +41,15 @@ function describeProblem({ path, message }: Problem): string {
   return path.length > 0 ? `${path.join('.')}: ${message}` : message;
 }
 
-export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input, {
+export function findProblems(schema: z.ZodType, input: unknown): Problem[] {
+  const { error } = schema.safeParse(input, {
     error: (issue) => (issue.input === undefined ? 'Is missing' : undefined),
   });
+  return error?.issues.map(({ path, message }) => ({ path, message })) ?? [];
+}
+
+export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown): Output {
+  const result = schema.safeParse(input);
   if (result.success) return result.data;
-  throw invalid(result.error.issues.map(({ path, message }) => ({ path, message })));
+  throw invalid(findProblems(schema, input));
 }

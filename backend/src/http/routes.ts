@@ -3,7 +3,7 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 
 import type { Database } from '../db/database';
-import { parseOrRefuse, Refusal } from '../refusals';
+import { findProblems, invalid } from '../refusals';
 
 /** Routes behind a token. They reach the database through the caller's company. */
 export type Routes = FastifyPluginAsyncZod;
@@ -15,18 +15,20 @@ export function bodyAsSent(request: FastifyRequest): unknown {
   return request.getDecorator('bodyAsSent');
 }
 
+export function validatorFor(schema: z.ZodType) {
+  return (input: unknown) => {
+    const result = schema.safeParse(input);
+    return result.success
+      ? { value: result.data }
+      : { error: invalid(findProblems(schema, input)) };
+  };
+}
+
 export function applyZodSchemas(app: FastifyInstance): void {
   app.decorateRequest('bodyAsSent', null);
   app.addHook('preValidation', async (request) => request.setDecorator('bodyAsSent', request.body));
 
-  app.setValidatorCompiler<z.ZodType>(({ schema }) => (input) => {
-    try {
-      return { value: parseOrRefuse(schema, input) };
-    } catch (error) {
-      if (error instanceof Refusal) return { error };
-      throw error;
-    }
-  });
+  app.setValidatorCompiler<z.ZodType>(({ schema }) => validatorFor(schema));
 
   // The compiler checks replies against their schemas. Parsing them too would slow every sync page.
   app.setSerializerCompiler(() => (reply) => JSON.stringify(reply));

@@ -11,7 +11,7 @@ import type { z } from 'zod';
 
 import type { Database, Db } from '../../db/database';
 import { onlyRow } from '../../db/sql';
-import { conflict, parseOrRefuse } from '../../refusals';
+import { conflict, notFound, parseOrRefuse } from '../../refusals';
 import { newSecret, sha256 } from '../../secrets';
 import { toSignInName } from '../sessions/signInName';
 import { hashPin } from './adminPin';
@@ -50,6 +50,15 @@ export async function findCompanyByErpKey(
     .from(companies)
     .where(eq(companies.erpKeyHash, sha256(erpKey)));
   return found && openCompany(database, found.id);
+}
+
+export async function findCompanyByCode(database: Database, code: string): Promise<Company> {
+  const [found] = await database.db
+    .select({ id: companies.id })
+    .from(companies)
+    .where(eq(companies.signInCode, toSignInName(code)));
+  if (!found) throw notFound(`There is no company with the code "${code}".`);
+  return openCompany(database, found.id);
 }
 
 export async function readSettings({ db, companyId }: Scope): Promise<CompanySettings> {

@@ -21,7 +21,20 @@ export const pulledCustomers: PulledSet = {
 };
 
 export const pushedCustomers: PushedSet<ErpCustomer> = {
+  table: customers,
   itemSchema: erpCustomerSchema,
+  example: {
+    id: 'C-1',
+    name: 'Corner Shop',
+    address: '1 Main Street, Cork',
+    routeDay: 4,
+    creditLimit: '500.00',
+    balance: '75.00',
+    openItems: [{ id: 'F-901', number: 'F/2026/901', dueDate: '2027-01-15', amount: '75.00' }],
+    packagingBalance: { CRATE: 3 },
+    rebateGroupId: 'SHOPS',
+    userId: 'U-1',
+  },
   references: [
     {
       field: 'packagingBalance',

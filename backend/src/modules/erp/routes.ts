@@ -1,26 +1,45 @@
 import { erpBatchSchema } from '@vanround/domain';
+import { z } from 'zod';
 
 import { companyOf } from '../../http/access';
-import type { Routes } from '../../http/routes';
-import { pushBatch, pushCountsSchema } from './batches';
-import { PUSHED_SETS } from './sets';
+import { validatorFor, type Routes } from '../../http/routes';
+import { pushBatch } from './push';
+import { PUSHED_SET_NAMES, PUSHED_SETS } from './sets';
 
 const MAX_BATCH_BYTES = 64 * 1024 * 1024;
 
+const uncheckedBatchSchema = erpBatchSchema(
+  z.custom((item) => item instanceof Object, 'Must be an object'),
+);
+
+const countsSchema = z.object({
+  added: z.int(),
+  changed: z.int(),
+  unchanged: z.int(),
+  deleted: z.int(),
+});
+
 export const pushRoutes: Routes = async (app) => {
-  for (const [name, set] of Object.entries(PUSHED_SETS)) {
+  for (const set of PUSHED_SET_NAMES) {
+    const { itemSchema, example } = PUSHED_SETS[set];
     app.post(
-      `/erp/${name}`,
+      `/erp/${set}`,
       {
         bodyLimit: MAX_BATCH_BYTES,
+        // The items are left to the push, which checks them in the same way as a file's.
+        validatorCompiler: () => validatorFor(uncheckedBatchSchema),
         schema: {
-          summary: `Add, change and delete ${name}`,
-          description: 'All or nothing. A field that is left out keeps its stored value.',
-          body: erpBatchSchema(set.itemSchema),
-          response: { 200: pushCountsSchema },
+          summary: `Push ${set}`,
+          description:
+            'All or nothing. A field that is left out keeps its stored value, so only a new item needs every required field.',
+          body: erpBatchSchema(itemSchema).meta({ examples: [{ items: [example] }] }),
+          response: { 200: countsSchema },
         },
       },
-      (request) => pushBatch(companyOf(request), set, request.body),
+      async (request) => {
+        const result = await pushBatch(companyOf(request), { set, ...request.body });
+        return { ...result, added: result.added.length, changed: result.changed.length };
+      },
     );
   }
 };

@@ -10,8 +10,22 @@ import { pushedUsers } from '../users/sets';
 import { pushedWarehouses } from '../warehouses/sets';
 import type { PushedSet } from './batches';
 
-/** In the order of a first load: a set refers only to those above it. */
-export const PUSHED_SETS: Record<string, PushedSet> = {
+/** In the order of a first load: a set refers only to those before it. */
+export const PUSHED_SET_NAMES = [
+  'warehouses',
+  'users',
+  'packagings',
+  'customers',
+  'products',
+  'rebate-rules',
+  'promotions',
+  'stock',
+  'plans',
+  'tasks',
+] as const;
+export type PushedSetName = (typeof PUSHED_SET_NAMES)[number];
+
+export const PUSHED_SETS: Record<PushedSetName, PushedSet> = {
   warehouses: pushedWarehouses,
   users: pushedUsers,
   packagings: pushedPackagings,

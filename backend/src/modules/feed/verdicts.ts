@@ -14,10 +14,14 @@ export function acceptFeedItem(company: Company, id: number): Promise<void> {
   return company.write(async (write) => {
     const item = await readItem(write, id);
     if (item.status === 'rejected') throw conflict(`Item ${id} has already been rejected.`);
-
-    await setStatus(write, [id], 'accepted');
-    await acceptMovements(write, [id]);
+    await acceptWaiting(write, [id]);
   });
+}
+
+/** Accepts those of the items that have no verdict yet. */
+export async function acceptWaiting(write: Write, ids: number[]): Promise<void> {
+  await setStatus(write, ids, 'accepted');
+  await acceptMovements(write, ids);
 }
 
 export function rejectFeedItem(company: Company, id: number, reason: string): Promise<void> {
@@ -51,5 +55,5 @@ async function setStatus({ db, companyId }: Write, ids: number[], status: FeedRo
   await db
     .update(feed)
     .set({ status })
-    .where(and(eq(feed.companyId, companyId), isAnyOf(feed.id, ids)));
+    .where(and(eq(feed.companyId, companyId), isAnyOf(feed.id, ids), eq(feed.status, 'waiting')));
 }

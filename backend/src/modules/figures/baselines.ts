@@ -11,7 +11,7 @@ import { and, eq, gt, gte, isNull, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { Scope, Write } from '../companies/company';
-import { saveRows, type SaveCounts } from '../sync/rows';
+import { saveRows, type SavedIds } from '../sync/rows';
 import { baselines, figureIdOf, movements, type MovementRow } from './tables';
 import { saveFigures, type Figure } from './values';
 
@@ -22,7 +22,7 @@ export async function pushFigures(
   write: Write,
   pushed: Figure[],
   includesThrough: number | undefined,
-): Promise<SaveCounts> {
+): Promise<SavedIds> {
   const baselineOf = ({ value }: Figure): Baseline => ({
     value,
     pushedAt: write.stamp,

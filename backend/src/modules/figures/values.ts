@@ -3,7 +3,7 @@ import { and, eq, inArray, sql, type Column, type SQL } from 'drizzle-orm';
 
 import { isAnyOf } from '../../db/sql';
 import type { Scope, Write } from '../companies/company';
-import { saveRows, type SaveCounts } from '../sync/rows';
+import { saveRows, type SavedIds } from '../sync/rows';
 import { users } from '../users/tables';
 import { figureIdOf, figures } from './tables';
 
@@ -35,14 +35,14 @@ export async function saveFigures(
   write: Write,
   values: Figure[],
   { restamp = false } = {},
-): Promise<SaveCounts> {
+): Promise<SavedIds> {
   const rows = values.map(({ figure, ownerId, itemId, value, opens }) => {
     const key = { figure, ownerId, itemId };
     return { id: figureIdOf(key), ...key, value, opens };
   });
-  const counts = await saveRows(write, figures, rows, { restamp });
-  if (counts.added + counts.changed > 0) await announceToReps(write, values);
-  return counts;
+  const saved = await saveRows(write, figures, rows, { restamp });
+  if (saved.added.length + saved.changed.length > 0) await announceToReps(write, values);
+  return saved;
 }
 
 /** A customer's figures travel on the customer's row, and are announced with it. */

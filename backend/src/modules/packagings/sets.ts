@@ -19,7 +19,9 @@ export const pulledPackagings: PulledSet = {
 };
 
 export const pushedPackagings: PushedSet<ErpPackaging> = {
+  table: packagings,
   itemSchema: erpPackagingSchema,
+  example: { id: 'CRATE', name: 'Bottle crate', depositNet: '4.00' },
   store: (company, batch) =>
     company.write(async (write) => {
       await refuseSharedIds(write, batch.items, products, 'product');

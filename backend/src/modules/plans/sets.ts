@@ -16,7 +16,9 @@ export const pulledPlans: PulledSet = {
 };
 
 export const pushedPlans: PushedSet<ErpPlan> = {
+  table: plans,
   itemSchema: erpPlanSchema,
+  example: { id: 'PLAN-1', userId: 'U-1', name: 'Thursday round', startDate: '2027-01-07' },
   references: [{ field: 'userId', tables: [users], noun: 'user' }],
   store: (company, batch) =>
     company.write(async (write) => {

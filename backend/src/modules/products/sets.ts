@@ -21,7 +21,17 @@ export const pulledProducts: PulledSet = {
 };
 
 export const pushedProducts: PushedSet<ErpProduct> = {
+  table: products,
   itemSchema: erpProductSchema,
+  example: {
+    id: 'P-1',
+    name: 'Cola 330 ml',
+    netPrice: '0.99',
+    costPrice: '0.60',
+    vatRate: '23',
+    barcodes: ['5901234123457'],
+    categoryId: 'DRINKS',
+  },
   references: [{ field: 'packagingId', tables: [packagings], noun: 'packaging' }],
   store: (company, batch) =>
     company.write(async (write) => {

@@ -12,7 +12,17 @@ export const pulledPromotions: PulledSet = {
 };
 
 export const pushedPromotions: PushedSet<ErpPromotion> = {
+  table: promotions,
   itemSchema: erpPromotionSchema,
+  example: {
+    id: 'M-1',
+    name: 'Three colas, 10% off',
+    requiredItems: [{ productId: 'P-1', qty: '3' }],
+    rewardType: 'percent',
+    rewardValue: '10',
+    validFrom: '2027-01-01',
+    validTo: '2027-01-31',
+  },
   references: [
     { field: 'rewardProductId', tables: [products], noun: 'product' },
     {

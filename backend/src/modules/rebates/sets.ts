@@ -12,7 +12,10 @@ export const pulledRebateRules: PulledSet = {
 };
 
 export const pushedRebateRules: PushedSet<ErpRebateRule> = {
+  table: rebateRules,
   itemSchema: erpRebateRuleSchema,
+  example: { id: 'R-1', rebateGroupId: 'SHOPS', categoryId: 'DRINKS', percent: '5' },
+  oneOf: ['productId', 'categoryId'],
   references: [{ field: 'productId', tables: [products], noun: 'product' }],
   store: (company, batch) =>
     company.write((write) => storeBatch(write, rebateRules, batch, 'prices')),

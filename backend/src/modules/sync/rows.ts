@@ -11,7 +11,7 @@ export type RowChange<Table extends SyncedTable> = Partial<InferSelectModel<Tabl
   id: string;
 };
 
-export type SaveCounts = { added: number; changed: number };
+export type SavedIds = { added: string[]; changed: string[] };
 
 export function withIds({ companyId }: Scope, table: SyncedTable, ids: readonly string[]): SQL {
   return sql`${eq(table.companyId, companyId)} and ${isAnyOf(table.id, ids)}`;
@@ -44,17 +44,17 @@ export async function saveRows<Table extends SyncedTable>(
   table: Table,
   rows: RowChange<Table>[],
   { restamp = false } = {},
-): Promise<SaveCounts> {
-  const total = { added: 0, changed: 0 };
+): Promise<SavedIds> {
+  const saved: SavedIds = { added: [], changed: [] };
   // Rows that carry the same fields are written in one statement. Most batches make one group.
   for (const [fields, group] of groupBy(rows, fieldsOf)) {
     const { added, changed } = await upsert(write, table, fields.split(','), group, restamp);
-    total.added += added;
-    total.changed += changed;
+    saved.added = saved.added.concat(added);
+    saved.changed = saved.changed.concat(changed);
   }
   // Phones pull at once, before autovacuum has told the planner that the table has grown.
-  if (total.added > MANY_ROWS) await write.db.execute(sql`analyze (skip_locked) ${table}`);
-  return total;
+  if (saved.added.length > MANY_ROWS) await write.db.execute(sql`analyze (skip_locked) ${table}`);
+  return saved;
 }
 
 function fieldsOf(row: Record<string, unknown>): string {
@@ -81,7 +81,7 @@ async function upsert(
     );
 
   // xmax is 0 on a row that was inserted rather than updated.
-  const result = await write.db.execute<SaveCounts>(sql`
+  const result = await write.db.execute<SavedIds>(sql`
     with saved as (
       insert into ${table} as stored ("companyId", stamp, ${columns})
       select ${write.companyId}, ${write.stamp}, ${columns}
@@ -90,10 +90,10 @@ async function upsert(
       set (stamp, deleted, ${columns}) = (excluded.stamp, false, ${columnsOf(sql`excluded`)})
       where ${restamp} or stored.deleted
         or (${columnsOf(sql`stored`)}) is distinct from (${columnsOf(sql`excluded`)})
-      returning xmax = 0 as "isNew"
+      returning id, xmax = 0 as "isNew"
     )
-    select count(*) filter (where "isNew")::int as added,
-           count(*) filter (where not "isNew")::int as changed
+    select coalesce(json_agg(id) filter (where "isNew"), '[]') as added,
+           coalesce(json_agg(id) filter (where not "isNew"), '[]') as changed
     from saved`);
   return onlyRow(result.rows);
 }

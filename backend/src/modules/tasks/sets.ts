@@ -21,7 +21,18 @@ export const pulledTasks: PulledSet = {
 };
 
 export const pushedTasks: PushedSet<ErpTask> = {
+  table: tasks,
   itemSchema: erpTaskSchema,
+  example: {
+    id: 'T-1',
+    userId: 'U-1',
+    planId: 'PLAN-1',
+    position: 1,
+    customerId: 'C-1',
+    title: 'Weekly visit',
+    dueDate: '2027-01-07',
+    checklist: [{ id: 'shelf', label: 'Check the shelf', required: true }],
+  },
   references: [
     { field: 'userId', tables: [users], noun: 'user' },
     { field: 'customerId', tables: [customers], noun: 'customer' },

@@ -15,7 +15,15 @@ import { users } from './tables';
 type StoredUser = typeof users.$inferSelect;
 
 export const pushedUsers: PushedSet<ErpUser> = {
+  table: users,
   itemSchema: erpUserSchema,
+  example: {
+    id: 'U-1',
+    username: 'mary',
+    name: 'Mary Walsh',
+    warehouseId: 'VAN-1',
+    cashOnHand: '100.00',
+  },
   references: [{ field: 'warehouseId', tables: [warehouses], noun: 'warehouse' }],
 
   async store(company, batch) {

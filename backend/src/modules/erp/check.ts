@@ -1,0 +1,110 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { distinct } from '@vanround/domain';
+
+import { findProblems, type Problem } from '../../refusals';
+import type { Scope } from '../companies/company';
+import { readLastFeedId } from '../feed/reads';
+import type { SyncedTable } from '../sync/columns';
+import { readKnownIds } from '../sync/rows';
+import {
+  itemProblem,
+  type Batch,
+  type PushedItem,
+  type PushedSet,
+  type Reference,
+} from './batches';
+import { withStoredFields } from './storedFields';
+
+const ITEMS_BETWEEN_PAUSES = 200;
+
+/** The items that could be parsed, by their place in the batch. */
+type ParsedItems = Map<number, PushedItem>;
+
+/** The items of earlier batches that will be stored together with this one. */
+export type Arriving = Map<SyncedTable, PushedItem[]>;
+
+/** Finds every problem at once, so that a long export isn't mended one refusal at a time. */
+export async function checkBatch(
+  scope: Scope,
+  set: PushedSet,
+  sent: Batch<PushedItem>,
+  arriving: Arriving,
+) {
+  const { parsed, problems } = await parseItems(
+    set,
+    await withStoredFields(scope, set, sent.items),
+  );
+  const found = [problems, findRepeats(set, parsed, sent.deleted)];
+  for (const reference of set.references ?? [])
+    found.push(await findUnknownIds(scope, parsed, reference, arriving));
+  found.push(await findFeedIdProblems(scope, sent));
+
+  return { batch: { ...sent, items: [...parsed.values()] }, problems: found.flat() };
+}
+
+async function parseItems({ itemSchema }: PushedSet, items: PushedItem[]) {
+  const parsed: ParsedItems = new Map();
+  const problems: Problem[] = [];
+  for (const [index, item] of items.entries()) {
+    // Other companies' requests are served in the pauses.
+    if (index % ITEMS_BETWEEN_PAUSES === 0) await setImmediate();
+
+    const { data } = itemSchema.safeParse(item);
+    if (data) {
+      parsed.set(index, data);
+      continue;
+    }
+    for (const { path, message } of findProblems(itemSchema, item)) {
+      problems.push({ path: ['items', index, ...path], message });
+    }
+  }
+  return { parsed, problems };
+}
+
+function findRepeats(
+  { keyFields = ['id'] }: PushedSet,
+  items: ParsedItems,
+  deleted: string[],
+): Problem[] {
+  const [field] = keyFields;
+  const seen = new Set(deleted);
+  const problems = [];
+  for (const [index, item] of items) {
+    // No id holds a NUL.
+    const key = keyFields.map((keyField) => item[keyField]).join('\0');
+    if (seen.has(key)) problems.push(itemProblem(index, field, `"${item[field]}" appears twice`));
+    seen.add(key);
+  }
+  return problems;
+}
+
+async function findUnknownIds(
+  scope: Scope,
+  items: ParsedItems,
+  { field, idsIn, tables, noun }: Reference<PushedItem>,
+  arriving: Arriving,
+): Promise<Problem[]> {
+  const named = [...items].flatMap(([index, item]) => {
+    const ids = idsIn?.(item) ?? [item[field]].filter((id) => typeof id === 'string');
+    return ids.map((id) => ({ index, id }));
+  });
+  if (named.length === 0) return [];
+
+  const known = await readKnownIds(scope, tables, distinct(named.map(({ id }) => id)));
+  const coming = new Set(
+    tables.flatMap((table) => arriving.get(table) ?? []).map((item) => item.id),
+  );
+  return named
+    .filter(({ id }) => !known.has(id) && !coming.has(id))
+    .map(({ index, id }) => itemProblem(index, field, `There is no ${noun} "${id}"`));
+}
+
+/** Otherwise the figures would claim to include sales that haven't been made yet. */
+async function findFeedIdProblems(
+  scope: Scope,
+  { includesThrough }: Batch<PushedItem>,
+): Promise<Problem[]> {
+  if (!includesThrough || includesThrough <= (await readLastFeedId(scope))) return [];
+  return [{ path: ['includesThrough'], message: `The feed has no item ${includesThrough}` }];
+}
