@@ -1,0 +1,38 @@
+import { readCell } from './cells';
+import type { Column } from './header';
+import { BadCell, type FileProblem } from './problems';
+import type { Cell, FileRecord, Notation, Value } from './types';
+
+/** Gathers rows as records, and the faults of those that can't become one. */
+export function createRowReader(columns: Column[], notation: Notation) {
+  const records: FileRecord[] = [];
+  const problems: FileProblem[] = [];
+  const firstRows = new Map(
+    columns.filter((column) => column.unique).map((column) => [column, new Map<Value, number>()]),
+  );
+
+  function findFault(column: Column, value: Value, row: number): string | null {
+    const isEmpty = value === null || (Array.isArray(value) && value.length === 0);
+    if (isEmpty) return column.required ? 'Is blank. Fill it in, or remove the row' : null;
+
+    const firstRow = firstRows.get(column)?.get(value);
+    if (firstRow) return `"${value}" is also in row ${firstRow}. Keep one of the two`;
+    firstRows.get(column)?.set(value, row);
+    return null;
+  }
+
+  function read(cells: Cell[], row: number): void {
+    const values: FileRecord['values'] = {};
+    const problemsBefore = problems.length;
+
+    for (const column of columns) {
+      const value = readCell(column.cellIn(cells), column.kind, notation);
+      const message = value instanceof BadCell ? value.message : findFault(column, value, row);
+      if (message) problems.push({ row, column: column.heading, message });
+      if (!(value instanceof BadCell)) values[column.name] = value;
+    }
+    if (problems.length === problemsBefore) records.push({ row, values });
+  }
+
+  return { read, records, problems };
+}
