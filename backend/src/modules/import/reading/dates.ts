@@ -49,6 +49,10 @@ function possibleDates(written: string, { dateOrder }: Notation): (CalendarDate 
 }
 
 export function readDate(text: string, notation: Notation): CalendarDate | BadCell {
+  if (/^\d{5}$/.test(text)) {
+    return new BadCell(text, "looks like a spreadsheet's day number. Format the column as dates");
+  }
+
   const [date, other] = distinct(possibleDates(text.replace(TIME_OF_DAY, ''), notation));
   if (!date) return new BadCell(text, 'is not a date. Write it like 2027-01-31');
   if (!other) return date;

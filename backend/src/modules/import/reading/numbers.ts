@@ -13,6 +13,9 @@ const CURRENCY_CODES = Intl.supportedValuesOf('currency').join('|');
 const CURRENCY = `(?:\\p{Sc}|${CURRENCY_CODES}|zł|kr\\.?|Kč|Ft|lei)`;
 const OUTER_CURRENCY = new RegExp(`(?<=^[-−(]?)${CURRENCY}\\s*|\\s*${CURRENCY}(?=\\)?$)`, 'u');
 
+/** Longer exponents are how a spreadsheet shortens a number, and have lost digits. */
+const WITH_EXPONENT = /^\d([.,]\d+)?E[+-]0?\d$/i;
+
 /** A minus in front or behind, or an accountant's brackets. */
 const NEGATIVE = /^[-−]\s*(.+)$|^(.+)-$|^\((.+)\)$/;
 
@@ -24,6 +27,8 @@ function readWith(mark: '.' | ',', digits: string): Decimal | null {
 }
 
 function readUnsigned(digits: string, text: string, notation: Notation): Decimal | BadCell {
+  if (WITH_EXPONENT.test(digits)) return decimal(digits.replace(',', '.')).toFixed();
+
   const { decimalMark, pointMayGroup } = notation;
   if (decimalMark) {
     const fault = `is not a number with "${decimalMark}" as its decimal mark`;

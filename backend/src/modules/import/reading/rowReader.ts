@@ -1,7 +1,9 @@
 import { readCell } from './cells';
 import type { Column } from './header';
 import { BadCell, type FileProblem } from './problems';
-import type { Cell, FileRecord, Notation, Value } from './types';
+import { textOf, type Cell, type FileRecord, type Notation, type Value } from './types';
+
+const TOTAL_LABEL = /^(grand |sub)?totals?:?$/i;
 
 /** Gathers rows as records, and the faults of those that can't become one. */
 export function createRowReader(columns: Column[], notation: Notation) {
@@ -31,7 +33,11 @@ export function createRowReader(columns: Column[], notation: Notation) {
       if (message) problems.push({ row, column: column.heading, message });
       if (!(value instanceof BadCell)) values[column.name] = value;
     }
-    if (problems.length === problemsBefore) records.push({ row, values });
+    if (problems.length === problemsBefore) {
+      records.push({ row, values });
+    } else if (cells.some((cell) => TOTAL_LABEL.test(textOf(cell)))) {
+      problems.push({ row, column: null, message: 'Looks like a row of totals. If so, remove it' });
+    }
   }
 
   return { read, records, problems };

@@ -118,3 +118,9 @@ describe('a map', () => {
     );
   });
 });
+
+it('a row of totals is named as one', async () => {
+  const { messages } = await read('id,name,netPrice\n1,Tea,5\n,Total,5');
+
+  expect(messages).toContain('Row 3: Looks like a row of totals. If so, remove it');
+});
