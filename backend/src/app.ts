@@ -5,7 +5,9 @@ import fastify, { type FastifyInstance } from 'fastify';
 import { openDatabase, type Database } from './db/database';
 import { admitErps, admitReps } from './http/access';
 import { serveDocs } from './http/docs';
+import { closeConnectionsWhenStopping } from './http/draining';
 import { answerError, answerNotFound } from './http/errors';
+import { refuseEndlessLists } from './http/listLimit';
 import { applyZodSchemas } from './http/routes';
 import { accountRoutes } from './modules/account/routes';
 import { cashRoutes } from './modules/cash/routes';
@@ -50,7 +52,8 @@ export function buildApp({
   logLevel = 'info',
 }: AppOptions): FastifyInstance {
   const app: FastifyInstance = fastify({
-    logger: { level: logLevel },
+    // PostgreSQL quotes the row's values in these two fields.
+    logger: { level: logLevel, redact: ['err.detail', 'err.where'] },
     bodyLimit: MAX_REQUEST_BYTES,
     routerOptions: { maxParamLength: MAX_PARAM_LENGTH },
     frameworkErrors: answerError,
@@ -61,6 +64,7 @@ export function buildApp({
       app.log.warn({ reason: message }, 'lost a database connection'),
   });
   app.addHook('onClose', () => database.close());
+  closeConnectionsWhenStopping(app);
 
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(answerNotFound);
@@ -69,6 +73,7 @@ export function buildApp({
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
   app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  refuseEndlessLists(app);
   applyZodSchemas(app);
   serveDocs(app);
   serveRoutes(app, database);

@@ -9,7 +9,10 @@ async function serve() {
 
   const app = buildApp(config);
   for (const signal of ['SIGTERM', 'SIGINT']) {
-    process.once(signal, () => app.close().catch(reportFailure));
+    process.once(signal, () => {
+      app.log.info({ signal }, 'stopping');
+      app.close().catch(reportFailure);
+    });
   }
   try {
     await app.listen({ host: config.host, port: config.port });

@@ -21,7 +21,14 @@ interface DatabaseOptions {
 }
 
 export function connectionSettings(url: string): pg.ClientConfig {
-  return { connectionString: url, connectionTimeoutMillis: 10_000, keepAlive: true };
+  return {
+    connectionString: url,
+    connectionTimeoutMillis: 10_000,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A process that vanishes in mid-write must not hold its company's turn for ever.
+    idle_in_transaction_session_timeout: 300_000,
+  };
 }
 
 export function openDatabase(url: string, options: DatabaseOptions = {}): Database {

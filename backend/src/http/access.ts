@@ -18,16 +18,22 @@ function guard(scope: FastifyInstance, { audience, findCaller, whenUnknown }: Gu
   scope.decorateRequest('caller', null);
 
   // Before parsing, so that a stranger's body is never read.
-  scope.addHook('preParsing', async (request) => {
+  scope.addHook('preParsing', async (request, reply) => {
     const token = bearerToken(request.headers.authorization);
     const caller = token && (await findCaller(token, request));
     if (!caller) throw new Refusal(401, 'unauthorised', whenUnknown);
     request.setDecorator('caller', caller);
+    request.log = reply.log = request.log.child(logFieldsOf(caller));
   });
 
   scope.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, tags: [audience], security: [{ [audience]: [] }] };
   });
+}
+
+function logFieldsOf(caller: Rep | Company) {
+  if ('user' in caller) return { companyId: caller.company.companyId, userId: caller.user.id };
+  return { companyId: caller.companyId };
 }
 
 export function bearerToken(authorization: string | undefined): string | undefined {

@@ -10,7 +10,11 @@ export const companyRoutes: Routes = async (app) => {
     {
       schema: {
         summary: "Change the company's settings",
-        body: erpSettingsSchema,
+        body: erpSettingsSchema.meta({
+          examples: [
+            { address: '5 Quay Road, Cork', marginType: 'commercial', minMarginPct: '10' },
+          ],
+        }),
         response: { 200: companySettingsSchema },
       },
     },

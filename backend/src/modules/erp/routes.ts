@@ -1,4 +1,4 @@
-import { erpBatchSchema } from '@vanround/domain';
+import { erpBatchSchema, MAX_BATCH_ITEMS } from '@vanround/domain';
 import { z } from 'zod';
 
 import { companyOf } from '../../http/access';
@@ -8,9 +8,10 @@ import { PUSHED_SET_NAMES, PUSHED_SETS } from './sets';
 
 const MAX_BATCH_BYTES = 64 * 1024 * 1024;
 
+// Strict, because overlooking a misspelt includesThrough would give wrong figures.
 const uncheckedBatchSchema = erpBatchSchema(
   z.custom((item) => item instanceof Object, 'Must be an object'),
-);
+).strict();
 
 const countsSchema = z.object({
   added: z.int(),
@@ -26,6 +27,7 @@ export const pushRoutes: Routes = async (app) => {
       `/erp/${set}`,
       {
         bodyLimit: MAX_BATCH_BYTES,
+        config: { maxListLength: MAX_BATCH_ITEMS },
         // The items are left to the push, which checks them in the same way as a file's.
         validatorCompiler: () => validatorFor(uncheckedBatchSchema),
         schema: {

@@ -49,7 +49,7 @@ export const feedRoutes: Routes = async (app) => {
       schema: {
         summary: 'Reject a document, which undoes its effects',
         params: z.object({ id: feedIdParam }),
-        body: rejectionSchema,
+        body: rejectionSchema.meta({ examples: [{ reason: 'The account is on hold.' }] }),
         response: { 200: verdictSchema },
       },
     },
