@@ -1,10 +1,16 @@
 import { Command } from 'commander';
 
 import { companyCommand } from './cli/company';
+import { exportCommand } from './cli/export';
 import { reportFailure } from './cli/reportFailure';
+import { userCommand } from './cli/user';
+import { warehouseCommand } from './cli/warehouse';
 
 await new Command('office')
   .description('Administers the Vanround database at DATABASE_URL.')
   .addCommand(companyCommand())
+  .addCommand(warehouseCommand())
+  .addCommand(userCommand())
+  .addCommand(exportCommand())
   .parseAsync()
   .catch(reportFailure);

@@ -1,12 +1,10 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
-import { expect, inject, test } from 'vitest';
+import { expect, test } from 'vitest';
 
 import { createCompany } from '..';
 import { readConfig } from '../config';
 import { startBackend } from './support/backend';
 import { officeClient } from './support/clients';
+import { runOffice } from './support/runOffice';
 
 const { addCompany, db, url } = await startBackend();
 const details = { code: 'new', name: 'New', currency: 'EUR', timeZone: 'Europe/Dublin' };
@@ -14,14 +12,29 @@ const details = { code: 'new', name: 'New', currency: 'EUR', timeZone: 'Europe/D
 test('"company add" prints a working ERP key alone on its last line', async () => {
   const command = 'company add --code cli --name Acme --currency EUR --time-zone Europe/Dublin';
 
-  const { stdout } = await promisify(execFile)(
-    process.execPath,
-    ['--import', 'tsx', 'src/office.ts', ...command.split(' ')],
-    { env: { ...process.env, DATABASE_URL: inject('databaseUrl') } },
-  );
+  const stdout = await runOffice(command);
 
   const erpKey = stdout.trimEnd().split('\n').at(-1);
   expect((await officeClient(url, erpKey).get('/erp/feed')).status).toBe(200);
+});
+
+test('"user add" takes the password from standard input, without its line end', async () => {
+  const { code, trySignIn } = await addCompany();
+
+  await runOffice(
+    `user add --company ${code} --username cara --warehouse van-ben`,
+    'a piped secret\r\n',
+  );
+
+  expect((await trySignIn({ username: 'cara', password: 'a piped secret' })).status).toBe(200);
+});
+
+test('"company set-pin" refuses a short PIN', async () => {
+  const { code } = await addCompany();
+
+  await expect(runOffice(`company set-pin --company ${code}`, '1234\n')).rejects.toThrow(
+    'Use 6 to 20 digits',
+  );
 });
 
 test('a company code that is taken is refused, whatever its case', async () => {

@@ -278,6 +278,7 @@ CREATE TABLE "users" (
 	"username" text NOT NULL,
 	"signInName" text NOT NULL,
 	"passwordHash" text,
+	"disabled" boolean DEFAULT false NOT NULL,
 	"name" text,
 	"warehouseId" text NOT NULL,
 	"departmentId" text,

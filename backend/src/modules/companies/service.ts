@@ -41,6 +41,16 @@ export async function createCompany(db: Db, input: NewCompany): Promise<string> 
   return erpKey;
 }
 
+/** Returns the new key. */
+export async function replaceErpKey({ db, companyId }: Scope): Promise<string> {
+  const erpKey = newSecret();
+  await db
+    .update(companies)
+    .set({ erpKeyHash: sha256(erpKey) })
+    .where(eq(companies.id, companyId));
+  return erpKey;
+}
+
 export async function findCompanyByErpKey(
   database: Database,
   erpKey: string,

@@ -27,6 +27,8 @@ const newExpiry = sql`now() + interval '30 days'`;
 const isDueForRenewal = sql<boolean>`${sessions.expiresAt} < ${newExpiry} - interval '1 day'`;
 const isLive = gt(sessions.expiresAt, sql`now()`);
 
+export const maySignIn = and(not(users.deleted), not(users.disabled));
+
 /** For a query that joins users to companies. */
 export const userFields = {
   id: users.id,
@@ -66,7 +68,7 @@ export async function findRep(
     .from(sessions)
     .innerJoin(companies, eq(companies.id, sessions.companyId))
     .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
-    .where(and(hasToken, isLive, not(users.deleted)));
+    .where(and(hasToken, isLive, maySignIn));
   if (!session) return undefined;
 
   if (session.isDueForRenewal) {

@@ -1,13 +1,13 @@
 import { hash, verify } from '@node-rs/argon2';
 import type { Credentials, LoginReply } from '@vanround/domain';
-import { and, eq, not } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Db } from '../../db/database';
 import { Refusal } from '../../refusals';
 import { companies } from '../companies/tables';
 import { users } from '../users/tables';
 import { countAttempt, forgetAttempts } from './attempts';
-import { startSession, userFields } from './service';
+import { maySignIn, startSession, userFields } from './service';
 import { toSignInName } from './signInName';
 
 export async function signIn(db: Db, credentials: Credentials): Promise<LoginReply> {
@@ -20,7 +20,7 @@ export async function signIn(db: Db, credentials: Credentials): Promise<LoginRep
     .select({ user: userFields, companyId: companies.id, passwordHash: users.passwordHash })
     .from(users)
     .innerJoin(companies, eq(companies.id, users.companyId))
-    .where(and(eq(companies.signInCode, code), eq(users.signInName, name), not(users.deleted)));
+    .where(and(eq(companies.signInCode, code), eq(users.signInName, name), maySignIn));
   const isRightPassword = await checkPassword(credentials.password, found?.passwordHash);
   if (!found || !isRightPassword)
     throw new Refusal(401, 'invalid_credentials', 'Invalid credentials');

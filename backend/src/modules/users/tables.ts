@@ -1,4 +1,4 @@
-import { pgTable, text } from 'drizzle-orm/pg-core';
+import { boolean, pgTable, text } from 'drizzle-orm/pg-core';
 
 import { syncedColumns, syncedKeys } from '../sync/columns';
 
@@ -10,6 +10,8 @@ export const users = pgTable(
     /** The username as it is compared at sign-in. */
     signInName: text().notNull(),
     passwordHash: text(),
+    /** Set by the administrator alone, so that the ERP's nightly push doesn't undo it. */
+    disabled: boolean().notNull().default(false),
     name: text(),
     warehouseId: text().notNull(),
     departmentId: text(),
