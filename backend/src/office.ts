@@ -2,6 +2,7 @@ import { Command } from 'commander';
 
 import { companyCommand } from './cli/company';
 import { exportCommand } from './cli/export';
+import { importCommand } from './cli/import';
 import { reportFailure } from './cli/reportFailure';
 import { userCommand } from './cli/user';
 import { warehouseCommand } from './cli/warehouse';
@@ -11,6 +12,7 @@ await new Command('office')
   .addCommand(companyCommand())
   .addCommand(warehouseCommand())
   .addCommand(userCommand())
+  .addCommand(importCommand())
   .addCommand(exportCommand())
   .parseAsync()
   .catch(reportFailure);

@@ -1,0 +1,209 @@
+import { describe, expect, test } from 'vitest';
+
+import { startBackend } from '../../../__tests__/support/backend';
+import { importLines } from './importing';
+
+const { addCompany } = await startBackend();
+
+const PRODUCTS = ['id,name,netPrice,vatRate,costPrice', 'a,Cola,10,23,8', 'b,Crisps,5,23,3'];
+
+async function startImporting() {
+  const company = await addCompany();
+  const phone = await company.signIn('anna');
+  return {
+    load: (set, ...lines) => importLines(company, set, lines),
+    pulled: async (set) => (await phone.get(`/sync/${set}`)).body.items,
+  };
+}
+
+test.each([
+  [
+    'customers',
+    'customers',
+    ['ID,Name,Route day', '007,Larder,Thursday'],
+    { id: '007', routeDay: 4 },
+  ],
+  ['packagings', 'packagings', ['id,name,deposit_net', 'crate,Crate,4'], { depositNet: '4.00' }],
+  [
+    'rebate-rules',
+    'prices',
+    ['id,rebateGroupId,productId,categoryId,percent', 'r,shops,a,,5%'],
+    { productId: 'a', percent: '5' },
+  ],
+  ['stock', 'stock', ['productId,warehouseId,qty', 'a,van-anna,12'], { productId: 'a', qty: '12' }],
+])('a file of %s reaches the phone', async (set, pulledSet, lines, item) => {
+  const { load, pulled } = await startImporting();
+  await load('products', ...PRODUCTS);
+
+  await load(set, ...lines);
+
+  expect(await pulled(pulledSet)).toMatchObject([item]);
+});
+
+test('a column that the file lacks leaves its field as it was', async () => {
+  const { load, pulled } = await startImporting();
+  await load('products', ...PRODUCTS);
+
+  await load('products', 'id,netPrice', 'b,6');
+
+  expect((await pulled('products')).at(-1)).toMatchObject({
+    name: 'Crisps',
+    netPrice: '6.00',
+    costPrice: '3.00',
+  });
+});
+
+test('a blank cell clears its field', async () => {
+  const { load, pulled } = await startImporting();
+  await load('customers', 'id,name,phone,creditLimit', 'c,Larder,555 0100,500');
+
+  await load('customers', 'id,name,phone,creditLimit', 'c,Larder,,');
+
+  expect(await pulled('customers')).toMatchObject([{ phone: null, creditLimit: '0.00' }]);
+});
+
+test('a rebate rule can be given a new percent alone', async () => {
+  const { load, pulled } = await startImporting();
+  await load('rebate-rules', 'id,rebateGroupId,categoryId,percent', 'r,shops,drinks,5');
+
+  await load('rebate-rules', 'id,percent', 'r,7');
+
+  expect(await pulled('prices')).toMatchObject([{ categoryId: 'drinks', percent: '7' }]);
+});
+
+describe('a file with bad rows', () => {
+  const lines = [
+    'id,Name,Net price,vatRate,packagingId',
+    'a,Cola,10,23,',
+    'b,,5,23,',
+    'c,Tea,cheap,23,',
+    'd,Beer,2,23,barrel',
+  ];
+
+  test('names each by row and heading', async () => {
+    const { load } = await startImporting();
+
+    expect((await load('products', ...lines)).messages).toEqual([
+      expect.stringMatching(/^Row 3, column "Name": Is blank/),
+      expect.stringMatching(/^Row 4, column "Net price": "cheap"/),
+      expect.stringMatching(/^Row 5, column "packagingId": .*barrel/),
+    ]);
+  });
+
+  test('writes not even its good ones', async () => {
+    const { load, pulled } = await startImporting();
+
+    await load('products', ...PRODUCTS, 'c,Tea,cheap,23,1');
+
+    expect(await pulled('products')).toEqual([]);
+  });
+
+  test('says which column a new item needs', async () => {
+    const { load } = await startImporting();
+
+    const { messages } = await load('products', 'id,name,netPrice', 'a,Cola,10');
+
+    expect(messages).toEqual([expect.stringMatching(/"vatRate": .*no such column.*--map/)]);
+  });
+});
+
+describe('promotions', () => {
+  const header = 'id,name,productId,qty,rewardType,rewardValue,validFrom,validTo';
+  const firstRow = 'p,Meal deal,a,2,Fixed price,20,2027-01-01,2027-01-31';
+
+  test('rows with one id make one bundle', async () => {
+    const { load, pulled } = await startImporting();
+    await load('products', ...PRODUCTS);
+
+    await load('promotions', header, firstRow, 'p,,b,1,,,,');
+
+    expect(await pulled('promotions')).toMatchObject([
+      { rewardType: 'fixedPrice', requiredItems: [{ productId: 'a' }, { productId: 'b' }] },
+    ]);
+  });
+
+  test('rows of one bundle may not contradict each other', async () => {
+    const { load } = await startImporting();
+    await load('products', ...PRODUCTS);
+
+    const { messages } = await load('promotions', header, firstRow, 'p,,b,1,,18,,');
+
+    expect(messages).toEqual([
+      expect.stringContaining('Row 3, column "rewardValue": Differs from row 2'),
+    ]);
+  });
+});
+
+describe('open items', () => {
+  const header = 'customerId,number,dueDate,amount';
+
+  async function startWithCustomers() {
+    const importing = await startImporting();
+    await importing.load('customers', 'id,name', 'bakery,Bakery', 'deli,Deli');
+    return importing;
+  }
+
+  test('a customer who is no longer in the file has paid', async () => {
+    const { load, pulled } = await startWithCustomers();
+    await load('open-items', header, 'bakery,FV/1,2027-01-05,100', 'deli,FV/2,2027-01-06,50');
+
+    await load('open-items', header, 'deli,FV/2,2027-01-06,30');
+
+    expect(await pulled('customers')).toMatchObject([
+      { id: 'bakery', openItems: [] },
+      { id: 'deli', openItems: [{ number: 'FV/2', amount: '30.00' }] },
+    ]);
+  });
+
+  test.each([
+    ['an unknown customer', 'nobody,FV/2,2027-01-06,50', 'customerId'],
+    ['a repeated number', 'deli,FV/1,2027-01-06,50', 'number'],
+    ['a negative amount', 'deli,FV/2,2027-01-06,-50', 'amount'],
+  ])('%s is traced to its own row', async (_, row, column) => {
+    const { load } = await startWithCustomers();
+
+    const { problems } = await load('open-items', header, 'deli,FV/1,2027-01-05,100', row);
+
+    expect(problems).toMatchObject([{ row: 3, column }]);
+  });
+});
+
+describe('tasks', () => {
+  const round = [
+    'id,userId,title,dueDate,steps,planId,planName',
+    't1,anna,Visit,2027-01-08,Check chiller|Take order *,north,North round',
+    't2,anna,Collect,2027-01-07,,north,',
+  ];
+
+  test('a step marked with * is required', async () => {
+    const { load, pulled } = await startImporting();
+
+    await load('tasks', ...round);
+
+    expect((await pulled('tasks'))[0].checklist).toMatchObject([
+      { label: 'Check chiller', required: false },
+      { label: 'Take order', required: true },
+    ]);
+  });
+
+  test('a new plan spans its tasks', async () => {
+    const { load, pulled } = await startImporting();
+
+    await load('tasks', ...round);
+
+    expect(await pulled('plans')).toMatchObject([
+      { name: 'North round', startDate: '2027-01-07', endDate: '2027-01-08' },
+    ]);
+  });
+
+  test("a later file with one of its tasks leaves the plan's dates alone", async () => {
+    const { load, pulled } = await startImporting();
+    await load('tasks', ...round);
+
+    await load('tasks', round[0], 't1,anna,Visit,2027-01-08,,north,Renamed');
+
+    expect(await pulled('plans')).toMatchObject([
+      { name: 'Renamed', startDate: '2027-01-07', endDate: '2027-01-08' },
+    ]);
+  });
+});

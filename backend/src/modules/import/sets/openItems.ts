@@ -1,0 +1,92 @@
+import { groupBy, idsOf } from '@vanround/domain';
+import { and, eq, gt, not } from 'drizzle-orm';
+
+import type { Scope } from '../../companies/company';
+import { customers } from '../../customers/tables';
+import { figures } from '../../figures/tables';
+import { itemFromRows, type CellProblem, type ImportSet, type Row } from './importSet';
+
+const idOf = ({ values }: Row) => values.id ?? values.number;
+
+function customerFrom(rows: [Row, ...Row[]]) {
+  const openItems = rows.map((row) => ({ ...row.values, id: idOf(row) }));
+  return itemFromRows(
+    rows,
+    { id: rows[0].values.customerId, openItems },
+    { keyField: 'customerId', listField: 'openItems' },
+  );
+}
+
+function findRepeats(rows: Row[]): CellProblem[] {
+  const byItem = groupBy(rows, (row) => JSON.stringify([row.values.customerId, idOf(row)]));
+  return [...byItem.values()].flatMap(([first, ...repeats]) =>
+    repeats.map(({ row, values }) => ({
+      row,
+      field: values.id ? 'id' : 'number',
+      message: `Is also in row ${first.row}. Remove one, or give each an id of its own`,
+    })),
+  );
+}
+
+function findStrangers(rows: Row[], knownIds: Set<unknown>): CellProblem[] {
+  return rows
+    .filter(({ values }) => !knownIds.has(values.customerId))
+    .map(({ row, values }) => ({
+      row,
+      field: 'customerId',
+      message: `There is no customer "${values.customerId}". Import the customers first`,
+    }));
+}
+
+function readCustomers({ db, companyId }: Scope) {
+  const isOwedByThem = and(
+    eq(figures.companyId, companyId),
+    eq(figures.figure, 'openItem'),
+    eq(figures.ownerId, customers.id),
+    gt(figures.value, '0'),
+  );
+  return db
+    .selectDistinct({ id: customers.id, debtorId: figures.ownerId })
+    .from(customers)
+    .leftJoin(figures, isOwedByThem)
+    .where(and(eq(customers.companyId, companyId), not(customers.deleted)));
+}
+
+/** All that is owed to the company. A customer who has paid up is simply no longer in the file. */
+export const openItems: ImportSet = {
+  fields: {
+    customerId: { kind: 'id', required: true },
+    number: { kind: 'id', required: true },
+    dueDate: { kind: 'date', required: true },
+    amount: { kind: 'number', required: true },
+    id: { kind: 'id' },
+  },
+  figureField: 'amount',
+  async assemble(rows, scope) {
+    const known = await readCustomers(scope);
+    const problems = [...findStrangers(rows, new Set(idsOf(known))), ...findRepeats(rows)];
+    const badRows = new Set(problems.map(({ row }) => row));
+    const goodRows = rows.filter(({ row }) => !badRows.has(row));
+
+    const byCustomer = groupBy(goodRows, (row) => row.values.customerId);
+    const paidUp = known
+      .filter(({ id, debtorId }) => debtorId !== null && !byCustomer.has(id))
+      .map(({ id }) => ({ values: { id, openItems: [] } }));
+
+    return {
+      batches: [
+        {
+          set: 'customers',
+          label: 'Customers with open items',
+          items: [...byCustomer.values()].map(customerFrom),
+        },
+        {
+          set: 'customers',
+          label: 'Customers no longer in the file, and so paid up',
+          items: paidUp,
+        },
+      ],
+      problems,
+    };
+  },
+};
