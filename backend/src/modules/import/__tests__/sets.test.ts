@@ -107,6 +107,21 @@ describe('a file with bad rows', () => {
   });
 });
 
+test('stock listed twice for one van names both rows', async () => {
+  const { load } = await startImporting();
+  await load('products', ...PRODUCTS);
+
+  const { messages } = await load(
+    'stock',
+    'productId,warehouseId,qty',
+    'a,van-anna,1',
+    'a,van-ben,1',
+    'a,van-anna,2',
+  );
+
+  expect(messages).toEqual([expect.stringMatching(/^Row 4.*also in row 2/)]);
+});
+
 describe('promotions', () => {
   const header = 'id,name,productId,qty,rewardType,rewardValue,validFrom,validTo';
   const firstRow = 'p,Meal deal,a,2,Fixed price,20,2027-01-01,2027-01-31';

@@ -84,3 +84,21 @@ export function agreedValues(rows: Row[], fields: string[]) {
   }
   return { values, problems };
 }
+
+/** For rows that are known by more than one column. */
+export function findRepeats(
+  rows: Row[],
+  keyOf: (row: Row) => unknown[],
+  field: string,
+  advice: string,
+): CellProblem[] {
+  const byKey = groupBy(rows, (row) => JSON.stringify(keyOf(row)));
+  return [...byKey.values()].flatMap(([first, ...repeats]) =>
+    repeats.map(({ row }) => ({ row, field, message: `Is also in row ${first.row}. ${advice}` })),
+  );
+}
+
+export function withoutBadRows(rows: Row[], problems: CellProblem[]): Row[] {
+  const badRows = new Set(problems.map(({ row }) => row));
+  return rows.filter(({ row }) => !badRows.has(row));
+}

@@ -1,6 +1,7 @@
 import { openItems } from './openItems';
-import { customers, packagings, products, rebateRules, stock } from './plainSets';
+import { customers, packagings, products, rebateRules } from './plainSets';
 import { promotions } from './promotions';
+import { stock } from './stock';
 import { tasks } from './tasks';
 
 /** Each comes after those that it can refer to. */

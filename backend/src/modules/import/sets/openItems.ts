@@ -4,9 +4,17 @@ import { and, eq, gt, not } from 'drizzle-orm';
 import type { Scope } from '../../companies/company';
 import { customers } from '../../customers/tables';
 import { figures } from '../../figures/tables';
-import { itemFromRows, type CellProblem, type ImportSet, type Row } from './importSet';
+import {
+  findRepeats,
+  itemFromRows,
+  withoutBadRows,
+  type CellProblem,
+  type ImportSet,
+  type Row,
+} from './importSet';
 
 const idOf = ({ values }: Row) => values.id ?? values.number;
+const keyOf = (row: Row) => [row.values.customerId, idOf(row)];
 
 function customerFrom(rows: [Row, ...Row[]]) {
   const openItems = rows.map((row) => ({ ...row.values, id: idOf(row) }));
@@ -14,17 +22,6 @@ function customerFrom(rows: [Row, ...Row[]]) {
     rows,
     { id: rows[0].values.customerId, openItems },
     { keyField: 'customerId', listField: 'openItems' },
-  );
-}
-
-function findRepeats(rows: Row[]): CellProblem[] {
-  const byItem = groupBy(rows, (row) => JSON.stringify([row.values.customerId, idOf(row)]));
-  return [...byItem.values()].flatMap(([first, ...repeats]) =>
-    repeats.map(({ row, values }) => ({
-      row,
-      field: values.id ? 'id' : 'number',
-      message: `Is also in row ${first.row}. Remove one, or give each an id of its own`,
-    })),
   );
 }
 
@@ -64,11 +61,12 @@ export const openItems: ImportSet = {
   figureField: 'amount',
   async assemble(rows, scope) {
     const known = await readCustomers(scope);
-    const problems = [...findStrangers(rows, new Set(idsOf(known))), ...findRepeats(rows)];
-    const badRows = new Set(problems.map(({ row }) => row));
-    const goodRows = rows.filter(({ row }) => !badRows.has(row));
+    const problems = [
+      ...findStrangers(rows, new Set(idsOf(known))),
+      ...findRepeats(rows, keyOf, 'number', 'Remove one, or give each an id of its own'),
+    ];
 
-    const byCustomer = groupBy(goodRows, (row) => row.values.customerId);
+    const byCustomer = groupBy(withoutBadRows(rows, problems), (row) => row.values.customerId);
     const paidUp = known
       .filter(({ id, debtorId }) => debtorId !== null && !byCustomer.has(id))
       .map(({ id }) => ({ values: { id, openItems: [] } }));

@@ -64,13 +64,3 @@ export const rebateRules: ImportSet = {
   },
   assemble: anItemPerRow('rebate-rules', 'Rebate rules'),
 };
-
-export const stock: ImportSet = {
-  fields: {
-    productId: { kind: 'id', required: true },
-    warehouseId: { kind: 'id', required: true },
-    qty: { kind: 'number', required: true },
-  },
-  figureField: 'qty',
-  assemble: anItemPerRow('stock', 'Stock levels'),
-};
