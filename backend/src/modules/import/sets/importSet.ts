@@ -1,3 +1,5 @@
+import { groupBy } from '@vanround/domain';
+
 import type { Scope } from '../../companies/company';
 import type { PushedSetName } from '../../erp/sets';
 import type { Field } from '../reading/types';
