@@ -1,9 +1,14 @@
+import { groupBy } from '@vanround/domain';
+
 import { Refusal, type Problem } from '../../refusals';
 import type { Company } from '../companies/company';
 import { pushBatches, type PushResult } from '../erp/push';
 import type { FileProblem } from './reading/problems';
 import { readRecords, type ReadOptions } from './reading/readRecords';
 import type { Assembly, CellProblem, ImportBatch, ImportSet, Row } from './sets/importSet';
+
+const NO_SUCH_COLUMN =
+  'The file has no such column, and a new item needs it. Add it, or use --map to name it or to give a fixed value';
 
 export interface ImportOptions extends ReadOptions {
   dryRun?: boolean;
@@ -54,7 +59,7 @@ async function push(
   }
 }
 
-/** Uses the file's own heading, and says it plainly where the cell is blank or isn't there. */
+/** Uses the file's own headings. A missing column is reported once, at the first row that needs it. */
 function inTermsOfFile(
   problems: CellProblem[],
   rows: Row[],
@@ -62,18 +67,19 @@ function inTermsOfFile(
 ): FileProblem[] {
   const valuesByRow = new Map(rows.map(({ row, values }) => [row, values]));
 
-  return problems.map(({ row, field, message }) => {
+  return [...groupBy(problems, (problem) => problem.field)].flatMap(([field, ofField]) => {
     const column = headings.get(field);
-    if (column === undefined) {
-      const advice = 'Add it, or use --map to name the column or to give a fixed value';
+    if (column === undefined)
+      return { row: ofField[0].row, column: field, message: NO_SUCH_COLUMN };
+
+    return ofField.map(({ row, message }) => {
+      const isBlank = valuesByRow.get(row)?.[field] === null;
       return {
         row,
-        column: field,
-        message: `This row needs it, and the file has no such column. ${advice}`,
+        column,
+        message: isBlank ? 'Is blank. Fill it in, or remove the row' : message,
       };
-    }
-    const isBlank = valuesByRow.get(row)?.[field] === null;
-    return { row, column, message: isBlank ? 'Is blank. Fill it in, or remove the row' : message };
+    });
   });
 }
 

@@ -98,13 +98,22 @@ describe('a file with bad rows', () => {
     expect(await pulled('products')).toEqual([]);
   });
 
-  test('says which column a new item needs', async () => {
+  test('says once which column a new item needs', async () => {
     const { load } = await startImporting();
 
-    const { messages } = await load('products', 'id,name,netPrice', 'a,Cola,10');
+    const { messages } = await load('products', 'id,name,netPrice', 'a,Cola,10', 'b,Tea,5');
 
     expect(messages).toEqual([expect.stringMatching(/"vatRate": .*no such column.*--map/)]);
   });
+});
+
+test('a barcode on two products is refused', async () => {
+  const { load } = await startImporting();
+  await load('products', ...PRODUCTS);
+
+  const { messages } = await load('products', 'id,barcodes', 'a,036000291452', 'b,0036000291452');
+
+  expect(messages).toEqual([expect.stringMatching(/^Row 3.*also in row 2/)]);
 });
 
 test('stock listed twice for one van names both rows', async () => {

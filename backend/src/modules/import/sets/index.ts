@@ -1,5 +1,6 @@
 import { openItems } from './openItems';
-import { customers, packagings, products, rebateRules } from './plainSets';
+import { customers, packagings, rebateRules } from './plainSets';
+import { products } from './products';
 import { promotions } from './promotions';
 import { stock } from './stock';
 import { tasks } from './tasks';

@@ -27,24 +27,6 @@ export const customers: ImportSet = {
   assemble: anItemPerRow('customers', 'Customers'),
 };
 
-export const products: ImportSet = {
-  fields: {
-    id: { kind: 'id', required: true, unique: true },
-    name: { kind: 'text' },
-    netPrice: { kind: 'number' },
-    vatRate: { kind: 'percent' },
-    sku: { kind: 'id', blank: '' },
-    barcodes: { kind: 'idList' },
-    unit: { kind: 'text', blank: 'pcs' },
-    costPrice: { kind: 'number', blank: '0' },
-    weighted: { kind: 'yesNo', blank: false },
-    scaleCode: { kind: 'id' },
-    categoryId: { kind: 'id' },
-    packagingId: { kind: 'id' },
-  },
-  assemble: anItemPerRow('products', 'Products'),
-};
-
 export const packagings: ImportSet = {
   fields: {
     id: { kind: 'id', required: true, unique: true },
