@@ -1,10 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import { cashEntrySchema } from '@vanround/domain';
 import { expect, test } from 'vitest';
 
 import { startBackend } from './support/backend';
-import { aCustomer, aUser, times } from './support/builders';
+import { aCashEntry, aCustomer, aUser, times } from './support/builders';
 import { readyToSell } from './support/selling';
 
 const { addCompany } = await startBackend();
@@ -13,15 +11,8 @@ const older = { id: 'older', number: 'F/1', dueDate: '2026-11-01', amount: '100.
 const newer = { id: 'newer', number: 'F/2', dueDate: '2026-12-01', amount: '50.00' };
 const debtor = aCustomer({ balance: '150.00', openItems: [older, newer] });
 
-const aReceipt = (fields = {}) => ({
-  id: randomUUID(),
-  direction: 'in',
-  amount: '120.00',
-  customerId: 'c1',
-  settledDocumentIds: ['newer', 'older'],
-  createdAt: '2027-01-07T09:00:00.000Z',
-  ...fields,
-});
+const aReceipt = (fields = {}) =>
+  aCashEntry({ amount: '120.00', settledDocumentIds: ['newer', 'older'], ...fields });
 
 async function atDebtor() {
   const van = await readyToSell(await addCompany());

@@ -9,9 +9,14 @@ const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(
   pg.types.builtins.TIMESTAMPTZ,
 );
 
+/** ISO text allows offsets that PostgreSQL refuses. */
+export function toUtc(iso: string): string {
+  return new Date(iso).toISOString();
+}
+
 export const instant = customType<AsText>({
   dataType: () => 'timestamp(3) with time zone',
-  toDriver: (iso) => new Date(iso).toISOString(),
+  toDriver: toUtc,
   fromDriver: (text) => parseTimestamp(text).toISOString(),
 });
 

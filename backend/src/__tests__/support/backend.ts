@@ -11,6 +11,10 @@ import { bodyOf, httpClient, officeClient, phoneClient } from './clients';
 export async function startBackend(databaseUrl = inject('databaseUrl')) {
   const database = openDatabase(databaseUrl, { poolSize: 2 });
   const app = buildApp({ databaseUrl, poolSize: 3, logLevel: 'silent' });
+  const routes = [];
+  app.addHook('onRoute', ({ method, url }) => {
+    for (const name of [method].flat()) if (name !== 'HEAD') routes.push(`${name} ${url}`);
+  });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   afterAll(() => Promise.all([app.close(), database.close()]));
 
@@ -50,5 +54,5 @@ export async function startBackend(databaseUrl = inject('databaseUrl')) {
     return { code, office, trySignIn, signIn, open: () => findCompanyByErpKey(database, erpKey) };
   }
 
-  return { url, app, db: database.db, stranger, addCompany };
+  return { url, routes, app, db: database.db, stranger, addCompany };
 }

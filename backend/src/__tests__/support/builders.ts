@@ -67,3 +67,12 @@ export function aDocument({ qty = '4', line = {}, ...fields } = {}) {
     ...fields,
   };
 }
+
+export const aCashEntry = (fields = {}) => ({
+  id: randomUUID(),
+  direction: 'in',
+  amount: '120.00',
+  customerId: 'c1',
+  createdAt: '2027-01-07T09:00:00.000Z',
+  ...fields,
+});

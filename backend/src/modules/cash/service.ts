@@ -8,6 +8,7 @@ import {
   type ZoneCalendar,
 } from '@vanround/domain';
 
+import { toUtc } from '../../db/columns';
 import { insertRows } from '../../db/sql';
 import type { Write } from '../companies/company';
 import { readSettings } from '../companies/service';
@@ -63,6 +64,7 @@ function completeEntry(
     note: '',
     settlements: sent.direction === 'in' ? settle(sent.amount, chosen) : [],
     ...sent,
+    createdAt: toUtc(sent.createdAt),
     amount: toAmount(sent.amount),
     state: 'sent',
   };

@@ -7,6 +7,7 @@ import {
   type SentDocument,
 } from '@vanround/domain';
 
+import { toUtc } from '../../db/columns';
 import { invalid } from '../../refusals';
 import type { CustomerRow } from '../customers/tables';
 import type { Rep } from '../sessions/service';
@@ -43,6 +44,7 @@ export function completeDocument(
     stockUnverified: false,
     approvals: [],
     ...sent,
+    createdAt: toUtc(sent.createdAt),
     warehouseId,
     issueDate,
     state: 'sent',

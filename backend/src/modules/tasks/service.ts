@@ -67,13 +67,14 @@ export async function bookTaskChange(
   return { arrival, entityId: taskId, body, flags, movements: [] };
 }
 
-/** Parsing leaves out the columns that are the backend's own. */
+/** Leaves out the columns that are the backend's own. */
 function toFeedBody(
   row: TaskRow,
   changeId: string | null,
   removedSteps: TaskChange['checklist'] = [],
 ) {
-  return { ...taskSchema.parse(row), changeId, removedSteps };
+  const fields = Object.entries(row).filter(([field]) => field in taskSchema.shape);
+  return { ...Object.fromEntries(fields), changeId, removedSteps };
 }
 
 function flagsOf(task: TaskRow, { user }: Rep): Flag[] {
