@@ -23,6 +23,8 @@ export interface DayReport {
   day: CalendarDate;
   tasks: ReportedTask[];
   documents: ReportedDocument[];
+  /** From this day and earlier ones. */
+  notFiscalised: ReportedDocument[];
   cash: SettlementList;
 }
 

@@ -1,11 +1,13 @@
 import {
+  DOCUMENT_TYPE_NAMES,
+  DOCUMENT_TYPES,
   idsOf,
   isStanding,
   type CalendarDate,
   type DocumentType,
   type RegisteredDocument,
 } from '@vanround/domain';
-import { and, count, desc, eq, or, sql, type SQL } from 'drizzle-orm';
+import { and, count, desc, eq, inArray, lte, ne, not, or, sql, type SQL } from 'drizzle-orm';
 
 import { outbox } from '@/data/outbox/tables';
 import type { Db } from '@/db/database';
@@ -106,4 +108,17 @@ export async function readOpenRequirements(db: Db, limit: number): Promise<Docum
     .where(isMadeFrom(idsOf(latest)));
   const loaded = receipts.filter(isStanding).flatMap(({ sources }) => sources ?? []);
   return latest.filter(({ id }) => !loaded.includes(id));
+}
+
+export async function readNotFiscalisedUpTo(db: Db, day: CalendarDate): Promise<DocumentSummary[]> {
+  const fiscalTypes = DOCUMENT_TYPE_NAMES.filter((type) => DOCUMENT_TYPES[type].isFiscal);
+  return selectNewestFirst(
+    db,
+    and(
+      inArray(documents.type, fiscalTypes),
+      not(documents.fiscalised),
+      ne(documents.state, 'rejected'),
+      lte(documents.issueDate, day),
+    ),
+  );
 }

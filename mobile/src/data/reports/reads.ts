@@ -1,10 +1,12 @@
 import {
   byId,
   idsOf,
+  plusDays,
   settlementListOf,
   type CalendarDate,
   type DayReport,
   type Period,
+  type ReportedTask,
   type SettlementList,
   type ZoneCalendar,
 } from '@vanround/domain';
@@ -12,7 +14,7 @@ import {
 import { readCashOnHand } from '@/data/account/reads';
 import { readCashBook } from '@/data/cash/cashBook';
 import { cashEntries } from '@/data/cash/tables';
-import { readDocumentsOfDay } from '@/data/documents/lists';
+import { readDocumentsOfDay, readNotFiscalisedUpTo } from '@/data/documents/lists';
 import { readTodaysTasks } from '@/data/tasks/lists';
 import { isOneOf } from '@/db/bulk';
 import type { Db } from '@/db/database';
@@ -38,15 +40,23 @@ export function readSettlementList(
   });
 }
 
+function asItStoodAt(end: Date, task: ReportedTask): ReportedTask {
+  if (task.finishedAt === null || new Date(task.finishedAt) < end) return task;
+  return { ...task, state: 'open', reason: null, reasonDetails: null, finishedAt: null };
+}
+
 export function readDayReport(
   db: Db,
   day: CalendarDate,
   calendar: Pick<ZoneCalendar, 'startOf'>,
 ): Promise<DayReport> {
+  const end = calendar.startOf(plusDays(day, 1));
+
   return db.together(async (tx) => ({
     day,
-    tasks: await readTodaysTasks(tx, day, calendar),
+    tasks: (await readTodaysTasks(tx, day, calendar)).map((task) => asItStoodAt(end, task)),
     documents: (await readDocumentsOfDay(tx, day)).reverse(),
+    notFiscalised: (await readNotFiscalisedUpTo(tx, day)).reverse(),
     cash: await readSettlementList(tx, { from: day, to: day, customerId: null }),
   }));
 }

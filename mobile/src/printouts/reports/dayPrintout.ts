@@ -1,5 +1,4 @@
 import {
-  awaitsFiscalisation,
   describeReason,
   DOCUMENT_TYPES,
   groupDocuments,
@@ -79,7 +78,7 @@ function listed({ format, paper }: PrintContext, documents: ReportedDocument[]):
 
 export function dayPrintout(
   context: PrintContext,
-  { day, tasks, documents, cash }: DayReport,
+  { day, tasks, documents, notFiscalised, cash }: DayReport,
 ): Printout {
   const tally = tallyTasks(tasks);
   const rejected = documents.filter((document) => !isStanding(document));
@@ -96,10 +95,7 @@ export function dayPrintout(
       section('Tasks', taskOutcomes(context, tasks)),
       section('Documents', documentTotals(context, documents)),
       rejected.length > 0 && section('Rejected, and not counted', listed(context, rejected)),
-      section(
-        'Receipts not yet fiscalised',
-        listed(context, documents.filter(awaitsFiscalisation)),
-      ),
+      section('Receipts not yet fiscalised', listed(context, notFiscalised)),
       section('Cash', cashTotals(context.format, cash)),
       signatures('Rep', 'Checked by'),
     ],

@@ -77,8 +77,21 @@ describe('the day report', () => {
     await expectPageToSay('Invoice Cash 1 €12.30 Receipt Cash 1 €12.30 Sales less returns €24.60');
   });
 
-  test('names the receipts not yet fiscalised', async () => {
+  test('shows a task that was finished on a later day as still open', async () => {
+    const { phone } = await sellTwoCoffees();
+    phone.clock.set('2027-01-08T09:00:00Z');
+    await markNotDone(phone.store, { taskId: 'visit', reason: 'Closed' });
+    await openApp(phone, '/reports/day');
+
+    await tap('Pick a date');
+    await pickDate('2027-01-07');
+
+    await expectPageToSay('Check chiller Open');
+  });
+
+  test('names the receipts not yet fiscalised, from earlier days too', async () => {
     const { phone, receipt } = await sellTwoCoffees();
+    phone.clock.set('2027-01-08T09:00:00Z');
 
     await openApp(phone, '/reports/day');
 
