@@ -121,11 +121,8 @@ export function createQueue(onMultipleAccess: () => void) {
     printWaiting();
   }
 
-  function count(): Reply {
-    const unprocessed = [...jobs.values()].filter((job) =>
-      ['STORED', 'PENDING'].includes(job.status),
-    );
-    return ok({ requests_in_queue: unprocessed.length });
+  function countUnprocessed(): number {
+    return [...jobs.values()].filter((job) => ['STORED', 'PENDING'].includes(job.status)).length;
   }
 
   return {
@@ -135,7 +132,8 @@ export function createQueue(onMultipleAccess: () => void) {
     confirm,
     check,
     cancel,
-    count,
+    count: () => ok({ requests_in_queue: countUnprocessed() }),
+    countUnprocessed,
     setPaper,
     erase: () => jobs.clear(),
   };

@@ -21,6 +21,7 @@ const OPERATIONS: Record<string, Operation> = {
   'POST /api/v1/status': 'askStatus',
   'PUT /api/v1/status/:id': 'confirm',
   'GET /api/v1/status/:id': 'check',
+  'DELETE /api/v1/status/:id': 'cancel',
 };
 
 const REQUEST_ID = /\w{32}$/;
@@ -98,6 +99,7 @@ export async function startNovitusSimulator(options: SimulatorOptions = {}) {
     url: `http://${host}:${boundPort}`,
     port: boundPort,
     receipts: queue.printed,
+    countQueued: queue.countUnprocessed,
     get tokensIssued() {
       return tokens.issued();
     },

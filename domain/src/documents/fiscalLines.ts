@@ -2,6 +2,8 @@ import type { DocumentLine } from '../contracts';
 import { decimal, largerOf, toAmount, type Decimal } from '../money';
 import { quotedPrice } from '../pricing';
 
+export const MAX_FISCAL_LINES = 255;
+
 /** A line as a fiscal printer works it out: from a gross price in whole cents. */
 export interface FiscalLine extends Pick<DocumentLine, 'name' | 'unit' | 'qty'> {
   price: Decimal;

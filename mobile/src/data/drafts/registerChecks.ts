@@ -7,6 +7,7 @@ import {
   isCashRefund,
   isCount,
   isStanding,
+  MAX_FISCAL_LINES,
   type CalendarDate,
   type Decimal,
   type RegisteredDocument,
@@ -45,8 +46,14 @@ function checkHeader(draft: Draft, today: CalendarDate): Verdict {
   return null;
 }
 
-function checkLines({ lines, priceChange }: Draft): Verdict {
+function checkLines({ type, lines, priceChange }: Draft): Verdict {
   if (lines.length === 0) return refuse('noLines', 'Add at least one line');
+  if (DOCUMENT_TYPES[type].isFiscal && lines.length > MAX_FISCAL_LINES) {
+    return refuse(
+      'tooLongToFiscalise',
+      `A fiscal receipt holds up to ${MAX_FISCAL_LINES} lines, free ones included. Put the rest on another.`,
+    );
+  }
 
   for (const { name, qty, maxQty, isDiscontinued } of lines) {
     if (isDiscontinued) {

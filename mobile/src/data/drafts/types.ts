@@ -56,6 +56,7 @@ export type LineRefusal = Refusal<
 export type RegisterRefusal =
   | Refusal<
       | 'noLines'
+      | 'tooLongToFiscalise'
       | 'buyer'
       | 'deliveryDate'
       | 'warehouse'

@@ -1,4 +1,5 @@
 import {
+  decimal,
   DOCUMENT_TYPES,
   fiscalLineOf,
   isStanding,
@@ -24,8 +25,11 @@ export type FiscalOutcome =
   | { kind: 'failed'; message: string }
   /** Ask the rep whether it printed, then call `markPrinted` or `markNotPrinted`. */
   | { kind: 'unknown' }
-  /** It replaces a rejected receipt that went to the printer. Ask, then pass `evenIfCopy`. */
-  | { kind: 'copyOfFiscalised'; number: string };
+  /**
+   * It replaces a rejected receipt that went to the printer. Ask, then pass `evenIfCopy`, or call
+   * `markPrinted` if that receipt covers this one.
+   */
+  | { kind: 'copyOfFiscalised'; number: string; hasSameTotal: boolean };
 
 interface Fiscalising {
   documentId: string;
@@ -84,7 +88,10 @@ export async function fiscaliseReceipt(
   const earlierRequestId = await readRequestId(store.db, documentId);
   const isDecided = evenIfCopy || earlierRequestId !== null;
   const original = isDecided ? null : await findFiscalisedOriginal(store.db, document);
-  if (original) return { kind: 'copyOfFiscalised', number: original.number };
+  if (original) {
+    const hasSameTotal = decimal(original.totalGross).eq(document.totalGross);
+    return { kind: 'copyOfFiscalised', number: original.number, hasSameTotal };
+  }
 
   try {
     const { user } = await readAccount(store.db);

@@ -24,9 +24,24 @@ export async function readVatRates(db: Db): Promise<Decimal[]> {
   return distinct(rows.map((row) => toQuantity(row.rate))).sort((a, b) => decimal(b).cmp(a));
 }
 
-/** The first letter with each rate. Whether 0% means exempt is left to the administrator. */
-export function lettersByRate(programmed: VatLetter[]): FiscalPairing['vatLetters'] {
+/** A letter with another rate would put the wrong tax on the fiscal record. */
+export function fitsRate({ rate }: VatLetter, wanted: Decimal): boolean {
+  return (rate ?? '0') === wanted;
+}
+
+/**
+ * Each rate's earlier letter if it still fits, or else the first with that rate. Whether 0% means
+ * exempt is left to the administrator.
+ */
+export function lettersByRate(
+  programmed: VatLetter[],
+  earlier: FiscalPairing['vatLetters'] = {},
+): FiscalPairing['vatLetters'] {
   const letters: FiscalPairing['vatLetters'] = {};
+  for (const [rate, letter] of Object.entries(earlier)) {
+    if (programmed.some((now) => now.letter === letter && fitsRate(now, rate)))
+      letters[rate] = letter;
+  }
   for (const { letter, rate } of programmed) {
     if (rate !== null) letters[rate] ??= letter;
   }

@@ -47,9 +47,13 @@ export function markPrinted(store: Store, documentId: string): Promise<void> {
 
   return store.write(async (tx) => {
     const decided = await tx
-      .update(fiscalisations)
-      .set({ fiscalisedAt })
-      .where(isUndecided(documentId))
+      .insert(fiscalisations)
+      .values({ documentId, fiscalisedAt })
+      .onConflictDoUpdate({
+        target: fiscalisations.documentId,
+        set: { fiscalisedAt },
+        setWhere: isUndecided(documentId),
+      })
       .returning();
     const receipt = await readDocument(tx, documentId);
     if (decided.length === 0 || !receipt) return;

@@ -131,7 +131,7 @@ CREATE TABLE `movements` (
 CREATE INDEX `movementsBySource` ON `movements` (`sourceId`);--> statement-breakpoint
 CREATE TABLE `fiscalisations` (
 	`documentId` text PRIMARY KEY NOT NULL,
-	`requestId` text NOT NULL,
+	`requestId` text,
 	`fiscalisedAt` text
 );
 --> statement-breakpoint

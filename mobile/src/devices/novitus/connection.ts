@@ -63,7 +63,8 @@ export function connectTo(address: string, devices: PrinterDevices): Connection 
         timeoutMs: TIMEOUT_MS,
       });
     } catch (cause) {
-      const advice = 'Check that it is switched on, and on the same network as this phone.';
+      const advice =
+        'Check that it is switched on, and on the same network as this phone. On an iPhone, allow Vanround under Local Network in Settings.';
       throw new Error(`No answer from the fiscal printer at ${address}. ${advice}`, { cause });
     }
   }

@@ -69,7 +69,12 @@ async function fiscalise(call: Connection, receipt: FiscalReceipt, attempt: Fisc
 
 async function readVatLetters(call: Connection): Promise<VatLetter[]> {
   const id = await submit(call, '/status', { status: { type: 'device' } });
-  const { response } = await seeThrough(call, `/status/${id}`);
+  const path = `/status/${id}`;
+  const { response } = await seeThrough(call, path).catch(async (failure: unknown) => {
+    // Nothing will come back for it. If this fails too, the first failure is the one to report.
+    await Promise.allSettled([call('DELETE', path)]);
+    throw failure;
+  });
   if (!response) throw new Error("The fiscal printer didn't give its VAT rates. Try again.");
 
   return response.status.device.tax_rates.map(({ name, value }) => ({

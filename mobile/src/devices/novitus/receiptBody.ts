@@ -1,8 +1,6 @@
-import { decimal, toAmount, type Decimal } from '@vanround/domain';
+import { decimal, MAX_FISCAL_LINES, toAmount, type Decimal } from '@vanround/domain';
 
 import type { FiscalReceipt } from '../fiscalPrinter';
-
-const MAX_LINES = 255;
 
 /** On one line and within the field's length. Blank text gives undefined, so the field is left out. */
 function fitted(text: string, maxLength: number): string | undefined {
@@ -36,8 +34,8 @@ export function receiptBody({
   total,
   lines,
 }: FiscalReceipt) {
-  if (lines.length > MAX_LINES) {
-    throw new Error(`The fiscal printer takes up to ${MAX_LINES} lines on a receipt.`);
+  if (lines.length > MAX_FISCAL_LINES) {
+    throw new Error(`The fiscal printer takes up to ${MAX_FISCAL_LINES} lines on a receipt.`);
   }
   const nip = fitted(buyerTaxId?.replace(/[\s-]/g, '') ?? '', 16);
 

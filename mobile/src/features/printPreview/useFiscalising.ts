@@ -1,9 +1,10 @@
 import { useState } from 'react';
 
 import { fiscaliseReceipt, type FiscalOutcome } from '@/data/fiscal/fiscaliseReceipt';
-import { markNotPrinted, markPrinted } from '@/data/fiscal/records';
+import { markNotPrinted, markPrinted, readRequestId } from '@/data/fiscal/records';
 import { useAction } from '@/hooks/useAction';
 import { useDevices } from '@/hooks/useDevices';
+import { useRead } from '@/hooks/useRead';
 import { useSettings } from '@/hooks/useSettings';
 import { useStore } from '@/hooks/useStore';
 
@@ -16,6 +17,9 @@ export function useFiscalising(documentId: string) {
   const store = useStore();
   const printer = useDevices().fiscalPrinter;
   const pairing = useSettings().fiscalPrinter;
+  const requestId = useRead(['fiscalRequest', documentId], (db) =>
+    readRequestId(db, documentId),
+  ).data;
   const [outcome, setOutcome] = useState<FiscalOutcome | null>(null);
 
   const attempt = useAction(async (answer?: Answer) => {
@@ -31,6 +35,7 @@ export function useFiscalising(documentId: string) {
   return {
     outcome,
     needsPairing: outcome?.kind === 'notPaired' && !pairing,
+    mayHavePrinted: Boolean(requestId) && !attempt.busy,
     busy: attempt.busy,
     start: () => attempt.run(),
     answer: (answer: Answer) => attempt.run(answer),

@@ -10,7 +10,10 @@ export function useAdminGate() {
 
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'background') setIsUnlocked(false);
+      if (state !== 'background') return;
+      setIsUnlocked(false);
+      // Android's print dialog also puts the app in the background, for each test page.
+      setOpened((current) => (current?.setting === 'printer' ? current : null));
     });
     return () => subscription.remove();
   }, []);

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
@@ -60,10 +60,14 @@ export function PrintPreview<Data>({
 
   return (
     <Screen {...screen} footer={<Actions printout={printout} mainAction={mainAction} />}>
-      <View style={styles.options}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.abovePage}
+        contentContainerStyle={styles.options}
+      >
         {children}
         <ChoiceChips options={paperOptions} value={paper} onChange={setPaper} />
-      </View>
+      </ScrollView>
       <View style={styles.page}>
         <PageView printout={printout} />
       </View>
@@ -103,6 +107,7 @@ function Actions({ printout, mainAction }: { printout: Printout; mainAction: Rea
 }
 
 const useStyles = makeStyles((colors) => ({
+  abovePage: { flexGrow: 0 },
   options: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   page: {
     flex: 1,

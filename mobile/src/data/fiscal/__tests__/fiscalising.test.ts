@@ -1,8 +1,18 @@
-import { aCustomer, aProduct, aPromotion, aRebateRule, inVan, issue } from '@vanround/dev/testing';
+import {
+  aCustomer,
+  aProduct,
+  aPromotion,
+  aRebateRule,
+  draftOf,
+  inVan,
+  issue,
+  register,
+} from '@vanround/dev/testing';
 
 import { copyToDraft } from '@/data/drafts/copyToDraft';
 import { readOutbox } from '@/data/outbox/reads';
 
+import { markPrinted } from '../records';
 import { failedWith, FISCALISED, printer, startWithPrinter, startWithReceipt } from './withPrinter';
 
 test('the office hears of it although the receipt was sent earlier', async () => {
@@ -91,7 +101,34 @@ describe('a receipt that a 422 rejects', () => {
     const { phone, receipt, fiscalise } = await reject({ fiscalisedFirst: true });
     const copy = await issue(phone, await copyToDraft(phone.store, receipt.id));
 
-    expect(await fiscalise(copy)).toEqual({ kind: 'copyOfFiscalised', number: receipt.number });
+    expect(await fiscalise(copy)).toMatchObject({
+      kind: 'copyOfFiscalised',
+      number: receipt.number,
+    });
     expect(await fiscalise(copy, { evenIfCopy: true })).toEqual(FISCALISED);
   });
+
+  test('can cover its copy, of which the office hears once', async () => {
+    const { phone, receipt } = await reject({ fiscalisedFirst: true });
+    const copy = await issue(phone, await copyToDraft(phone.store, receipt.id));
+    await phone.sync.whenIdle();
+    phone.network.goOffline();
+
+    await markPrinted(phone.store, copy.id);
+    await markPrinted(phone.store, copy.id);
+
+    expect(await readOutbox(phone.db)).toMatchObject([
+      { entity: 'fiscalisation', entityId: copy.id },
+    ]);
+  });
+});
+
+test('a receipt with more lines than the printer takes is not registered', async () => {
+  const products = Array.from({ length: 256 }, () => aProduct());
+  const lines = Object.fromEntries(products.map(({ id }) => [id, '1']));
+  const { phone } = await startWithPrinter({ products, stock: inVan(lines) });
+
+  const result = await register(phone, await draftOf(phone, { type: 'receipt', lines }));
+
+  expect(result).toMatchObject({ refusal: 'tooLongToFiscalise' });
 });

@@ -54,3 +54,17 @@ test('a printer that issues no more tokens says how to unblock it', async () => 
 
   await expect(pair()).rejects.toThrow('service menu');
 });
+
+test("a check that fails leaves nothing in the printer's queue", async () => {
+  printer.runOutOfPaper();
+
+  await expect(pair()).rejects.toThrow('No paper');
+
+  expect(printer.countQueued()).toBe(0);
+});
+
+test("no answer also points to an iPhone's Local Network permission", async () => {
+  printer.switchOff();
+
+  await expect(pair()).rejects.toThrow('Local Network');
+});

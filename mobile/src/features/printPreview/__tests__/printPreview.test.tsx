@@ -137,7 +137,7 @@ describe('a receipt', () => {
       const { printer } = await preview();
       printer.dropNextRequest('confirm');
       await tap('Fiscalise');
-      await see('Not fiscalised');
+      await see('It may have printed');
       printer.forgetRequests();
       await tap('Retry');
 
@@ -148,8 +148,21 @@ describe('a receipt', () => {
     },
   );
 
-  test('that replaces a fiscalised one asks first', async () => {
-    const { phone, office, sale } = await preview();
+  test('that may have printed before a restart is checked, and not printed again', async () => {
+    const { phone, sale, printer } = await preview();
+    printer.loseNextReply('confirm');
+    await tap('Fiscalise');
+    await see('Retry');
+    await openApp(phone, `/print/document/${sale.id}`);
+
+    await tap('Check printer');
+
+    await see('Fiscalised');
+    expect(printer.receipts).toHaveLength(1);
+  });
+
+  test('that replaces a fiscalised one can be covered by it', async () => {
+    const { phone, office, sale, printer } = await preview();
     await tap('Fiscalise');
     await see('Fiscalised');
     await phone.syncNow();
@@ -161,7 +174,9 @@ describe('a receipt', () => {
     await openApp(phone, `/print/document/${copyId}`);
 
     await tap('Fiscalise');
+    await tap('The earlier fiscal receipt covers it');
 
-    await see('Fiscalise this sale again?');
+    await see('Fiscalised');
+    expect(printer.receipts).toHaveLength(1);
   });
 });

@@ -11,7 +11,7 @@ interface Props {
 
 export function FiscalBanner({
   isFiscalised,
-  fiscalising: { outcome, needsPairing, start },
+  fiscalising: { outcome, needsPairing, mayHavePrinted, start },
 }: Props) {
   if (isFiscalised) return <Banner tone="good" icon="stamp" message="Fiscalised" />;
 
@@ -27,14 +27,26 @@ export function FiscalBanner({
     );
   }
 
-  if (outcome?.kind !== 'failed') return null;
+  if (outcome?.kind === 'failed') {
+    return (
+      <Banner
+        tone="bad"
+        icon="triangle-alert"
+        title={mayHavePrinted ? 'It may have printed' : 'Not fiscalised'}
+        message={outcome.message}
+        action={{ label: 'Retry', onPress: start }}
+      />
+    );
+  }
+
+  if (!mayHavePrinted) return null;
   return (
     <Banner
-      tone="bad"
-      icon="triangle-alert"
-      title="Not fiscalised"
-      message={outcome.message}
-      action={{ label: 'Retry', onPress: start }}
+      tone="waiting"
+      icon="printer"
+      title="It may have printed"
+      message="Checking prints it only if it hasn’t."
+      action={{ label: 'Check printer', onPress: start }}
     />
   );
 }

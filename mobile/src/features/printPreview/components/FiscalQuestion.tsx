@@ -1,5 +1,4 @@
-import { ConfirmSheet } from '@/components/ConfirmSheet';
-import { MenuSheet } from '@/components/MenuSheet';
+import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 
 import type { Fiscalising } from '../useFiscalising';
 
@@ -7,13 +6,25 @@ export function FiscalQuestion({ fiscalising }: { fiscalising: Fiscalising }) {
   const { outcome, answer, answerLater } = fiscalising;
 
   if (outcome?.kind === 'copyOfFiscalised') {
+    const covered: MenuItem = {
+      icon: 'check',
+      label: 'The earlier fiscal receipt covers it',
+      description: 'It printed, with the same total',
+      onPress: () => answer('itPrinted'),
+    };
+    const again: MenuItem = {
+      icon: 'stamp',
+      label: 'Fiscalise again',
+      description: 'The printer records the sale twice',
+      destructive: true,
+      onPress: () => answer('fiscaliseTheCopy'),
+    };
+
     return (
-      <ConfirmSheet
+      <MenuSheet
         title="Fiscalise this sale again?"
-        message={`This receipt replaces ${outcome.number}, which has been to the fiscal printer. Fiscalising it too would record the sale twice.`}
-        confirmLabel="Fiscalise again"
-        destructive
-        onConfirm={() => answer('fiscaliseTheCopy')}
+        subtitle={`This receipt replaces ${outcome.number}, which has been to the fiscal printer.`}
+        items={outcome.hasSameTotal ? [covered, again] : [again]}
         onClose={answerLater}
       />
     );

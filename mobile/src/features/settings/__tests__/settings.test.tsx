@@ -36,6 +36,15 @@ test('the settings lock again when the phone is put away', async () => {
   await see('Needs the PIN');
 });
 
+test('an open setting closes when the phone is put away', async () => {
+  await openSetting('Change the admin PIN');
+  await see('New PIN');
+
+  sendToBackground();
+
+  await seeNo('New PIN');
+});
+
 test('the default price mode survives a restart', async () => {
   const phone = await openSetting('Default price mode');
   await tap('Gross');

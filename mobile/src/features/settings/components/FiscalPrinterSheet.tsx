@@ -36,7 +36,7 @@ export function FiscalPrinterSheet({ onClose }: { onClose: () => void }) {
       const programmed = await printer.readVatLetters(address);
       Keyboard.dismiss();
       setReply({ address, programmed });
-      setVatLetters(lettersByRate(programmed));
+      setVatLetters(lettersByRate(programmed, paired?.vatLetters));
     } catch (failure) {
       setError(messageOf(failure));
     }

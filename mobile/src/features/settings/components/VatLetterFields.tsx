@@ -2,7 +2,7 @@ import type { Decimal } from '@vanround/domain';
 
 import { Banner } from '@/components/Banner';
 import { ChoiceChips } from '@/components/ChoiceChips';
-import { readVatRates, type FiscalPairing } from '@/data/fiscal/pairing';
+import { fitsRate, readVatRates, type FiscalPairing } from '@/data/fiscal/pairing';
 import type { VatLetter } from '@/devices/fiscalPrinter';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
@@ -17,10 +17,9 @@ export function VatLetterFields({ programmed, value, onChange }: Props) {
   const { percent } = useFormat();
   const rates = useRead(['vatRates'], readVatRates).data ?? [];
 
-  // A letter with another rate would put the wrong tax on the fiscal record.
   function optionsFor(wanted: Decimal) {
     return programmed
-      .filter(({ rate }) => (rate ?? '0') === wanted)
+      .filter((letter) => fitsRate(letter, wanted))
       .map(({ letter, rate }) => ({
         value: letter,
         label: rate === null ? `${letter}, exempt` : `Letter ${letter}`,
