@@ -4,6 +4,7 @@ import { importFile, type ImportResult } from '../modules/import/importFile';
 import { describeProblem } from '../modules/import/reading/problems';
 import type { ReadOptions } from '../modules/import/reading/readRecords';
 import { IMPORT_SETS, type ImportSetName } from '../modules/import/sets';
+import type { AbsentRule } from '../modules/import/sets/importSet';
 import { commandForCompany, withCompany, type CompanyOption } from './forCompany';
 import { askIncludesThrough, parseFeedId } from './includesThrough';
 
@@ -13,6 +14,7 @@ const IDS_LISTED = 20;
 interface CommandOptions extends CompanyOption, ReadOptions {
   map?: string;
   dryRun?: boolean;
+  absent?: AbsentRule;
   includesThrough?: number;
 }
 
@@ -28,6 +30,12 @@ export function importCommand(): Command {
       '--includes-through <item>',
       'the last exported item that its figures include',
       parseFeedId,
+    )
+    .addOption(
+      new Option('--absent <rule>', 'for open items of customers not in the file').choices([
+        'paid',
+        'keep',
+      ]),
     )
     .option('--encoding <name>', 'of a CSV file that is not UTF-8, such as windows-1250')
     .option('--sheet <name>', 'of a workbook that has several')

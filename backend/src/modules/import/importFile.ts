@@ -5,13 +5,21 @@ import type { Company } from '../companies/company';
 import { pushBatches, type PushResult } from '../erp/push';
 import type { FileProblem } from './reading/problems';
 import { readRecords, type ReadOptions } from './reading/readRecords';
-import type { Assembly, CellProblem, ImportBatch, ImportSet, Row } from './sets/importSet';
+import type {
+  AbsentRule,
+  Assembly,
+  CellProblem,
+  ImportBatch,
+  ImportSet,
+  Row,
+} from './sets/importSet';
 
 const NO_SUCH_COLUMN =
   'The file has no such column, and a new item needs it. Add it, or use --map to name it or to give a fixed value';
 
 export interface ImportOptions extends ReadOptions {
   dryRun?: boolean;
+  absent?: AbsentRule;
   /** The last feed id that the file's figures include. Asked only of a file that has figures. */
   askIncludesThrough(): Promise<number>;
   onSaving?(rowCount: number): void;
@@ -96,8 +104,9 @@ export async function importFile(
     throw new Error('The file has no rows under its header.');
 
   fillBlanks(rows, set);
-  const assembly = await set.assemble(rows, company);
-  const isSound = file.problems.length + assembly.problems.length === 0;
+  const assembly = await set.assemble(rows, company, options.absent);
+  const hasBadRows = file.problems.length + assembly.problems.length > 0;
+  const isSound = !hasBadRows && !assembly.doubt;
   const hasFigures = set.figureField !== undefined && columns.has(set.figureField);
   const includesThrough = isSound && hasFigures ? await options.askIncludesThrough() : undefined;
 
@@ -108,7 +117,7 @@ export async function importFile(
     dryRun: options.dryRun || !isSound,
   });
 
-  if (!isSound || problems.length > 0) {
+  if (hasBadRows || problems.length > 0) {
     const traced = inTermsOfFile([...assembly.problems, ...problems], rows, columns);
     return {
       ok: false,
@@ -116,6 +125,8 @@ export async function importFile(
       ignoredColumns,
     };
   }
+  if (assembly.doubt) throw new Error(`${assembly.doubt} Nothing was imported.`);
+
   const results = pushed.map((result, index) => ({
     ...result,
     label: assembly.batches[index]?.label ?? '',

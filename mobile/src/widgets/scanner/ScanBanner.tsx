@@ -18,6 +18,16 @@ export function ScanBanner({ outcome, onSearch }: { outcome: ScanOutcome; onSear
           action={{ label: 'Search', onPress: onSearch }}
         />
       );
+    case 'ambiguous':
+      return (
+        <Banner
+          tone="bad"
+          icon="search"
+          title="Which product is it?"
+          message={`Several products have the code ${outcome.code}`}
+          action={{ label: 'Search', onPress: onSearch }}
+        />
+      );
     case 'invalid':
       return (
         <Banner

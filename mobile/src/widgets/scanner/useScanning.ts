@@ -13,7 +13,7 @@ export type AddScanned = (item: { productId: string; qty: Decimal }) => Promise<
 
 export type ScanOutcome =
   | (Extract<Scan, { kind: 'found' }> & { lineQty: Decimal })
-  | { kind: 'notFound' | 'invalid'; code: string }
+  | { kind: 'notFound' | 'ambiguous' | 'invalid'; code: string }
   | { kind: 'refused'; message: string };
 
 export function useScanning(addScanned: AddScanned) {

@@ -40,14 +40,19 @@ export interface ImportBatch {
 export interface Assembly {
   batches: ImportBatch[];
   problems: CellProblem[];
+  /** What the administrator has to settle before even a file without bad rows can be stored. */
+  doubt?: string;
 }
+
+/** What becomes of the open items of a customer who is not in the file. */
+export type AbsentRule = 'paid' | 'keep';
 
 /** One kind of file. */
 export interface ImportSet {
   fields: Record<string, ImportField>;
   /** A file with this column holds figures that the reps' work also moves. */
   figureField?: string;
-  assemble(rows: Row[], scope: Scope): Assembly | Promise<Assembly>;
+  assemble(rows: Row[], scope: Scope, absent?: AbsentRule): Assembly | Promise<Assembly>;
 }
 
 export function itemFrom({ row, values }: Row): ImportItem {

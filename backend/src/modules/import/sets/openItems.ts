@@ -49,7 +49,14 @@ function readCustomers({ db, companyId }: Scope) {
     .where(and(eq(customers.companyId, companyId), not(customers.deleted)));
 }
 
-/** All that is owed to the company. A customer who has paid up is simply no longer in the file. */
+function describeAbsent(ids: string[]): string {
+  return (
+    `The file lacks ${ids.length} of the customers with open items, such as "${ids[0]}". ` +
+    'Give --absent paid if it lists everything that is owed, or --absent keep if it is only a part.'
+  );
+}
+
+/** For each customer in it, the file lists all that they still owe. */
 export const openItems: ImportSet = {
   fields: {
     customerId: { kind: 'id', required: true },
@@ -59,7 +66,7 @@ export const openItems: ImportSet = {
     id: { kind: 'id' },
   },
   figureField: 'amount',
-  async assemble(rows, scope) {
+  async assemble(rows, scope, absent) {
     const known = await readCustomers(scope);
     const problems = [
       ...findStrangers(rows, new Set(idsOf(known))),
@@ -67,9 +74,9 @@ export const openItems: ImportSet = {
     ];
 
     const byCustomer = groupBy(withoutBadRows(rows, problems), (row) => row.values.customerId);
-    const paidUp = known
-      .filter(({ id, debtorId }) => debtorId !== null && !byCustomer.has(id))
-      .map(({ id }) => ({ values: { id, openItems: [] } }));
+    const absentIds = idsOf(known.filter(({ id, debtorId }) => debtorId && !byCustomer.has(id)));
+    const paidUp =
+      absent === 'paid' ? absentIds.map((id) => ({ values: { id, openItems: [] } })) : [];
 
     return {
       batches: [
@@ -85,6 +92,7 @@ export const openItems: ImportSet = {
         },
       ],
       problems,
+      doubt: !absent && absentIds.length > 0 ? describeAbsent(absentIds) : undefined,
     };
   },
 };

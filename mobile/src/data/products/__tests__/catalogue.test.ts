@@ -66,6 +66,12 @@ describe('scanning', () => {
     expect(await findByBarcode(phone.db, '2012345012503')).toEqual({ kind: 'invalid' });
   });
 
+  test('a code that two products have picks neither', async () => {
+    const { phone } = await startDay({ products: [coffee, { ...coffee, id: 'decaf' }] });
+
+    expect(await findByBarcode(phone.db, '036000291452')).toEqual({ kind: 'ambiguous' });
+  });
+
   test('a code that the office took off its product finds nothing', async () => {
     const { phone, office } = await startWithCatalogue();
 
