@@ -10,14 +10,18 @@ export interface AppProcess {
   /** Has `release` run when the app is killed, unless the app has called the returned function. */
   own(release: () => void): () => void;
   kill(): void;
+  /** Lets the app make this many more calls to its devices, and kills it at the next. */
+  killAfter(calls: number): void;
 }
 
 export function startAppProcess(): AppProcess {
   const releases = new Set<() => void>();
+  let callsLeft = Infinity;
   const never = () => new Promise<never>(() => undefined);
 
   const app: AppProcess = {
     async call(work) {
+      if (callsLeft-- === 0) app.kill();
       if (!running.has(app)) return never();
       try {
         return await work();
@@ -36,6 +40,9 @@ export function startAppProcess(): AppProcess {
       running.delete(app);
       for (const release of releases) release();
       releases.clear();
+    },
+    killAfter(calls) {
+      callsLeft = calls;
     },
   };
 

@@ -62,6 +62,7 @@ export function testNetwork({ live }: { live: boolean }) {
     requests,
     goOffline: () => online.set(false),
     goOnline: () => online.set(true),
+    forgetFaults: () => faults.clear(),
     dropRequest: (start: string) => spoilNext(start, fail),
     loseReply: (start: string) => spoilNext(start, (deliver) => deliver().then(fail)),
     answerWith: (start: string, reply: Reply) => spoilNext(start, async () => reply),

@@ -34,6 +34,7 @@ export function testStorage() {
   }
 
   return {
+    databases,
     secrets,
     backUp,
     devicesFor: (app: AppProcess) => ({

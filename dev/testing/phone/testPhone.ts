@@ -45,7 +45,14 @@ export function testPhone(
 
   function kill() {
     running?.app.kill();
-    running = undefined;
+  }
+
+  /** Waits for the work, or for the app's death, after which the work would never end. */
+  function untilKilled(work: Promise<unknown>): Promise<void> {
+    return new Promise((resolve, reject) => {
+      if (running) work.then(running.app.own(resolve), reject);
+      else resolve();
+    });
   }
 
   /** Kills the app if it is running, and makes its next run ready to start. */
@@ -54,6 +61,7 @@ export function testPhone(
     const app = startAppProcess();
     const devices = devicesFor(app);
     running = { app, engine: createEngine({ apiUrl, devices }) };
+    app.own(() => (running = undefined));
     return { engine: running.engine, devices };
   }
 
@@ -84,6 +92,9 @@ export function testPhone(
     storage,
     launch,
     kill,
+    killAfter: (calls: number) => running?.app.killAfter(calls),
+    untilKilled,
+    status: () => running?.engine.state.get().status ?? 'killed',
     restart,
     signIn,
     syncNow: () => session().sync.syncNow(),
