@@ -14,6 +14,16 @@ export function onlyRow<Row>([row]: Row[]): Row {
   return row;
 }
 
+/** For a statement that every request runs. Building it takes longer than running it. */
+export function preparedOnce<Query>(prepare: (db: Db) => Query): (db: Db) => Query {
+  const queries = new WeakMap<Db, Query>();
+  return (db) => {
+    const query = queries.get(db) ?? prepare(db);
+    queries.set(db, query);
+    return query;
+  };
+}
+
 /** Inserts any number of rows as one parameter. A field that is left out becomes null. */
 export async function insertRows<Table extends PgTable>(
   db: Db,

@@ -1,7 +1,7 @@
 import { isDatabaseUnavailable } from '../../db/errors';
 import type { Company, Write } from './company';
 
-const MAX_GROUP_SIZE = 100;
+const MAX_GROUP_SIZE = 200;
 
 interface Group<Item> {
   items: Item[];

@@ -74,11 +74,11 @@ function completeLines({ type, lines }: SentDocument, facts: Facts): DocumentLin
       throw invalid([{ path: ['lines', index, 'qty'], message: 'Must be a whole number' }]);
     }
     return {
-      ...goods.terms,
       promotionName: null,
       isFree: false,
       expectedQty: null,
       correctsLineId: null,
+      ...goods.terms,
       ...line,
     };
   });

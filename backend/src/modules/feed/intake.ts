@@ -91,7 +91,7 @@ async function appendToFeed(write: Write, kind: FeedItem['kind'], bookings: Book
   const overdrawing = await addMovements(
     write,
     entries.flatMap(({ movements, feedId }) =>
-      movements.map((movement) => ({ ...movement, feedId })),
+      movements.map((movement) => ({ feedId, ...movement })),
     ),
   );
   await insertRows(

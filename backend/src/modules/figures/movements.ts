@@ -38,13 +38,20 @@ export async function addMovements(write: Write, added: FedMovement[]): Promise<
       value = toQuantity(applyMovements(value, [movement]));
       if (decimal(movement.change).lt(0) && decimal(value).lt(0)) overdrawing.push(movement);
     }
-    moved.push({ ...group[0], value, opens: group.find((movement) => movement.opens)?.opens });
+    const [{ figure, ownerId, itemId }] = group;
+    moved.push({
+      figure,
+      ownerId,
+      itemId,
+      value,
+      opens: group.find((movement) => movement.opens)?.opens,
+    });
   }
 
   await insertRows(
     db,
     movements,
-    added.map((movement) => ({ ...movement, companyId })),
+    added.map((movement) => ({ companyId, ...movement })),
   );
   await saveMoved(write, moved);
   return overdrawing;

@@ -37,8 +37,8 @@ export async function saveFigures(
   { restamp = false } = {},
 ): Promise<SavedIds> {
   const rows = values.map(({ figure, ownerId, itemId, value, opens }) => {
-    const key = { figure, ownerId, itemId };
-    return { id: figureIdOf(key), ...key, value, opens };
+    const id = figureIdOf({ figure, ownerId, itemId });
+    return { id, figure, ownerId, itemId, value, opens };
   });
   const saved = await saveRows(write, figures, rows, { restamp });
   if (saved.added.length + saved.changed.length > 0) await announceToReps(write, values);

@@ -2,7 +2,7 @@ import type { User } from '@vanround/domain';
 import { and, eq, gt, not, sql } from 'drizzle-orm';
 
 import type { Database, Db } from '../../db/database';
-import { isAnyOf } from '../../db/sql';
+import { isAnyOf, preparedOnce } from '../../db/sql';
 import { newSecret, sha256 } from '../../secrets';
 import { openCompany, type Company, type Scope } from '../companies/company';
 import { companies } from '../companies/tables';
@@ -49,14 +49,8 @@ export async function startSession({ db, companyId }: Scope, userId: string): Pr
   return token;
 }
 
-export async function findRep(
-  database: Database,
-  token: string,
-  deviceId: string | null = null,
-): Promise<Rep | undefined> {
-  const tokenHash = sha256(token);
-  const hasToken = eq(sessions.tokenHash, tokenHash);
-  const [session] = await database.db
+const sessionQueryOf = preparedOnce((db) =>
+  db
     .select({
       user: userFields,
       allDepartmentIds: users.allDepartmentIds,
@@ -68,11 +62,24 @@ export async function findRep(
     .from(sessions)
     .innerJoin(companies, eq(companies.id, sessions.companyId))
     .innerJoin(users, and(eq(users.companyId, sessions.companyId), eq(users.id, sessions.userId)))
-    .where(and(hasToken, isLive, maySignIn));
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), isLive, maySignIn))
+    .prepare('session'),
+);
+
+export async function findRep(
+  database: Database,
+  token: string,
+  deviceId: string | null = null,
+): Promise<Rep | undefined> {
+  const tokenHash = sha256(token);
+  const [session] = await sessionQueryOf(database.db).execute({ tokenHash });
   if (!session) return undefined;
 
   if (session.isDueForRenewal) {
-    await database.db.update(sessions).set({ expiresAt: newExpiry }).where(hasToken);
+    await database.db
+      .update(sessions)
+      .set({ expiresAt: newExpiry })
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   const { user, allDepartmentIds, allWarehouseIds, clock } = session;
   const company = openCompany(database, session.companyId);
