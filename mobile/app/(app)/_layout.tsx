@@ -5,6 +5,8 @@ import { SessionProvider } from '@/hooks/SessionProvider';
 import { useAuth } from '@/hooks/useAuth';
 import { useColors } from '@/theme/useColors';
 
+export { CrashScreen as ErrorBoundary } from '@/features/crash/CrashScreen';
+
 export default function SignedInLayout() {
   const colors = useColors();
   const { state } = useAuth();

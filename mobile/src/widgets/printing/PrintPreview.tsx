@@ -107,7 +107,7 @@ function Actions({ printout, mainAction }: { printout: Printout; mainAction: Rea
 }
 
 const useStyles = makeStyles((colors) => ({
-  abovePage: { flexGrow: 0 },
+  abovePage: { flexGrow: 0, maxHeight: '70%' },
   options: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   page: {
     flex: 1,
