@@ -24,7 +24,8 @@ const desk = await openCompanyDesk({ apiUrl: backend.url, databaseUrl: database.
 process.env.COMPANY_DESK_URL = desk.url;
 
 try {
-  const { feed, recoveries, violations } = await simulate({ seed: values.seed, operations });
+  const { done, feed, recoveries, violations } = await simulate({ seed: values.seed, operations });
+  console.log(`After ${done} operations the feed holds:`);
   for (const [kind, items] of groupBy(feed, (item) => String(item.body.type ?? item.kind))) {
     console.log(`  ${kind}: ${items.length}`);
   }

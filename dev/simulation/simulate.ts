@@ -6,30 +6,44 @@ import { findPaper, type Paper } from './papers';
 import { JOBS, type Job } from './repWork';
 import { openWorld, type Rep, type World } from './world';
 
+// A later count or push would hide a wrong figure, so a long run is checked along the way.
+const OPERATIONS_PER_AUDIT = 100;
+
 /**
  * Three reps and their office work at random while things go wrong. The seed fixes what is tried
  * and which faults strike. Syncing runs alongside on real I/O, so its timing differs between runs.
  */
 export async function simulate({ seed, operations }: { seed: string; operations: number }) {
   const world = await openWorld();
-  let recoveries = 0;
 
-  for (let operation = 0; operation < operations; operation++) {
-    const dice = diceFor(`${seed}/${operation}`);
-    const rep = dice.pick(world.reps);
-    if (dice.chance(40)) dice.pick(FAULTS)(rep.phone, dice, world);
-    if (dice.chance(25)) await dice.pick(OFFICE_JOBS)(world, dice);
-    while (rep.phone.status() !== 'signedIn') {
-      await recover(rep);
-      recoveries += 1;
+  for (let done = 1; ; done++) {
+    await operate(world, diceFor(`${seed}/${done}`));
+    if (done % OPERATIONS_PER_AUDIT !== 0 && done < operations) continue;
+
+    const { feed, violations } = await audit(world);
+    if (violations.length > 0 || done >= operations) {
+      return { done, feed, violations, recoveries: world.recoveries };
     }
-    await work(rep, dice);
   }
+}
 
+async function operate(world: World, dice: Dice) {
+  const rep = dice.pick(world.reps);
+  if (dice.chance(40)) dice.pick(FAULTS)(rep.phone, dice, world);
+  if (dice.chance(25)) await dice.pick(OFFICE_JOBS)(world, dice);
+  while (rep.phone.status() !== 'signedIn') {
+    await recover(rep);
+    world.recoveries += 1;
+  }
+  await work(rep, dice);
+}
+
+async function audit(world: World) {
   await settle(world);
   const feed = await world.office.readFeed();
-  for (const item of feed.filter(({ id }) => id > world.answeredThrough)) bookItem(world, item);
-  return { feed, recoveries, violations: await findViolations(world, feed) };
+  const allBooked = { ...world, books: new Map(world.books) };
+  for (const item of feed.filter(({ id }) => id > world.answeredThrough)) bookItem(allBooked, item);
+  return { feed, violations: await findViolations(allBooked, feed) };
 }
 
 /** Opens the app again, or finds signal and signs in again. Either may be cut short in its turn. */
@@ -52,7 +66,7 @@ async function work(rep: Rep, dice: Dice) {
 }
 
 async function settle({ reps, stragglers }: World) {
-  for (const release of stragglers) release();
+  for (const release of stragglers.splice(0)) release();
   for (const rep of reps) {
     rep.phone.network.forgetFaults();
     rep.phone.network.goOnline();

@@ -40,6 +40,8 @@ export interface World {
   answeredThrough: number;
   /** Each lets through a request that the phone has long given up on. */
   stragglers: (() => void)[];
+  /** How often an app was opened or signed in to again. */
+  recoveries: number;
 }
 
 export async function openWorld(): Promise<World> {
@@ -66,6 +68,7 @@ export async function openWorld(): Promise<World> {
     books: new Map(),
     answeredThrough: 0,
     stragglers: [],
+    recoveries: 0,
   };
 
   for (const vanId of vans) {
