@@ -8,7 +8,7 @@ const UNKNOWN_DATABASE = '3D000';
 export class PostgresUnavailable extends Error {}
 
 /** The address of a database on DATABASE_URL's server, or else on this machine's. */
-export function localDatabaseUrl(name: string): string {
+function localDatabaseUrl(name: string): string {
   // Unlike psql, pg doesn't fall back on the system's user name.
   const user = encodeURIComponent(process.env.PGUSER ?? userInfo().username);
   const url = new URL(process.env.DATABASE_URL ?? `postgres://${user}@127.0.0.1`);
