@@ -4,7 +4,7 @@ import { accountSchema } from '@vanround/domain';
 import { expect, test } from 'vitest';
 
 import { startBackend } from './support/backend';
-import { times } from './support/builders';
+import { aCustomer, times } from './support/builders';
 
 const { addCompany } = await startBackend();
 
@@ -53,4 +53,15 @@ test('devices that ask at once get different series codes', async () => {
   const phone = await (await addCompany()).signIn();
   const replies = await Promise.all(times(30, (index) => phone.put(`/devices/${index}`)));
   expect(new Set(replies.map((reply) => reply.body.seriesCode)).size).toBe(30);
+});
+
+test("changedAt stands at an up-to-date set's cursor until something changes", async () => {
+  const { office, signIn } = await addCompany();
+  const phone = await signIn();
+  const changedAt = async () => (await phone.get('/account')).body.changedAt;
+  const { next } = await phone.pull('customers');
+
+  expect(await changedAt()).toBe(next.since);
+  await office.push('customers', aCustomer());
+  expect(await changedAt()).not.toBe(next.since);
 });

@@ -5,6 +5,7 @@ import {
   appliedThroughField,
   figureField,
   idField,
+  instantField,
   percentField,
   requiredTextField,
   textField,
@@ -77,6 +78,9 @@ export const accountSchema = z.object({
   company: companySettingsSchema,
   warehouses: z.array(warehouseSchema),
   adminPinHash: pinHashSchema.nullable(),
+  changedAt: instantField.describe(
+    "When the company's data last changed. A set whose cursor is there has no news",
+  ),
   cashOnHand: figureField,
   appliedThrough: appliedThroughField,
 });

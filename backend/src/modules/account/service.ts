@@ -13,6 +13,7 @@ import { warehouses } from '../warehouses/tables';
 export async function readAccount(rep: Rep): Promise<Account> {
   return {
     user: rep.user,
+    changedAt: rep.clock,
     company: await readSettings(rep.company),
     warehouses: await readWarehouses(rep.company),
     adminPinHash: await readAdminPinHash(rep.company),
