@@ -48,6 +48,8 @@ h2, dt { margin-bottom: .2rem }
 .parties b { font-size: 1.25rem }
 .facts { display: grid; grid-template-columns: repeat(4, 1fr); gap: 1rem 2rem }
 dd { font-size: 1.1rem }
+table + table { margin-top: 1rem; break-before: page }
+section:has(table) ~ section table { break-inside: avoid }
 th, td { padding: .55rem 0 .55rem 1.3rem; border-bottom: var(--rule) }
 td { overflow-wrap: normal }
 th:first-child, td:first-child { padding-left: 0; overflow-wrap: anywhere }

@@ -1,4 +1,5 @@
 import { html, type Content, type Html } from './html';
+import { paginate } from './pagination';
 import type { Paper } from './paper';
 
 export interface Column<Row> {
@@ -59,9 +60,15 @@ function twoLineTable<Row>(lead: Column<Row>, rest: Column<Row>[], rows: readonl
   </table>`;
 }
 
+function tablePerPage<Row>(columns: Column<Row>[], rows: readonly Row[]): Html {
+  const titles = columns.map((column) => column.heading);
+  const pages = paginate(rows, titles, (row) => columns.map((column) => column.cell(row)));
+  return html`${pages.map((page) => plainTable(columns, page))}`;
+}
+
 /** Where the columns are too many for the roll, the first one gets a line to itself. */
 export function table<Row>(paper: Paper, columns: Column<Row>[], rows: readonly Row[]): Html {
-  if (paper === 'a4') return plainTable(columns, rows);
+  if (paper === 'a4') return tablePerPage(columns, rows);
 
   const kept = columns.filter((column) => !column.isA4Only);
   const [lead, ...rest] = kept;

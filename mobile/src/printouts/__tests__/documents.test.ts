@@ -63,6 +63,28 @@ test('an invoice asks for less when returns were credited before it', () => {
   expect(printed({ ...onCredit, creditedBefore: '3.37' })).toContain('Pay €20.00');
 });
 
+describe('a long invoice on A4', () => {
+  function linesUnderEachHeading(name) {
+    const lines = Array.from({ length: 120 }, () => aLine({ name }));
+    const pages = printed({ lines }).split('Product Qty').slice(1);
+    return pages.map((page) => page.split(name).length - 1);
+  }
+
+  test('has its heading again before a page can fill', () => {
+    expect(Math.max(...linesUnderEachHeading('Tea'))).toBeLessThan(30);
+  });
+
+  test('loses no line between pages', () => {
+    expect(linesUnderEachHeading('Tea').reduce((all, count) => all + count)).toBe(120);
+  });
+
+  test('has fewer lines to a page when their names wrap', () => {
+    const longName = 'Żurek staropolski na zakwasie z białą kiełbasą, słoik 680 ml';
+
+    expect(Math.max(...linesUnderEachHeading(longName))).toBeLessThan(20);
+  });
+});
+
 test('a return names its original', () => {
   expect(printed({ type: 'return', correctsNumber: 'INV/07A/00029' })).toContain(
     'Original document INV/07A/00029',

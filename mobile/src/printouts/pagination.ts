@@ -1,0 +1,65 @@
+import { html, type Content } from './html';
+
+// WebKit, which prints on iOS, doesn't repeat a table's heading, and nothing can be measured before
+// printing. So heights are estimated, in the page's rem, and a page of 84 is never filled to its end.
+const FIRST_PAGE_HEIGHT = 46;
+const LATER_PAGE_HEIGHT = 74;
+const PAGE_WIDTH = 54;
+const CELL_PADDING = 1.3;
+const CHARACTER_WIDTH = 0.5;
+const LINE_HEIGHT = 1.4;
+const ROW_PADDING = 1.2;
+
+/** The length of each line of a cell: its own text, and each detail under it. */
+function lineLengths(cell: Content): number[] {
+  const lines = html`${cell}`.markup.split('<small>');
+  const asText = (line: string) => line.replace(/<[^>]*>/g, '').replace(/&#\d+;|\s+/g, ' ');
+  return lines.map((line) => asText(line).trim().length);
+}
+
+/** The widest column is the one that wraps, within what the others leave of the page. */
+function charactersPerLine(rows: number[][][]): number {
+  const widths: number[] = [];
+  for (const cells of rows) {
+    for (const [column, lengths] of cells.entries()) {
+      widths[column] = Math.max(widths[column] ?? 0, ...lengths);
+    }
+  }
+  const across = (PAGE_WIDTH - CELL_PADDING * (widths.length - 1)) / CHARACTER_WIDTH;
+  const others = widths.reduce((total, width) => total + width, 0) - Math.max(...widths);
+  return Math.max(across - others, across / widths.length);
+}
+
+function rowHeight(cells: number[][], perLine: number): number {
+  const linesIn = (lengths: number[]) =>
+    lengths.reduce((lines, length) => lines + Math.ceil(length / perLine), 0);
+  return ROW_PADDING + LINE_HEIGHT * Math.max(...cells.map(linesIn));
+}
+
+/** Splits a table's rows into runs that each fit on an A4 page, the first under a letterhead. */
+export function paginate<Row>(
+  rows: readonly Row[],
+  headings: string[],
+  cellsOf: (row: Row) => Content[],
+): Row[][] {
+  const measured = rows.map((row) => ({ row, cells: cellsOf(row).map(lineLengths) }));
+  const perLine = charactersPerLine([
+    headings.map(lineLengths),
+    ...measured.map(({ cells }) => cells),
+  ]);
+
+  let page: Row[] = [];
+  let room = FIRST_PAGE_HEIGHT;
+  const pages = [page];
+  for (const { row, cells } of measured) {
+    const height = rowHeight(cells, perLine);
+    if (height > room && page.length > 0) {
+      page = [];
+      pages.push(page);
+      room = LATER_PAGE_HEIGHT;
+    }
+    page.push(row);
+    room -= height;
+  }
+  return pages;
+}
