@@ -7,11 +7,16 @@ import { runStatement } from './runStatement';
 
 export type TestStorage = ReturnType<typeof testStorage>;
 
+/** Sees each statement before it runs, and can fail it by throwing. */
+type StatementWatcher = (sql: string) => void;
+
 /** What a phone keeps from one run of the app to the next. */
 export function testStorage() {
   const databases = new Map<string, Sqlite.Database>();
   const secrets = new Map<string, string>();
   const preferences = new Map<string, string>();
+
+  let beforeStatement: StatementWatcher | null = null;
 
   function databaseNamed(name: string): Sqlite.Database {
     const database = databases.get(name) ?? new Sqlite(':memory:');
@@ -37,22 +42,38 @@ export function testStorage() {
     databases,
     secrets,
     backUp,
+    /** Null stops watching. */
+    watchStatements(watcher: StatementWatcher | null) {
+      beforeStatement = watcher;
+    },
     devicesFor: (app: AppProcess) => ({
-      openDatabase: (name: string) => app.call(() => connect(app, databaseNamed(name))),
+      openDatabase: (name: string) =>
+        app.call(() => connect(app, databaseNamed(name), (sql) => beforeStatement?.(sql))),
       secureStore: keyValueStore(app, secrets),
       preferences: keyValueStore(app, preferences),
     }),
   };
 }
 
-function connect(app: AppProcess, database: Sqlite.Database): SqliteConnection {
+function connect(
+  app: AppProcess,
+  database: Sqlite.Database,
+  watcher: StatementWatcher,
+): SqliteConnection {
   const close = app.own(() => {
     if (database.inTransaction) database.exec('ROLLBACK');
   });
 
+  function run<Result>(sql: string, statement: () => Result) {
+    return app.call(() => {
+      watcher(sql);
+      return statement();
+    });
+  }
+
   return {
-    exec: (script) => app.call(() => void database.exec(script)),
-    query: (sql, params) => app.call(() => runStatement(database, sql, params)),
+    exec: (script) => run(script, () => void database.exec(script)),
+    query: (sql, params) => run(sql, () => runStatement(database, sql, params)),
     close: () => app.call(close),
   };
 }

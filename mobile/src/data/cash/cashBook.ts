@@ -9,7 +9,7 @@ import {
   type Decimal,
   type DocumentType,
 } from '@vanround/domain';
-import { and, between, desc, eq, inArray, ne, sql } from 'drizzle-orm';
+import { and, between, count, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 
@@ -56,15 +56,18 @@ function isEntryIn({ direction, days, customerId }: CashFilter) {
   );
 }
 
-function isDocumentIn({ direction, days, customerId }: CashFilter) {
-  const types = DOCUMENT_TYPE_NAMES.filter(
+function typesGoing(direction: CashFilter['direction']): DocumentType[] {
+  return DOCUMENT_TYPE_NAMES.filter(
     (type) =>
       DOCUMENT_TYPES[type].money !== 'none' && (!direction || directionOf(type) === direction),
   );
+}
+
+function isDocumentIn({ direction, days, customerId }: CashFilter) {
   return and(
     eq(documents.paymentMethod, 'cash'),
     ne(documents.state, 'rejected'),
-    inArray(documents.type, types),
+    inArray(documents.type, typesGoing(direction)),
     days && between(documents.issueDate, ...days),
     customerId ? eq(documents.customerId, customerId) : undefined,
   );
@@ -143,11 +146,20 @@ export async function readCashBook(
 }
 
 export async function countCashBook(db: Db): Promise<Record<CashDirection, number>> {
-  async function countOf(direction: CashDirection): Promise<number> {
-    const entries = await db.$count(cashEntries, isEntryIn({ direction }));
-    return entries + (await db.$count(documents, isDocumentIn({ direction })));
-  }
-  return { in: await countOf('in'), out: await countOf('out') };
+  const countWhere = (condition: SQL | undefined) =>
+    sql<number>`count(*) filter (where ${condition})`;
+  const [entries] = await db
+    .select({
+      in: countWhere(isEntryIn({ direction: 'in' })),
+      out: countWhere(isEntryIn({ direction: 'out' })),
+    })
+    .from(cashEntries);
+  const [sales] = await db
+    .select({ all: count(), out: countWhere(inArray(documents.type, typesGoing('out'))) })
+    .from(documents)
+    .where(isDocumentIn({}));
+  if (!entries || !sales) return { in: 0, out: 0 };
+  return { in: entries.in + sales.all - sales.out, out: entries.out + sales.out };
 }
 
 export async function readCashTotals(

@@ -1,4 +1,5 @@
 import {
+  distinct,
   DOCUMENT_TYPES,
   giftProductId,
   groupBy,
@@ -28,15 +29,19 @@ interface Enquiry {
 
 /** By product id. A withdrawn product has no entry unless it is asked for. */
 export async function readQuotes(db: Db, enquiry: Enquiry): Promise<Map<string, QuotedProduct>> {
-  const products = await readProducts(db, enquiry.productIds, enquiry.customerId, enquiry);
-  const { promotions: running, giftTerms } = await readPromotionsFor(db, enquiry);
+  const running = await readPromotionsFor(db, enquiry);
+  const withGifts = distinct([...enquiry.productIds, ...running.map(giftProductId)]);
+  const products = await readProducts(db, withGifts, enquiry.customerId, enquiry);
   const byFirstProduct = groupBy(running, (promotion) => promotion.requiredItems[0]?.productId);
 
   const quoted = new Map<string, QuotedProduct>();
-  for (const [id, product] of products) {
+  for (const id of enquiry.productIds) {
+    const product = products.get(id);
+    if (!product) continue;
+
     const promotions = byFirstProduct.get(id) ?? [];
     const gifts = promotions.flatMap(
-      (promotion) => giftTerms.get(giftProductId(promotion) ?? '') ?? [],
+      (promotion) => products.get(giftProductId(promotion) ?? '')?.terms ?? [],
     );
     quoted.set(id, { ...product, quote: { terms: product.terms, promotions, gifts } });
   }

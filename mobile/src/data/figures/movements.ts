@@ -15,19 +15,40 @@ export async function readMovements(
   db: Db,
   figure: Figure,
   ownerIds: readonly string[],
-  itemIds?: readonly string[],
 ): Promise<StoredMovement[]> {
   return db
     .select()
     .from(movements)
+    .where(and(eq(movements.figure, figure), isOneOf(movements.ownerId, ownerIds)))
+    .orderBy(sql`${movements.sequence} nulls last`);
+}
+
+function parseStockChanges(json: string): Pick<Movement, 'change' | 'isCount'>[] {
+  const changes: [change: string, isCount: 0 | 1][] = JSON.parse(json);
+  return changes.map(([change, isCount]) => ({ change, isCount: isCount === 1 }));
+}
+
+/** A day offline leaves thousands of stock movements, so they come as one row a product, in order. */
+export async function readStockMovements(
+  db: Db,
+  warehouseId: string,
+  productIds?: readonly string[],
+) {
+  const inOrder = sql`json_group_array(
+    json_array(${movements.change}, ${movements.isCount}) order by ${movements.sequence} nulls last
+  )`;
+
+  return db
+    .select({ productId: movements.itemId, movements: inOrder.mapWith(parseStockChanges) })
+    .from(movements)
     .where(
       and(
-        eq(movements.figure, figure),
-        isOneOf(movements.ownerId, ownerIds),
-        itemIds && isOneOf(movements.itemId, itemIds),
+        eq(movements.figure, 'stock'),
+        eq(movements.ownerId, warehouseId),
+        productIds && isOneOf(movements.itemId, productIds),
       ),
     )
-    .orderBy(sql`${movements.sequence} nulls last`);
+    .groupBy(movements.itemId);
 }
 
 export async function carriesCount(db: Db, sourceId: string): Promise<boolean> {

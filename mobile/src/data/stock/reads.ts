@@ -1,11 +1,11 @@
-import { applyMovements, groupBy, toQuantity, type Decimal } from '@vanround/domain';
+import { applyMovements, toQuantity, type Decimal } from '@vanround/domain';
 import { and, eq } from 'drizzle-orm';
 
 import { isOneOf } from '@/db/bulk';
 import type { Db } from '@/db/database';
 
 import { readAccount, readInstallation } from '../account/reads';
-import { readMovements } from '../figures/movements';
+import { readStockMovements } from '../figures/movements';
 import { stockLevels } from './tables';
 
 /** What the van holds now, by product id. A product that it never held has no entry. */
@@ -18,10 +18,10 @@ export function readVanStock(db: Db, productIds: readonly string[]): Promise<Map
       .where(
         and(eq(stockLevels.warehouseId, warehouseId), isOneOf(stockLevels.productId, productIds)),
       );
-    const moved = await readMovements(tx, 'stock', [warehouseId], productIds);
+    const moved = await readStockMovements(tx, warehouseId, productIds);
 
     const stock = new Map(levels.map((level) => [level.productId, toQuantity(level.qty)]));
-    for (const [productId, movements] of groupBy(moved, (movement) => movement.itemId)) {
+    for (const { productId, movements } of moved) {
       stock.set(productId, toQuantity(applyMovements(stock.get(productId) ?? '0', movements)));
     }
     return stock;

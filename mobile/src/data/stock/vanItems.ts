@@ -1,4 +1,4 @@
-import { decimal, distinct, toAmount, type Decimal } from '@vanround/domain';
+import { decimal, toAmount, type Decimal } from '@vanround/domain';
 import { and, eq, not, sql } from 'drizzle-orm';
 
 import { isOneOf } from '@/db/bulk';
@@ -6,7 +6,7 @@ import type { Db } from '@/db/database';
 import { containsWords } from '@/db/search';
 
 import { readAccount } from '../account/reads';
-import { readMovements } from '../figures/movements';
+import { readStockMovements } from '../figures/movements';
 import { isOfKind, type ProductKind } from '../products/reads';
 import { products } from '../products/tables';
 import { readVanStock } from './reads';
@@ -28,8 +28,7 @@ export interface VanItem {
 /** The van's quantities with this phone's movements applied, as a table to select from. */
 async function currentLevels(tx: Db) {
   const { warehouseId } = (await readAccount(tx)).user;
-  const movements = await readMovements(tx, 'stock', [warehouseId]);
-  const movedIds = distinct(movements.map((movement) => movement.itemId));
+  const movedIds = (await readStockMovements(tx, warehouseId)).map((moved) => moved.productId);
   const moved = JSON.stringify([...(await readVanStock(tx, movedIds))]);
 
   const levels = tx

@@ -87,3 +87,17 @@ describe('registering', () => {
     expect(await see('The total was €24.60 and is now €27.06.')).toBeVisible();
   });
 });
+
+test('Register on a full disk says so, and works once there is room', async () => {
+  const { phone } = await openDraft({ type: 'order' });
+  phone.storage.watchStatements((sql) => {
+    if (sql.includes('insert into "documents"')) throw new Error('database or disk is full');
+  });
+  await tap('Register');
+  await see(/storage is full, so this wasn't saved/);
+
+  phone.storage.watchStatements(null);
+  await tap('Register');
+
+  await see('Order registered');
+});
