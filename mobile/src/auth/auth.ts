@@ -38,7 +38,7 @@ export async function downloadAccount({ api, store, adminPin, settings }: Omit<A
   await adminPin.takeFromOffice(latest.adminPinHash);
   await settings.takeFromOffice(latest.company);
   const company = { ...latest.company, ...settings.current.get().ownPricing };
-  return saveAccount(store, { ...latest, company });
+  return { ...(await saveAccount(store, { ...latest, company })), changedAt: latest.changedAt };
 }
 
 interface AuthOptions {

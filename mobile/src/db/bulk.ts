@@ -24,20 +24,19 @@ export async function upsertRows<Table extends SQLiteTable>(
   if (!firstRow) return;
 
   const columns = Object.entries(getTableColumns(table)).filter(([field]) => field in firstRow);
-  const tuples = rows.map((row: Record<string, unknown>) =>
-    columns.map(([field, column]) =>
-      row[field] == null ? null : column.mapToDriverValue(row[field]),
-    ),
-  );
+  // `->>` stores a boolean as 1 or 0, and a list or an object as its JSON, as drizzle would.
+  const tuples = rows.map((row: Record<string, unknown>) => columns.map(([field]) => row[field]));
 
   const names = columns.map(([, column]) => `"${column.name}"`);
-  const values = names.map((_, index) => `value ->> ${index}`);
+  const values = names.map((_, index) => `tuple ->> ${index}`);
   const updates = names.map((name) => `${name} = excluded.${name}`);
 
+  // As JSONB, a row is parsed once rather than once for each column.
   // Without `where true`, SQLite reads `on conflict` as the start of a join condition.
   await tx.run(sql`
+    with tuples as materialized (select jsonb(value) as tuple from json_each(${JSON.stringify(tuples)}))
     insert into ${table} (${sql.raw(names.join())})
-    select ${sql.raw(values.join())} from json_each(${JSON.stringify(tuples)}) where true
+    select ${sql.raw(values.join())} from tuples where true
     on conflict do update set ${sql.raw(updates.join())} where ${updateIf}
   `);
 }

@@ -1,55 +1,64 @@
 import type { DataChanged, SyncSet } from '@vanround/domain';
 
-import { fetchPage } from '@/api/calls';
 import { downloadAccount, type Access } from '@/auth/auth';
-import { saveSyncTimes } from '@/data/account/writes';
-import type { DataSet, PulledPage } from '@/data/pulling/dataSet';
-import { isSameCursor, readCursor } from '@/data/pulling/reads';
-import { savePage } from '@/data/pulling/savePage';
+import type { PulledPage } from '@/data/pulling/dataSet';
+import { finishPull } from '@/data/pulling/finishPull';
+import { readSetsPulledTo } from '@/data/pulling/reads';
 import { messageOf } from '@/utils/messageOf';
 
+import { pullSet } from './pullSet';
 import { ALL_GROUPS, type SetGroup } from './setGroups';
-import type { StatusBoard } from './status';
+import type { StatusBoard, SyncStatus } from './status';
 
 /** A data set, or the account. */
 export type Pullable = DataChanged['set'];
 
 /** Pulls what is wanted. A failure is reported on the board, at the sets that it kept back. */
 export async function pull(access: Access, board: StatusBoard, wanted: Set<Pullable>) {
+  const { store } = access;
   let groups = ALL_GROUPS.filter((group) => group.sets.some((set) => wanted.has(set.name)));
   try {
-    if (wanted.has('account')) {
-      const { moved } = await pullAccount(access);
-      if (moved) groups = ALL_GROUPS;
-    }
-    await Promise.all(groups.map((group) => pullGroup(access, board, group)));
-    await noteTime(access, board, groups);
+    const account = wanted.has('account') ? await pullAccount(access) : null;
+    if (account?.moved) groups = ALL_GROUPS;
+
+    const upToDate = account ? await readSetsPulledTo(store.db, account.changedAt) : [];
+    const pulls = groups.map((group) => pullGroup(access, board, group, upToDate));
+    const setsWithoutNews = (await Promise.all(pulls)).flat();
+
+    const times = timesAfter(groups, board.status.get(), store.clock.now().toISOString());
+    await finishPull(store, { ...times, changedAt: account?.changedAt, setsWithoutNews });
+    if (times.lastSyncAt) board.update({ lastSyncAt: times.lastSyncAt });
   } catch (error) {
-    for (const { name } of groups)
+    for (const { name } of groups) {
       board.updateSet(name, { state: 'failed', error: messageOf(error) });
+    }
   }
 }
 
-async function noteTime({ store }: Access, board: StatusBoard, pulled: SetGroup[]) {
-  const { sets, sentItems } = board.status.get();
+function timesAfter(pulled: SetGroup[], { sets, sentItems }: SyncStatus, now: string) {
   const behind = [...sets, sentItems].filter((set) => set.state !== 'done');
   const isStock = ({ name }: { name: SyncSet }) => name === 'stock';
-  const now = store.clock.now().toISOString();
-
-  const lastSyncAt = pulled.length > 0 && behind.length === 0 ? now : undefined;
-  const stockRefreshedAt = pulled.some(isStock) && !behind.some(isStock) ? now : undefined;
-  if (lastSyncAt || stockRefreshedAt) await saveSyncTimes(store, { lastSyncAt, stockRefreshedAt });
-  if (lastSyncAt) board.update({ lastSyncAt });
+  return {
+    lastSyncAt: pulled.length > 0 && behind.length === 0 ? now : undefined,
+    stockRefreshedAt: pulled.some(isStock) && !behind.some(isStock) ? now : undefined,
+  };
 }
 
 async function pullAccount(access: Access) {
-  const { account, moved } = await downloadAccount(access);
+  const { account, ...news } = await downloadAccount(access);
   // Every screen redraws when the account is set.
   if (JSON.stringify(account) !== JSON.stringify(access.account.get())) access.account.set(account);
-  return { moved };
+  return news;
 }
 
-async function pullGroup(access: Access, board: StatusBoard, { name, sets }: SetGroup) {
+/** Returns the sets that it asked about in vain. */
+async function pullGroup(
+  access: Access,
+  board: StatusBoard,
+  { name, sets }: SetGroup,
+  upToDate: string[],
+) {
+  const withoutNews: SyncSet[] = [];
   let received = 0;
 
   function reportPage(page: PulledPage) {
@@ -60,28 +69,13 @@ async function pullGroup(access: Access, board: StatusBoard, { name, sets }: Set
 
   board.updateSet(name, { state: 'pulling', received, total: 0, error: null });
   try {
-    for (const set of sets) await pullSet(access, set, reportPage);
+    for (const set of sets.filter((each) => !upToDate.includes(each.name))) {
+      const hadNews = await pullSet(access, set, reportPage);
+      if (!hadNews) withoutNews.push(set.name);
+    }
     board.updateSet(name, { state: 'done' });
   } catch (error) {
     board.updateSet(name, { state: 'failed', error: messageOf(error) });
   }
-}
-
-async function pullSet({ api, store }: Access, set: DataSet, onSaved: (page: PulledPage) => void) {
-  let cursor = await readCursor(store.db, set.name);
-  let page = await fetchPage(api, set, cursor);
-  if (isSameCursor(page.next, cursor)) return;
-
-  while (page.hasMore) {
-    // The next page travels while this one is written.
-    const [next] = await Promise.all([
-      fetchPage(api, set, page.next),
-      savePage(store, set, cursor, page),
-    ]);
-    onSaved(page);
-    cursor = page.next;
-    page = next;
-  }
-  await savePage(store, set, cursor, page);
-  onSaved(page);
+  return withoutNews;
 }

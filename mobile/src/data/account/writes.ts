@@ -12,13 +12,6 @@ export async function saveSeriesCode(store: Store, seriesCode: string): Promise<
   await store.write((tx) => tx.update(installation).set({ seriesCode }));
 }
 
-export async function saveSyncTimes(
-  store: Store,
-  times: { lastSyncAt?: string; stockRefreshedAt?: string },
-): Promise<void> {
-  await store.write((tx) => tx.update(installation).set(times));
-}
-
 export function saveCompanySettings(store: Store, change: Partial<CompanySettings>) {
   return store.write(async (tx) => {
     const before = await readAccount(tx);

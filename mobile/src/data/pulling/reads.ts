@@ -1,5 +1,5 @@
 import type { SyncCursor, SyncSet } from '@vanround/domain';
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 
 import type { Db } from '@/db/database';
 
@@ -15,4 +15,13 @@ export async function readCursor(db: Db, name: SyncSet): Promise<SyncCursor | nu
 
 export function isSameCursor(a: SyncCursor | null, b: SyncCursor | null): boolean {
   return a?.since === b?.since && a?.afterId === b?.afterId;
+}
+
+/** The sets that have been pulled up to the company's latest change, and so have no news. */
+export async function readSetsPulledTo(db: Db, changedAt: string): Promise<string[]> {
+  const rows = await db
+    .select()
+    .from(cursors)
+    .where(and(eq(cursors.since, changedAt), eq(cursors.afterId, '')));
+  return rows.map((row) => row.dataSet);
 }

@@ -63,6 +63,7 @@ test('a long set that was cut off goes on from its last stored page', async () =
 
 test('a sync asked for while one is running is not lost', async () => {
   const { phone, office } = await startDay();
+  await office.push('tasks', [aTask()]);
   const lastRequest = phone.network.hold('GET /sync/tasks');
   void phone.syncNow();
   await lastRequest.reached;

@@ -27,7 +27,8 @@ describe('a data set', () => {
   });
 
   test('that failed shows why until Retry succeeds', async () => {
-    const { phone } = await open('/sync');
+    const { phone, office } = await open('/sync');
+    await office.updateSettings({ name: 'Renamed Ltd' });
     phone.network.answerWith('GET /sync/customers', OUTAGE);
     await tap('Sync now');
     await see('The database is down');
@@ -40,7 +41,8 @@ describe('a data set', () => {
 });
 
 test('a failed check of the sent documents is shown', async () => {
-  const { phone } = await open('/sync');
+  const { phone, office } = await open('/sync');
+  await office.updateSettings({ name: 'Renamed Ltd' });
   phone.network.answerWith('GET /sync/documents', OUTAGE);
 
   await tap('Sync now');
