@@ -43,7 +43,7 @@ export function book(tally: Tally, rep: { id: string; vanId: string }, paper: Pa
   for (const { productId, qty } of paper.lines) {
     const stock = `stock ${rep.vanId} ${productId}`;
     if (van === 'set') tally.delete(stock);
-    add(tally, stock, qty, van === 'set' ? 1 : van);
+    if (!paper.alreadyCounted.includes(productId)) add(tally, stock, qty, van === 'set' ? 1 : van);
     add(tally, `held ${paper.customerId} ${productId}`, qty, held);
   }
 }
