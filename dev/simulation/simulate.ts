@@ -2,7 +2,7 @@ import { findViolations } from './checks';
 import { diceFor, type Dice } from './dice';
 import { FAULTS } from './faults';
 import { bookItem, OFFICE_JOBS } from './officeWork';
-import { findPaper, type Paper } from './papers';
+import { keepPaper, type Paper } from './papers';
 import { JOBS, type Job } from './repWork';
 import { openWorld, type Rep, type World } from './world';
 
@@ -61,7 +61,7 @@ async function work(rep: Rep, dice: Dice) {
   const waitsForSync = dice.chance(50);
 
   await phone.untilKilled(dice.pick(JOBS)(job));
-  rep.papers.push(...attempts.flatMap((attempt) => findPaper(phone, attempt) ?? []));
+  for (const attempt of attempts) keepPaper(phone, rep.papers, attempt);
   if (waitsForSync) await phone.untilKilled(sync.whenIdle());
 }
 
