@@ -15,7 +15,10 @@ import type { Db } from '@/db/database';
 import { documents } from './tables';
 
 /** Each takes the place of its draft. A pulled one still has a draft on a phone restored from a backup. */
-export async function saveDocuments(tx: Db, items: RegisteredDocument[]): Promise<void> {
+export async function saveDocuments(
+  tx: Db,
+  items: (RegisteredDocument & { madeHere?: true })[],
+): Promise<void> {
   const rows = items.map((document) => ({
     ...document,
     searchText: searchTextOf(document.number, document.buyer?.name ?? null),

@@ -21,6 +21,8 @@ export const documents = sqliteTable(
     rejectReason: text(),
     /** After a rejection, the rep has confirmed that the goods and the money went back. */
     undone: integer({ mode: 'boolean' }).notNull().default(false),
+    /** Registered on this phone, so its row was inserted in the order of registering. */
+    madeHere: integer({ mode: 'boolean' }).notNull().default(false),
     customerId: text(),
     buyer: text({ mode: 'json' }).$type<Buyer>(),
     warehouseId: text().notNull(),

@@ -75,7 +75,7 @@ function describeInvalid({ issues: [issue] }: z.ZodError): string {
 
 async function lockAndQueue(tx: Db, document: RegisteredDocument, userId: string, now: Date) {
   const { id, type, number, buyer } = document;
-  await saveDocuments(tx, [document]);
+  await saveDocuments(tx, [{ ...document, madeHere: true }]);
   await voidCountsOf(tx, document);
   await enqueue(
     tx,

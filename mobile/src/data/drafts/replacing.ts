@@ -9,7 +9,7 @@ import {
   type DocumentLine,
   type RegisteredDocument,
 } from '@vanround/domain';
-import { and, eq, gte, ne, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 
 import { cashEntries } from '@/data/cash/tables';
 import { readReplacedBy, readReturnsFrom } from '@/data/documents/reads';
@@ -24,18 +24,17 @@ async function readProductsCountedAfter(
   db: Db,
   original: RegisteredDocument,
 ): Promise<Set<string>> {
-  const isLater = sql`(createdAt, rowid) > (select createdAt, rowid from ${documents} where id = ${original.id})`;
+  // The clock can be put back, so it decides only where another phone made one of the two.
+  const isLater = sql`(
+    select iif(original.madeHere and ${documents.madeHere},
+      ${documents}.rowid > original.rowid,
+      ${documents.createdAt} > original.createdAt)
+    from ${documents} original where original.id = ${original.id}
+  )`;
   const counts = await db
     .select({ lines: documents.lines })
     .from(documents)
-    .where(
-      and(
-        gte(documents.issueDate, original.issueDate),
-        eq(documents.type, 'stockCount'),
-        ne(documents.state, 'rejected'),
-        isLater,
-      ),
-    );
+    .where(and(eq(documents.type, 'stockCount'), ne(documents.state, 'rejected'), isLater));
   return new Set(counts.flatMap(({ lines }) => lines.map((line) => line.productId)));
 }
 

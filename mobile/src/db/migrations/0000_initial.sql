@@ -51,6 +51,7 @@ CREATE TABLE `documents` (
 	`state` text NOT NULL,
 	`rejectReason` text,
 	`undone` integer DEFAULT false NOT NULL,
+	`madeHere` integer DEFAULT false NOT NULL,
 	`customerId` text,
 	`buyer` text,
 	`warehouseId` text NOT NULL,

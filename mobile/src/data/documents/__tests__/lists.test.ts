@@ -53,5 +53,9 @@ test('a new phone gets a sent document just as it was registered', async () => {
   const newPhone = await signedInPhone(company);
 
   const { invoice } = documents;
-  expect(await readDocument(newPhone.db, invoice.id)).toEqual({ ...invoice, state: 'sent' });
+  expect(await readDocument(newPhone.db, invoice.id)).toEqual({
+    ...invoice,
+    state: 'sent',
+    madeHere: false,
+  });
 });

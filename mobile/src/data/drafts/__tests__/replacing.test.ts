@@ -60,6 +60,18 @@ test('a count from before a rejected sale does not keep its copy from moving sto
   expect(await coffeeIn(day.phone)).toBe('5');
 });
 
+test('a count is later than the sale before it, though the clock was put back in between', async () => {
+  const day = await startSelling();
+  const sale = await issue(day.phone, coffees('4'));
+  day.phone.clock.set('2027-01-05T09:00:00Z');
+  await issue(day.phone, { type: 'stockCount', lines: { coffee: '6' } });
+  await rejectAtOffice(day, sale);
+
+  await issue(day.phone, await copyToDraft(day.phone.store, sale.id));
+
+  expect(await coffeeIn(day.phone)).toBe('6');
+});
+
 test('the copy of a rejected invoice that was paid is not owed again', async () => {
   const day = await startSelling();
   const { phone } = day;
