@@ -51,6 +51,7 @@ export const LAYOUTS = {
     'lineVat',
     'lineGross',
     'expectedQty',
+    'countedQty',
     'correctsLineId',
   ],
   fiscalisations: ['documentId', 'number', 'fiscalisedAt', 'userId', 'flags', 'feedId'],
