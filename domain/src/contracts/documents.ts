@@ -69,6 +69,7 @@ const lineDetails = z.object({
     .describe(
       'On the copy of a rejected document, the part that a later count has already put right',
     ),
+  countedIn: uuidField.nullish().describe('That count'),
   expectedQty: signedQuantityField.nullable().describe('On a count, what the van should have held'),
   correctsLineId: uuidField.nullable().describe('On a return, the line of the sale'),
 });

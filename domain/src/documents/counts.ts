@@ -17,7 +17,7 @@ export function differenceOf({
   return toQuantity(decimal(qty).minus(expectedQty ?? qty));
 }
 
-type MovingLine = Pick<DocumentLine, 'productId' | 'qty' | 'countedQty'>;
+type MovingLine = Pick<DocumentLine, 'productId' | 'qty' | 'countedQty' | 'countedIn'>;
 
 /** What a line still has to take from the van's stock, or add to it. */
 export function uncountedQuantity({ qty, countedQty }: MovingLine): Exact {
@@ -29,6 +29,7 @@ export function withCountedQuantities<Line extends MovingLine>(
   lines: readonly Line[],
   counted: readonly MovingLine[],
 ): Line[] {
+  const countIds = new Map(counted.map((line) => [line.productId, line.countedIn]));
   const left = new Map<string, Exact>();
   for (const { productId, qty } of counted)
     left.set(productId, decimal(qty).plus(left.get(productId) ?? '0'));
@@ -38,6 +39,6 @@ export function withCountedQuantities<Line extends MovingLine>(
     if (!available) return line;
     const share = smallerOf(available, decimal(line.qty));
     left.set(line.productId, available.minus(share));
-    return { ...line, countedQty: toQuantity(share) };
+    return { ...line, countedQty: toQuantity(share), countedIn: countIds.get(line.productId) };
   });
 }

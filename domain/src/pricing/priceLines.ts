@@ -63,5 +63,13 @@ function atEarlierPrice(
   isReturn: boolean,
 ): DocumentLine {
   const correctsLineId = isReturn ? origin.line.id : null;
-  return { ...origin.line, ...shareOf(origin, qty), id, qty, correctsLineId, countedQty: null };
+  return {
+    ...origin.line,
+    ...shareOf(origin, qty),
+    id,
+    qty,
+    correctsLineId,
+    countedQty: null,
+    countedIn: null,
+  };
 }

@@ -12,6 +12,7 @@ export interface Facts {
   calendar: ZoneCalendar;
   customers: Map<string, CustomerRow>;
   goods: Map<string, Goods>;
+  /** The sales that they return from, and the counts that they rely on. */
   originals: Map<string, DocumentHead>;
   takenNumbers: Set<string>;
 }
@@ -19,7 +20,12 @@ export interface Facts {
 export async function readFacts(scope: Scope, sent: SentDocument[]): Promise<Facts> {
   const productIds = distinct(sent.flatMap(({ lines }) => lines.map((line) => line.productId)));
   const customerIds = sent.map((document) => document.customerId);
-  const originalIds = distinct(sent.map((document) => document.correctsDocumentId));
+  const originalIds = distinct(
+    sent.flatMap(({ correctsDocumentId, lines }) => [
+      correctsDocumentId,
+      ...lines.map((line) => line.countedIn),
+    ]),
+  );
   const numbers = sent.map((document) => document.number);
 
   return {

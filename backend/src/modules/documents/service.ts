@@ -15,6 +15,7 @@ import type { Flag } from '../feed/flags';
 import type { Arrival, Booking } from '../feed/intake';
 import type { Rep } from '../sessions/service';
 import { completeDocument } from './complete';
+import { checkCountsStand } from './countedGoods';
 import { readFacts, type Facts } from './facts';
 import { documents } from './tables';
 
@@ -32,6 +33,7 @@ export async function bookDocuments(
 
   for (const arrival of arrivals) {
     const { rep, item } = arrival;
+    checkCountsStand(item, facts);
     const customer = namedCustomer(facts.customers, rep, item.customerId);
     const document = completeDocument(item, rep, customer, facts);
     bookings.push({

@@ -3,6 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import { isAnyOf } from '../../db/sql';
 import { conflict, invalid, notFound } from '../../refusals';
 import type { Company, Write } from '../companies/company';
+import { checkNoCopyReliesOn } from '../documents/countedGoods';
 import { documents } from '../documents/tables';
 import { acceptMovements, removeMovements } from '../figures/movements';
 import { withIds } from '../sync/rows';
@@ -31,6 +32,7 @@ export function rejectFeedItem(company: Company, id: number, reason: string): Pr
       throw invalid([{ path: [], message: 'Only a document can be rejected' }]);
     if (item.status === 'accepted') throw conflict(`Item ${id} has already been accepted.`);
     if (item.status === 'rejected') return;
+    await checkNoCopyReliesOn(write, item.userId, item.entityId);
 
     await setStatus(write, [id], 'rejected');
     await removeMovements(write, id);

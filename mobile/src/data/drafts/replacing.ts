@@ -20,10 +20,8 @@ import type { Draft } from './types';
 
 // The copy of a rejected document must not undo what has happened since its original.
 
-async function readProductsCountedAfter(
-  db: Db,
-  original: RegisteredDocument,
-): Promise<Set<string>> {
+/** By product id, a standing count that came after the original. */
+async function readCountsAfter(db: Db, original: RegisteredDocument): Promise<Map<string, string>> {
   // The clock can be put back, so it decides only where another phone made one of the two.
   const isLater = sql`(
     select iif(original.madeHere and ${documents.madeHere},
@@ -32,19 +30,22 @@ async function readProductsCountedAfter(
     from ${documents} original where original.id = ${original.id}
   )`;
   const counts = await db
-    .select({ lines: documents.lines })
+    .select({ id: documents.id, lines: documents.lines })
     .from(documents)
     .where(and(eq(documents.type, 'stockCount'), ne(documents.state, 'rejected'), isLater));
-  return new Set(counts.flatMap(({ lines }) => lines.map((line) => line.productId)));
+  return new Map(counts.flatMap(({ id, lines }) => lines.map((line) => [line.productId, id])));
 }
 
 /** Marks the goods that moved with the original, and that a count has since taken into the stock. */
 export async function withCountedGoods(db: Db, draft: Draft): Promise<Draft> {
   const counted: DocumentLine[] = [];
   for (const original of await readReplacedBy(db, draft)) {
-    const productIds = await readProductsCountedAfter(db, original);
-    for (const line of counted) productIds.delete(line.productId);
-    counted.push(...original.lines.filter((line) => productIds.has(line.productId)));
+    const countIds = await readCountsAfter(db, original);
+    for (const line of counted) countIds.delete(line.productId);
+    for (const line of original.lines) {
+      const countedIn = countIds.get(line.productId);
+      if (countedIn) counted.push({ ...line, countedIn });
+    }
   }
   return counted.length > 0
     ? { ...draft, lines: withCountedQuantities(draft.lines, counted) }

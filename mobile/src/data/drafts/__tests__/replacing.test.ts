@@ -15,9 +15,9 @@ describe('when 8 of 10 are sold, the 2 left are counted, and the sale is then re
   async function draftCopy() {
     const day = await startSelling();
     const sale = await issue(day.phone, coffees('8'));
-    await issue(day.phone, { type: 'stockCount', lines: { coffee: '2' } });
+    const count = await issue(day.phone, { type: 'stockCount', lines: { coffee: '2' } });
     await rejectAtOffice(day, sale);
-    return { ...day, draftId: await copyToDraft(day.phone.store, sale.id) };
+    return { ...day, count, draftId: await copyToDraft(day.phone.store, sale.id) };
   }
 
   test('its copy leaves 2 on the phone and on the server', async () => {
@@ -28,6 +28,27 @@ describe('when 8 of 10 are sold, the 2 left are counted, and the sale is then re
     await phone.syncNow();
 
     expect(await coffeeIn(await signedInPhone(company))).toBe('2');
+  });
+
+  test('the count cannot be rejected while the copy stands', async () => {
+    const day = await draftCopy();
+    await issue(day.phone, day.draftId);
+
+    await expect(rejectAtOffice(day, day.count)).rejects.toThrow('relies on this count');
+  });
+
+  test('a copy that arrives after the count was rejected is made again, and moves the goods', async () => {
+    const { phone, office, count, draftId } = await draftCopy();
+    const feed = await office.readFeed();
+    await office.reject(feed.find(({ entityId }) => entityId === count.id).id, 'Count again');
+    await issue(phone, draftId);
+    await phone.syncNow();
+
+    await issue(phone, await copyToDraft(phone.store, draftId));
+    await phone.syncNow();
+
+    expect((await office.readFeed()).at(-1).body.replacesDocumentId).toBe(draftId);
+    expect(await coffeeIn(phone)).toBe('2');
   });
 
   test('one more that is added to the copy does leave the van', async () => {
