@@ -16,12 +16,17 @@ import { readDraft } from '@/data/drafts/readDraft';
 import { startDraft } from '@/data/drafts/startDraft';
 
 const COFFEE = '5901234123457';
+const SHARED = '036000291452';
 const UNKNOWN = '4006381333931';
 
 async function openScanner({ allowed = true } = {}) {
   const { phone } = await startDay({
     customers: [aCustomer({ id: 'larder' })],
-    products: [aProduct({ id: 'coffee', barcodes: [COFFEE] })],
+    products: [
+      aProduct({ id: 'coffee', barcodes: [COFFEE] }),
+      aProduct({ name: 'Black tea', barcodes: [SHARED] }),
+      aProduct({ name: 'Green tea', barcodes: [SHARED] }),
+    ],
   });
   const draftId = await startDraft(phone.store, { type: 'order', customerId: 'larder' });
   await openApp(phone, `/documents/${draftId}/edit`);
@@ -52,6 +57,15 @@ describe('scanning', () => {
 
     await see('Product not found');
     expect(await quantities()).toEqual(['1']);
+  });
+
+  test('a code that several products have adds none of them', async () => {
+    const { quantities } = await openScanner();
+
+    await scan(SHARED);
+
+    await see('Which product is it?');
+    expect(await quantities()).toEqual([]);
   });
 
   test('an unknown code offers the manual search', async () => {
