@@ -15,6 +15,7 @@ import { readOutbox } from '@/data/outbox/reads';
 import { readVanStock } from '@/data/stock/reads';
 
 import { callerFor } from '../erp/http';
+import { findPaper, type Paper } from './papers';
 import { notesOn } from './repWork';
 import { add, figure, type Tally } from './tally';
 import { CUSTOMERS, GOODS, PACKAGING, type Rep, type World } from './world';
@@ -27,7 +28,10 @@ interface Figures {
 
 /** Each broken promise, as a sentence. */
 export async function findViolations(world: World, feed: FeedItem[]): Promise<string[]> {
-  const violations = [...checkNumbers(feed), ...checkTasks(feed)];
+  const violations = [
+    ...checkNumbers(world.reps.flatMap((rep) => rep.papers)),
+    ...checkTasks(feed),
+  ];
   for (const rep of world.reps) {
     const unsent = await readOutbox(rep.phone.db);
     violations.push(
@@ -40,8 +44,18 @@ export async function findViolations(world: World, feed: FeedItem[]): Promise<st
   return [...new Set(violations)];
 }
 
-function checkOrder({ id, papers }: Rep, feed: FeedItem[]): string[] {
-  const done = papers.map((paper) => `${paper.kind} ${paper.id}`);
+/** The backend answers 422 to a copy that relies on a count which the office has since rejected. */
+function wasTurnedAway(phone: Rep['phone'], paper: Paper, feed: FeedItem[]): boolean {
+  const reliesOnCount = paper.kind === 'document' && paper.alreadyCounted.length > 0;
+  if (!reliesOnCount || feed.some(({ entityId }) => entityId === paper.id)) return false;
+  const onPhone = findPaper(phone, paper);
+  return onPhone?.kind === 'document' && onPhone.state === 'rejected';
+}
+
+function checkOrder({ id, phone, papers }: Rep, feed: FeedItem[]): string[] {
+  const done = papers
+    .filter((paper) => !wasTurnedAway(phone, paper, feed))
+    .map((paper) => `${paper.kind} ${paper.id}`);
   const arrived = feed
     .filter((item) => item.userId === id && item.body.state !== 'open')
     .map((item) => `${item.kind} ${item.entityId}`);
@@ -53,10 +67,8 @@ function checkOrder({ id, papers }: Rep, feed: FeedItem[]): string[] {
   ];
 }
 
-function checkNumbers(feed: FeedItem[]): string[] {
-  const numbers = feed
-    .filter(({ kind }) => kind === 'document' || kind === 'cash')
-    .map(({ body }) => String(body.number));
+function checkNumbers(papers: Paper[]): string[] {
+  const numbers = papers.flatMap((paper) => ('number' in paper ? paper.number : []));
   const series = groupBy(numbers, (number) => number.replace(/\d+$/, ''));
 
   return [...series.values()].flatMap((issued) => {

@@ -12,13 +12,24 @@ export function bookItem({ reps, books }: World, { userId, kind, entityId }: Fee
   if (rep && paper) book(books, rep, paper);
 }
 
+/** The backend keeps a count that a later document relies on. */
+async function tryToReject({ office }: World, { id, body }: FeedItem): Promise<boolean> {
+  try {
+    await office.reject(id, 'On hold');
+    return true;
+  } catch (error) {
+    if (body.type === 'stockCount' && String(error).includes('answered 409')) return false;
+    throw error;
+  }
+}
+
 async function answerFeed(world: World, dice: Dice) {
   const { office } = world;
   const waiting = await office.readFeed(world.answeredThrough);
   const booked: FeedItem[] = [];
   for (const item of waiting.slice(0, dice.between(1, 25))) {
-    if (item.kind === 'document' && dice.chance(12)) await office.reject(item.id, 'On hold');
-    else booked.push(item);
+    const objects = item.kind === 'document' && dice.chance(12);
+    if (!objects || !(await tryToReject(world, item))) booked.push(item);
     world.answeredThrough = item.id;
   }
   for (const item of booked) bookItem(world, item);

@@ -34,7 +34,10 @@ const FINISHED_WORK: Record<Paper['kind'], string> = {
 };
 
 /** Reads the phone's disk directly, since the app may have died before it could answer. */
-function findPaper(phone: TestPhone, { kind, id }: Pick<Paper, 'kind' | 'id'>): Paper | null {
+export function findPaper(
+  phone: TestPhone,
+  { kind, id }: Pick<Paper, 'kind' | 'id'>,
+): Paper | null {
   const [database] = phone.storage.databases.values();
   const row = database?.prepare<[string], object>(FINISHED_WORK[kind]).get(id);
   return row ? paperSchema.parse({ ...row, kind }) : null;
