@@ -1,4 +1,4 @@
-import { dateField } from '@vanround/domain';
+import { dateField, idsOf } from '@vanround/domain';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -29,7 +29,7 @@ export interface Exported {
 export function exportWaiting(company: Company, out: string): Promise<Exported | null> {
   return asOnlyExport(company, async () => {
     const waiting = await listWaiting(company);
-    const ids = waiting.map((item) => item.id);
+    const ids = idsOf(waiting);
     if (ids.length === 0) return null;
 
     const ends = [ids[0], ids.at(-1)].map((id) => String(id).padStart(8, '0'));
@@ -53,7 +53,7 @@ export async function exportDays(
 
 async function writeExport(scope: Scope, listed: Listed[], out: string, name: string) {
   const items = latestOfEach(listed);
-  const ids = items.map((item) => item.id);
+  const ids = idsOf(items);
 
   const folder = await publishFolder(out, name, async (unfinished) => {
     await startFiles(unfinished);
@@ -79,6 +79,8 @@ function asOnlyExport<T>({ db, companyId }: Scope, work: () => Promise<T>): Prom
       sql`select pg_try_advisory_xact_lock(hashtext('export'), ${companyId}) as "isOurs"`,
     );
     if (!onlyRow(rows).isOurs) throw conflict('Another export of this company is running.');
+    // This transaction only holds the lock, so it is idle for as long as the export takes.
+    await tx.execute(sql`set local idle_in_transaction_session_timeout = 0`);
     return work();
   });
 }

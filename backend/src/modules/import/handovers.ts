@@ -1,4 +1,4 @@
-import { countDistinct, desc, eq, max } from 'drizzle-orm';
+import { desc, eq, max } from 'drizzle-orm';
 
 import type { Scope } from '../companies/company';
 import { movements } from '../figures/tables';
@@ -14,7 +14,6 @@ export function readHandovers({ db, companyId }: Scope) {
     .select({
       acceptedAt: movements.acceptedAt,
       lastFeedId: max(movements.feedId),
-      itemCount: countDistinct(movements.feedId),
     })
     .from(movements)
     .where(eq(movements.companyId, companyId))

@@ -1,7 +1,5 @@
 import { strFromU8, unzipSync } from 'fflate';
 
-import { unreadable } from './problems';
-
 // read-excel-file gives a cell's bare value. So 23% comes as 0.23, 00123 as 123 and #REF! as a blank,
 // and only the workbook's own XML tells what the cell showed.
 
@@ -9,7 +7,6 @@ export type CellFormat = { row: number; column: number } & (
   { kind: 'percent' } | { kind: 'padded'; digits: number } | { kind: 'error' }
 );
 
-const MAX_UNPACKED_MEGABYTES = 500;
 const BUILT_IN_CODES = [
   ['9', '0%'],
   ['10', '0.00%'],
@@ -20,22 +17,6 @@ function readPart(workbook: Buffer, path: string): string {
   return Object.values(parts)
     .map((part) => strFromU8(part))
     .join('');
-}
-
-/** A small file can unpack to more than there is memory for. */
-export function checkUnpackedSize(workbook: Buffer): void {
-  let bytes = 0;
-  unzipSync(workbook, {
-    filter({ originalSize }) {
-      bytes += originalSize;
-      return false;
-    },
-  });
-  if (bytes > MAX_UNPACKED_MEGABYTES * 1e6) {
-    throw unreadable(
-      `The workbook unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. Save it as CSV.`,
-    );
-  }
 }
 
 function tagsNamed(name: string, xml: string): string[] {

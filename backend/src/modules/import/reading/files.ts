@@ -1,8 +1,11 @@
 import { readFile, stat } from 'node:fs/promises';
 
+import { unzipSync } from 'fflate';
+
 import { unreadable } from './problems';
 
 const MAX_FILE_MEGABYTES = 200;
+const MAX_UNPACKED_MEGABYTES = 500;
 
 export async function readBytes(path: string): Promise<Buffer> {
   const file = await stat(path).catch(() => null);
@@ -13,4 +16,20 @@ export async function readBytes(path: string): Promise<Buffer> {
     );
   }
   return readFile(path);
+}
+
+/** A small file can unpack to more than there is memory for. */
+export function checkUnpackedSize(workbook: Buffer): void {
+  let bytes = 0;
+  unzipSync(workbook, {
+    filter({ originalSize }) {
+      bytes += originalSize;
+      return false;
+    },
+  });
+  if (bytes > MAX_UNPACKED_MEGABYTES * 1e6) {
+    throw unreadable(
+      `The workbook unpacks to more than ${MAX_UNPACKED_MEGABYTES} MB. Save it as CSV.`,
+    );
+  }
 }

@@ -2,7 +2,8 @@ import { decimal } from '@vanround/domain';
 import readExcelFile from 'read-excel-file/node';
 
 import { Refusal } from '../../../refusals';
-import { checkUnpackedSize, readCellFormats, type CellFormat } from './cellFormats';
+import { readCellFormats, type CellFormat } from './cellFormats';
+import { checkUnpackedSize } from './files';
 import { unreadable } from './problems';
 import type { Cell, Table } from './types';
 

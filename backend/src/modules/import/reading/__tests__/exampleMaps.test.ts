@@ -2,7 +2,8 @@ import { fileURLToPath } from 'node:url';
 
 import { expect, test } from 'vitest';
 
-import { customers, products } from '../../sets/plainSets';
+import { customers } from '../../sets/plainSets';
+import { products } from '../../sets/products';
 import { readRecords } from '../readRecords';
 import { fileWith } from './sampleFiles';
 
