@@ -1,11 +1,14 @@
-import { Stack } from 'expo-router';
+import { router, Stack } from 'expo-router';
 
 import { OverlayHost } from '@/components/OverlayHost';
+import { CrashScreen } from '@/features/crash/CrashScreen';
 import { SessionProvider } from '@/hooks/SessionProvider';
 import { useAuth } from '@/hooks/useAuth';
 import { useColors } from '@/theme/useColors';
 
-export { CrashScreen as ErrorBoundary } from '@/features/crash/CrashScreen';
+export function ErrorBoundary() {
+  return <CrashScreen wayOut={{ label: 'Back to Home', onPress: () => router.replace('/') }} />;
+}
 
 export default function SignedInLayout() {
   const colors = useColors();

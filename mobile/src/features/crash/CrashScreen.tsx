@@ -1,18 +1,13 @@
-import { router } from 'expo-router';
-
+import type { Action } from '@/components/action';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { Logo } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 
-/** Takes the place of the whole stack when a screen fails to draw. React has logged the error. */
-export function CrashScreen() {
+/** Shown when a screen fails to draw. React has logged the error. */
+export function CrashScreen({ wayOut }: { wayOut: Action }) {
   return (
-    <Screen
-      title="Vanround"
-      leading={<Logo size={34} />}
-      footer={<Button label="Back to Home" onPress={() => router.replace('/')} />}
-    >
+    <Screen title="Vanround" leading={<Logo size={34} />} footer={<Button {...wayOut} />}>
       <EmptyState
         icon="triangle-alert"
         tone="bad"

@@ -48,3 +48,11 @@ test('Home itself is drawn afresh after it has failed', async () => {
 
   await see('Good morning');
 });
+
+test('a link to no screen opens Home', async () => {
+  const { phone } = await startDay();
+
+  await openApp(phone, '/nowhere');
+
+  await see('Good morning');
+});
