@@ -12,7 +12,7 @@ import {
   uuidField,
 } from './fields';
 
-export const CASH_LIMITS = { payerText: 200, note: 1_000, settlements: 500 } as const;
+const CASH_LIMITS = { payerText: 200, note: 1_000, settlements: 500 } as const;
 
 const settlementSchema = z.object({
   documentId: idField.describe("The open item's id"),

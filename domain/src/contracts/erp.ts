@@ -35,7 +35,7 @@ export const erpSettingsSchema = companySettingsSchema
   .partial();
 export type ErpSettings = z.input<typeof erpSettingsSchema>;
 
-export const passwordField = textField(200).min(8, 'Use at least 8 characters');
+const passwordField = textField(200).min(8, 'Use at least 8 characters');
 
 export const erpUserSchema = userSchema
   .omit({ companyCode: true })

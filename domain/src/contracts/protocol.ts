@@ -6,7 +6,6 @@ export const DEVICE_HEADER = 'vanround-device';
 export const SEQUENCE_HEADER = 'vanround-sequence';
 
 export const apiErrorSchema = z.object({ code: z.string(), reason: z.string() });
-export type ApiError = z.infer<typeof apiErrorSchema>;
 
 /** The answer to an outbox item. `id` echoes its uuid, which for a task edit is the change's. */
 export const acknowledgementSchema = z.object({ id: z.string() });

@@ -11,7 +11,7 @@ import {
   uuidField,
 } from './fields';
 
-export const TASK_LIMITS = {
+const TASK_LIMITS = {
   title: 200,
   notes: 10_000,
   steps: 100,
