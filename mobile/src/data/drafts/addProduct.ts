@@ -15,7 +15,8 @@ import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
 
 import { checkQuantity, fitsOrigin } from './quantities';
-import { lineAtEarlierPrice, lineAtTodaysPrice, readQuotesFor, type LineChoice } from './quotes';
+import { lineAtEarlierPrice, lineAtTodaysPrice, type LineChoice } from './lineChoices';
+import { readQuotesFor } from './quotes';
 import { refuse } from './refuse';
 import { readHeader, readSource } from './stored';
 import { draftLines, type DraftHeader } from './tables';

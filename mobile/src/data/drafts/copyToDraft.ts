@@ -20,10 +20,10 @@ import {
   lineAtEarlierPrice,
   lineAtTodaysPrice,
   quoteFrom,
-  readQuotesFor,
   sameQuantities,
   type LineChoice,
-} from './quotes';
+} from './lineChoices';
+import { readQuotesFor } from './quotes';
 import { insertDraft, type Opening } from './startDraft';
 import { drafts } from './tables';
 

@@ -4,7 +4,7 @@ import { and, eq } from 'drizzle-orm';
 import { isOneOf } from '@/db/bulk';
 import type { Db } from '@/db/database';
 
-import { lineAtTodaysPrice, type LineChoice } from './quotes';
+import { lineAtTodaysPrice, type LineChoice } from './lineChoices';
 import { draftLines, type Quote } from './tables';
 
 export function uncountedLine(quote: Quote): LineChoice {

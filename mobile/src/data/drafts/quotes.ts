@@ -1,12 +1,11 @@
 import {
   distinct,
-  DOCUMENT_TYPES,
   giftProductId,
   groupBy,
   hasPrices,
+  isPackagingNote,
   takesWithdrawn,
   type CalendarDate,
-  type DocumentLine,
 } from '@vanround/domain';
 
 import { readToday } from '@/data/account/today';
@@ -14,7 +13,7 @@ import { readProducts, type OfferedProduct, type ProductKind } from '@/data/prod
 import { readPromotionsFor } from '@/data/promotions/reads';
 import type { Db } from '@/db/database';
 
-import type { DraftHeader, NewLine, Quote } from './tables';
+import type { DraftHeader, Quote } from './tables';
 
 export interface QuotedProduct extends OfferedProduct {
   quote: Quote;
@@ -48,16 +47,10 @@ export async function readQuotes(db: Db, enquiry: Enquiry): Promise<Map<string, 
   return quoted;
 }
 
-export function quoteFrom(line: DocumentLine): Quote {
-  const { productId, name, sku, unit, weighted, unitNet, vatRate, rebatePct } = line;
-  const terms = { productId, name, sku, unit, weighted, unitNet, vatRate, rebatePct };
-  return { terms, promotions: [], gifts: [] };
-}
-
 /** What a document's lines may hold. */
 export function productKindOf(document: Pick<DraftHeader, 'type'>): ProductKind {
   if (hasPrices(document)) return 'goods';
-  return DOCUMENT_TYPES[document.type].lines === 'packaging' ? 'packaging' : 'any';
+  return isPackagingNote(document) ? 'packaging' : 'any';
 }
 
 /** By product id, for those of the products that this document can take. */
@@ -81,34 +74,4 @@ export async function readQuotesFor(
     if (kind === 'any' || isPackaging === (kind === 'packaging')) quotes.set(id, quote);
   }
   return quotes;
-}
-
-export type LineChoice = Omit<NewLine, 'id' | 'draftId'>;
-
-export function lineAtTodaysPrice(quote: Quote, qty: string, discountPct = '0'): LineChoice {
-  return {
-    productId: quote.terms.productId,
-    qty,
-    discountPct,
-    countState: null,
-    originLineId: null,
-    seenQuote: quote,
-  };
-}
-
-export function lineAtEarlierPrice(earlier: DocumentLine, qty: string): LineChoice {
-  const { id, productId, discountPct } = earlier;
-  return {
-    productId,
-    qty,
-    discountPct,
-    countState: null,
-    originLineId: id,
-    seenQuote: quoteFrom(earlier),
-  };
-}
-
-/** For documents without prices, whose lines can be taken over as they are. */
-export function sameQuantities(lines: readonly DocumentLine[]): LineChoice[] {
-  return lines.map((line) => lineAtTodaysPrice(quoteFrom(line), line.qty));
 }

@@ -12,7 +12,7 @@ import { readCustomer } from '@/data/customers/reads';
 import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
 
-import type { LineChoice } from './quotes';
+import type { LineChoice } from './lineChoices';
 import { insertLines } from './stored';
 import { drafts, type DraftHeader } from './tables';
 import { readLikelyWarehouse } from './warehouses';

@@ -1,7 +1,7 @@
 import { readDocument } from '@/data/documents/reads';
 import type { Store } from '@/data/store';
 
-import { sameQuantities } from './quotes';
+import { sameQuantities } from './lineChoices';
 import { insertDraft } from './startDraft';
 import { findDraftMadeFrom } from './stored';
 

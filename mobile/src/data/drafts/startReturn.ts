@@ -3,7 +3,7 @@ import { quantityLeft } from '@vanround/domain';
 import { readDocument, readReturnable } from '@/data/documents/reads';
 import type { Store } from '@/data/store';
 
-import { lineAtEarlierPrice } from './quotes';
+import { lineAtEarlierPrice } from './lineChoices';
 import { insertDraft } from './startDraft';
 
 /** Drafts the return of all that is left of a sale, or of some of its lines. Returns the draft's id. */

@@ -6,7 +6,7 @@ import { readDocument, readOriginsOf, type StoredDocument } from '@/data/documen
 import { upsertRows } from '@/db/bulk';
 import type { Db } from '@/db/database';
 
-import type { LineChoice } from './quotes';
+import type { LineChoice } from './lineChoices';
 import { draftLines, drafts, type DraftHeader, type StoredLine } from './tables';
 
 export async function findHeader(db: Db, draftId: string): Promise<DraftHeader | null> {

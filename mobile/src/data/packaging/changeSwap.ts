@@ -2,7 +2,8 @@ import { LARGEST_QUANTITY } from '@vanround/domain';
 import { and, eq } from 'drizzle-orm';
 
 import { isEmpty } from '@/data/drafts/listDrafts';
-import { lineAtTodaysPrice, readQuotesFor } from '@/data/drafts/quotes';
+import { lineAtTodaysPrice } from '@/data/drafts/lineChoices';
+import { readQuotesFor } from '@/data/drafts/quotes';
 import { insertDraft } from '@/data/drafts/startDraft';
 import { insertLines, readStoredLines } from '@/data/drafts/stored';
 import { draftLines, drafts } from '@/data/drafts/tables';
