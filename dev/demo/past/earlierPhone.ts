@@ -10,8 +10,6 @@ import {
 import { callerFor } from '../../erp/http';
 import type { DemoRep } from '../companies';
 
-export type EarlierPhone = Awaited<ReturnType<typeof signInEarlierPhone>>;
-
 /** The same name gives the same uuid on every start. */
 export function uuidFor(name: string): string {
   const digest = createHash('md5').update(name).digest('hex');

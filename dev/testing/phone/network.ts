@@ -11,8 +11,6 @@ interface Reply {
 /** Stands between the phone and the backend for one request. `deliver` makes the real call. */
 export type Fault = (deliver: () => Promise<Reply>) => Promise<Reply>;
 
-export type TestNetwork = ReturnType<typeof testNetwork>;
-
 /** The real network, with a switch and a way to spoil single requests. */
 export function testNetwork({ live }: { live: boolean }) {
   const online = observable(true);

@@ -5,8 +5,6 @@ import type { KeyValueStore, SqliteConnection } from '@/devices/types';
 import type { AppProcess } from './appProcess';
 import { runStatement } from './runStatement';
 
-export type TestStorage = ReturnType<typeof testStorage>;
-
 /** Sees each statement before it runs, and can fail it by throwing. */
 type StatementWatcher = (sql: string) => void;
 

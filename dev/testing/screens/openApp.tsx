@@ -45,5 +45,3 @@ export async function openApp(phone: TestPhone, route = '/'): Promise<void> {
 
   await act(engine.start);
 }
-
-export const restartApp = openApp;

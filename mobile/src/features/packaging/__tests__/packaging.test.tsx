@@ -1,5 +1,5 @@
 import { aCustomer, aPackaging, inVan, startDay } from '@vanround/dev/testing';
-import { openApp, restartApp, screen, see, tap, typeInto } from '@vanround/dev/testing/screens';
+import { openApp, screen, see, tap, typeInto } from '@vanround/dev/testing/screens';
 
 import { readCustomer } from '@/data/customers/reads';
 import { listDrafts } from '@/data/drafts/listDrafts';
@@ -94,7 +94,7 @@ test('the quantities survive the app being killed', async () => {
   await tap('One more Crate accepted');
   await balanceAfter(4);
 
-  await restartApp(phone, '/packaging/deli');
+  await openApp(phone, '/packaging/deli');
 
   expect(await balanceAfter(4)).toBeVisible();
 });

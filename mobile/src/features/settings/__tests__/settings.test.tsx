@@ -2,7 +2,6 @@ import { ADMIN_PIN, aProduct, startDay, startFiscalPrinter } from '@vanround/dev
 import {
   openApp,
   phonePrinter,
-  restartApp,
   see,
   seeNo,
   sendToBackground,
@@ -50,7 +49,7 @@ test('the default price mode survives a restart', async () => {
   await tap('Gross');
   await see('Documents start in gross prices');
 
-  await restartApp(phone, '/settings');
+  await openApp(phone, '/settings');
 
   await see('Documents start in gross prices');
 });

@@ -4,7 +4,6 @@ import {
   bringToFront,
   openApp,
   pressBack,
-  restartApp,
   screen,
   see,
   seeNo,
@@ -74,7 +73,7 @@ describe('notes that are being typed', () => {
     const { phone, office } = await openAt('/tasks/visit');
     await typeInto('Notes', 'Door seal');
 
-    await restartApp(phone);
+    await openApp(phone);
     await phone.sync.whenIdle();
 
     expect(await office.readFeed()).toMatchObject([{ body: { notes: 'Door seal' } }]);

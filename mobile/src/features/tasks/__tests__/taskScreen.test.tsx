@@ -1,13 +1,5 @@
 import { aCustomer, aPlan, aTask, startDay, steps } from '@vanround/dev/testing';
-import {
-  openApp,
-  pressBack,
-  restartApp,
-  screen,
-  see,
-  tap,
-  typeInto,
-} from '@vanround/dev/testing/screens';
+import { openApp, pressBack, screen, see, tap, typeInto } from '@vanround/dev/testing/screens';
 import { fireEvent } from '@testing-library/react-native';
 
 import { markDone } from '@/data/tasks/markDone';
@@ -57,7 +49,7 @@ describe('notes', () => {
 
     await typeInto('Notes', 'Door seal is loose');
     await see('Saved');
-    await restartApp(phone, '/tasks/visit');
+    await openApp(phone, '/tasks/visit');
 
     expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Door seal is loose');
   });
