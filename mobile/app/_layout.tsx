@@ -25,7 +25,7 @@ export default function RootLayout() {
   if (!isReady) return null;
 
   return (
-    <>
+    <NoticeToast>
       <StatusBar style="light" />
       <Stack
         screenOptions={{
@@ -41,7 +41,6 @@ export default function RootLayout() {
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
       </Stack>
-      <NoticeToast />
-    </>
+    </NoticeToast>
   );
 }

@@ -5,6 +5,11 @@ import { BackButton } from '@/components/BackButton';
 import { Text } from '@/components/Text';
 import { spacing, TOUCH_SIZE } from '@/theme/metrics';
 
+/** In characters. A longer title is set smaller, to fit beside the buttons on a narrow phone. */
+const LONGEST_LARGE_TITLE = 15;
+const SHORT_TITLE = { variant: 'title', numberOfLines: 1, adjustsFontSizeToFit: true } as const;
+const LONG_TITLE = { variant: 'cardTitle', numberOfLines: 2 } as const;
+
 export interface BandBarProps {
   title?: string;
   subtitle?: string;
@@ -21,7 +26,11 @@ export function BandBar({ title, subtitle, leading = <BackButton />, actions }: 
       {leading}
       <View style={styles.titles}>
         {title ? (
-          <Text role="heading" variant="title" tone="onBand" numberOfLines={1}>
+          <Text
+            role="heading"
+            tone="onBand"
+            {...(title.length > LONGEST_LARGE_TITLE ? LONG_TITLE : SHORT_TITLE)}
+          >
             {title}
           </Text>
         ) : null}

@@ -30,7 +30,7 @@ export function BandSelect({ label, value, wide, onPress }: Props) {
         {label}
       </Text>
       <View style={styles.line}>
-        <Text variant="rowTitle" tone="onBand" numberOfLines={1} style={styles.value}>
+        <Text variant="rowTitle" tone="onBand" numberOfLines={2} style={styles.value}>
           {value}
         </Text>
         {onPress && <Icon name="chevron-down" tone="onBand" size={14} />}

@@ -38,17 +38,19 @@ export function Row({
     <View style={styles.row}>
       <Box accessible onPress={onPress} style={styles.content}>
         {leading}
-        <View style={styles.texts}>
-          <Text variant="rowTitle" tone={titleTone} numberOfLines={3}>
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="caption" tone={subtitleTone}>
-              {subtitle}
+        <View style={styles.columns}>
+          <View style={styles.texts}>
+            <Text variant="rowTitle" tone={titleTone} numberOfLines={3}>
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text variant="caption" tone={subtitleTone}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         </View>
-        {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
         {onPress && !trailing && !action && <Icon name="chevron-right" tone="third" size={16} />}
       </Box>
       {action && (
@@ -71,7 +73,16 @@ const styles = StyleSheet.create({
     paddingHorizontal: CARD_PADDING,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
-  trailing: { maxWidth: '55%', alignItems: 'flex-end', gap: 2 },
+  // A trailing amount too wide to leave the texts their room drops below them.
+  columns: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  trailing: { maxWidth: '100%', alignItems: 'flex-end', gap: 2 },
   action: { justifyContent: 'center', paddingRight: CARD_PADDING },
 });

@@ -1,4 +1,4 @@
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { AboveKeyboard } from '@/components/AboveKeyboard';
 import { BandBar, type BandBarProps } from '@/components/BandBar';
 import { FLOATING_BUTTON_HEIGHT } from '@/components/FloatingButton';
 import { TopOverlayContext } from '@/components/OverlayHost';
+import { ToastClearance, ToastClearanceContext } from '@/components/ToastClearance';
 import { makeStyles } from '@/theme/makeStyles';
 import { spacing } from '@/theme/metrics';
 
@@ -24,6 +25,8 @@ export function ScreenFrame({ footer, floating, children, ...bar }: ScreenFrameP
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isCovered = use(TopOverlayContext) !== null;
+  const reportClearance = use(ToastClearanceContext);
+  const [footerHeight, setFooterHeight] = useState(0);
   const underHomeBar = footer ? 0 : insets.bottom;
   const floatingBottom = underHomeBar + spacing.lg;
   const coveredFoot = floating ? floatingBottom + FLOATING_BUTTON_HEIGHT : underHomeBar;
@@ -43,11 +46,20 @@ export function ScreenFrame({ footer, floating, children, ...bar }: ScreenFrameP
           ) : null}
         </View>
         {footer ? (
-          <View style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}>
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={[styles.footer, { paddingBottom: insets.bottom + spacing.md }]}
+          >
             {footer}
           </View>
         ) : null}
       </AboveKeyboard>
+      {reportClearance && !isCovered && (
+        <ToastClearance
+          height={coveredFoot + (footer ? footerHeight : 0)}
+          report={reportClearance}
+        />
+      )}
     </View>
   );
 }

@@ -1,14 +1,13 @@
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '@/components/AboveKeyboard';
 import { Plate } from '@/components/Plate';
 import { Text } from '@/components/Text';
+import { ToastClearanceContext } from '@/components/ToastClearance';
 import { useAnnouncement } from '@/components/useAnnouncement';
 import { makeStyles } from '@/theme/makeStyles';
 import { radius, shadow, spacing } from '@/theme/metrics';
-
-const FOOTER_CLEARANCE = 84;
 
 const toneIcons = { good: 'check', bad: 'triangle-alert' } as const;
 
@@ -16,27 +15,31 @@ interface Props {
   /** Stay mounted with `null`: only a mounted layer learns where the keyboard is. */
   message: string | null;
   tone: keyof typeof toneIcons;
+  children: ReactNode;
 }
 
-/** Floats above the footer of whatever it is rendered after, and lets every touch through. */
-export function Toast({ message, tone }: Props) {
+/** Floats above the footer of the screen in front, and lets every touch through. */
+export function Toast({ message, tone, children }: Props) {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
+  const [clearance, setClearance] = useState(0);
   useAnnouncement(message);
 
   return (
-    <View style={styles.layer}>
-      <AboveKeyboard>
-        {message !== null && (
-          <View style={[styles.toast, { marginBottom: insets.bottom + FOOTER_CLEARANCE }]}>
-            <Plate icon={toneIcons[tone]} tone={tone} size="dot" />
-            <Text role="alert" variant="rowTitle" tone="onBand" style={styles.message}>
-              {message}
-            </Text>
-          </View>
-        )}
-      </AboveKeyboard>
-    </View>
+    <ToastClearanceContext value={setClearance}>
+      {children}
+      <View style={styles.layer}>
+        <AboveKeyboard>
+          {message !== null && (
+            <View style={[styles.toast, { marginBottom: clearance + spacing.md }]}>
+              <Plate icon={toneIcons[tone]} tone={tone} size="dot" />
+              <Text role="alert" variant="rowTitle" tone="onBand" style={styles.message}>
+                {message}
+              </Text>
+            </View>
+          )}
+        </AboveKeyboard>
+      </View>
+    </ToastClearanceContext>
   );
 }
 

@@ -19,7 +19,6 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import Copy from 'lucide-react-native/icons/copy';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -34,7 +33,6 @@ import HandCoins from 'lucide-react-native/icons/hand-coins';
 import History from 'lucide-react-native/icons/history';
 import Info from 'lucide-react-native/icons/info';
 import KeyRound from 'lucide-react-native/icons/key-round';
-import Keyboard from 'lucide-react-native/icons/keyboard';
 import Link from 'lucide-react-native/icons/link';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import ListFilter from 'lucide-react-native/icons/list-filter';
@@ -42,7 +40,6 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import LockKeyholeOpen from 'lucide-react-native/icons/lock-keyhole-open';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Mail from 'lucide-react-native/icons/mail';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import Minus from 'lucide-react-native/icons/minus';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Package from 'lucide-react-native/icons/package';
@@ -63,12 +60,10 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import Settings from 'lucide-react-native/icons/settings';
 import Share2 from 'lucide-react-native/icons/share-2';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Stamp from 'lucide-react-native/icons/stamp';
 import Store from 'lucide-react-native/icons/store';
 import Tag from 'lucide-react-native/icons/tag';
 import Trash from 'lucide-react-native/icons/trash';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import Undo2 from 'lucide-react-native/icons/undo-2';
@@ -101,7 +96,6 @@ export const icons = {
   'cloud-check': CloudCheck,
   'cloud-download': CloudDownload,
   'cloud-upload': CloudUpload,
-  copy: Copy,
   'corner-down-right': CornerDownRight,
   'corner-up-left': CornerUpLeft,
   ellipsis: Ellipsis,
@@ -116,7 +110,6 @@ export const icons = {
   history: History,
   info: Info,
   'key-round': KeyRound,
-  keyboard: Keyboard,
   link: Link,
   'list-checks': ListChecks,
   'list-filter': ListFilter,
@@ -124,7 +117,6 @@ export const icons = {
   'lock-keyhole-open': LockKeyholeOpen,
   'log-out': LogOut,
   mail: Mail,
-  'map-pin': MapPin,
   minus: Minus,
   'notebook-pen': NotebookPen,
   package: Package,
@@ -145,12 +137,10 @@ export const icons = {
   'search-x': SearchX,
   settings: Settings,
   'share-2': Share2,
-  'shield-check': ShieldCheck,
   stamp: Stamp,
   store: Store,
   tag: Tag,
   trash: Trash,
-  'trash-2': Trash2,
   'triangle-alert': TriangleAlert,
   truck: Truck,
   'undo-2': Undo2,

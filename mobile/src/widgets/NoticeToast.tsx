@@ -1,8 +1,14 @@
+import type { PropsWithChildren } from 'react';
+
 import { Toast } from '@/components/Toast';
 import { useNotices } from '@/hooks/useNotices';
 
-export function NoticeToast() {
+export function NoticeToast({ children }: PropsWithChildren) {
   const { notice } = useNotices();
 
-  return <Toast message={notice?.text ?? null} tone={notice?.tone === 'error' ? 'bad' : 'good'} />;
+  return (
+    <Toast message={notice?.text ?? null} tone={notice?.tone === 'error' ? 'bad' : 'good'}>
+      {children}
+    </Toast>
+  );
 }

@@ -9,8 +9,6 @@ import { useNotices } from '@/hooks/useNotices';
 import { useStore } from '@/hooks/useStore';
 import { useSync } from '@/hooks/useSync';
 
-export type Registering = ReturnType<typeof useRegistering>;
-
 export function useRegistering({ id, type }: Draft) {
   const store = useStore();
   const sync = useSync();

@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: CARD_PADDING,
   },
-  texts: { flexGrow: 1, flexBasis: 120, paddingVertical: spacing.xs },
+  texts: { flexGrow: 1, flexBasis: 100, paddingVertical: spacing.xs },
   controls: { minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   details: {
     minHeight: 21,

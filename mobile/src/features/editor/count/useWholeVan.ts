@@ -10,8 +10,8 @@ export function useWholeVan(draftId: string) {
 
   return useAction(async () => {
     const { leftOut } = await addWholeVan(store, draftId);
-    if (leftOut > 0)
+    if (leftOut > 0) {
       show(`This count is full. Take the other ${leftOut} in a second one.`, 'error');
-    else show('All that the van should hold is listed');
+    }
   });
 }
