@@ -8,7 +8,7 @@ test('stock and a count', async ({ page, rep }) => {
   await rep.tap('Stock');
   await photograph(page, 'stock');
 
-  await rep.tap('Stock document');
+  await rep.tap('New stock document');
   await rep.tap(/^Stock count/);
   await rep.tap(/whole van/i);
   await rep.tap('Scan');

@@ -4,7 +4,7 @@ import type { SqliteConnection } from '@/devices/types';
 import { takingTurns } from '@/utils/takingTurns';
 
 import { migrate } from './migrate';
-import { StorageError } from './StorageError';
+import { throwStorageError } from './throwStorageError';
 
 /** A handle to query with: the database's own, or a transaction's. */
 export interface Db extends Omit<SqliteRemoteDatabase, 'transaction' | 'batch'> {
@@ -22,10 +22,6 @@ export interface Database {
 // With `synchronous` below FULL a flat battery could undo a commit whose item the office already
 // has, and its number would be used again.
 const SETTINGS = 'PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL; PRAGMA foreign_keys = ON';
-
-function throwStorageError(cause: unknown): never {
-  throw new StorageError(cause);
-}
 
 function createHandle(runStatement: RemoteCallback, together: Db['together']): Db {
   return Object.assign(drizzle(runStatement), { together });

@@ -16,7 +16,7 @@ export type NewOutboxItem = Pick<
 >;
 
 /** Lets paused edits go, so that nothing behind them has to wait. */
-export async function endPauses(tx: Db): Promise<void> {
+async function endPauses(tx: Db): Promise<void> {
   await tx.update(outbox).set({ pausedUntil: null }).where(isNotNull(outbox.pausedUntil));
 }
 

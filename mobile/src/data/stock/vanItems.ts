@@ -1,5 +1,5 @@
 import { decimal, toAmount, type Decimal } from '@vanround/domain';
-import { and, eq, not, sql } from 'drizzle-orm';
+import { and, eq, not, sql, type SQL } from 'drizzle-orm';
 
 import { isOneOf } from '@/db/bulk';
 import type { Db } from '@/db/database';
@@ -46,7 +46,8 @@ async function currentLevels(tx: Db) {
 
   // Thousandths of a unit times ten-thousandths of a price: whole numbers, and so exact.
   const cents = sql`round(round(${levels.qty} * 1000) * round(${products.netPrice} * 10000) / 100000)`;
-  return { levels, cents };
+  const isZero = sql`cast(${levels.qty} as real) = 0`;
+  return { levels, cents, isZero };
 }
 
 function fromCents(cents: number): Decimal {
@@ -67,8 +68,7 @@ export function readVanItems(
   { query = '', kind = 'any', runOut = false, limit = Number.MAX_SAFE_INTEGER }: VanSearch = {},
 ): Promise<VanItem[]> {
   return db.together(async (tx) => {
-    const { levels, cents } = await currentLevels(tx);
-    const isZero = sql`cast(${levels.qty} as real) = 0`;
+    const { levels, cents, isZero } = await currentLevels(tx);
 
     return tx
       .select({
@@ -93,6 +93,25 @@ export function readVanItems(
       )
       .orderBy(products.searchText)
       .limit(limit);
+  });
+}
+
+/** How many goods and packagings in the van match, and how many that it has run out of. */
+export function countVanItems(db: Db, query: string) {
+  const countIf = (condition?: SQL) => sql<number>`count(*) filter (where ${condition})`;
+
+  return db.together(async (tx) => {
+    const { levels, isZero } = await currentLevels(tx);
+    const [counts] = await tx
+      .select({
+        goods: countIf(and(not(isZero), isOfKind('goods'))),
+        packaging: countIf(and(not(isZero), isOfKind('packaging'))),
+        runOut: countIf(isZero),
+      })
+      .from(levels)
+      .innerJoin(products, eq(products.id, levels.productId))
+      .where(containsWords(products.searchText, query));
+    return counts;
   });
 }
 

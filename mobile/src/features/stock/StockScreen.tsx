@@ -3,8 +3,8 @@ import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
 import { BandFigure } from '@/components/BandFigure';
+import { Button } from '@/components/Button';
 import { Cluster } from '@/components/Cluster';
-import { FloatingButton } from '@/components/FloatingButton';
 import { Screen } from '@/components/Screen';
 import { readStockRefreshedAt } from '@/data/stock/reads';
 import { readVanStockValue, type VanItem } from '@/data/stock/vanItems';
@@ -17,12 +17,14 @@ import { NewDocumentSheet } from '@/widgets/documents/NewDocumentSheet';
 
 import { VanItemSheet } from './components/VanItemSheet';
 import { VanList } from './components/VanList';
+import { useVanSearch } from './useVanSearch';
 
 export function StockScreen() {
   const format = useFormat();
   const today = useToday();
   const vanName = useVanName();
   const refresh = useStockRefresh();
+  const search = useVanSearch();
   const { data: value } = useRead(['vanStockValue'], readVanStockValue);
   const { data: refreshedAt } = useRead(['stockRefreshedAt'], readStockRefreshedAt);
   const [isChoosingType, setChoosingType] = useState(false);
@@ -56,15 +58,14 @@ export function StockScreen() {
             <BandFigure label="Refreshed" value={describeRefresh()} onPress={refresh.run} />
           </Cluster>
         }
-        floating={
-          <FloatingButton
-            icon="plus"
-            label="Stock document"
-            onPress={() => setChoosingType(true)}
-          />
+        // Above the keyboard, it would leave a small phone no room for the matches.
+        footer={
+          search.query === '' && (
+            <Button icon="plus" label="New stock document" onPress={() => setChoosingType(true)} />
+          )
         }
       >
-        <VanList onPress={setOpenItem} onRefresh={refresh.run} />
+        <VanList search={search} onPress={setOpenItem} onRefresh={refresh.run} />
       </Screen>
       {isChoosingType && (
         <NewDocumentSheet

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { readVanItems, type VanSearch } from '@/data/stock/vanItems';
+import { countVanItems, readVanItems, type VanSearch } from '@/data/stock/vanItems';
 import { usePaging } from '@/hooks/usePaging';
 import { useRead } from '@/hooks/useRead';
 
@@ -22,6 +22,7 @@ export function useVanSearch() {
   const read = useRead(['vanItems', search], async (db) => ({
     ...search,
     items: await readVanItems(db, { ...search, ...SHELVES[shelf] }),
+    counts: await countVanItems(db, search.query),
   }));
 
   const showMore = () => readPast(read.data?.items.length);

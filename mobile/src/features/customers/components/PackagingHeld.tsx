@@ -21,13 +21,9 @@ export function PackagingHeld({ balance }: { balance: StoredCustomer['packagingB
         Packaging held
       </Text>
       {ids.length === 0 && <Badge label="None" />}
-      {kinds &&
-        Object.entries(balance).map(([id, held]) => (
-          <Badge
-            key={id}
-            label={`${format.number(held)} × ${kinds?.get(id)?.terms.name ?? 'Discontinued'}`}
-          />
-        ))}
+      {Object.entries(balance).map(([id, held]) => (
+        <Badge key={id} label={`${format.number(held)} × ${kinds?.get(id)?.terms.name ?? '…'}`} />
+      ))}
     </View>
   );
 }

@@ -37,8 +37,8 @@ test('a search narrows the list', async () => {
 });
 
 test.each([
-  ['Packaging', 'Crate'],
-  ['Run out', 'Sugar'],
+  ['Packaging 1', 'Crate'],
+  ['Run out 1', 'Sugar'],
 ])('"%s" has a list of its own', async (chip, name) => {
   await openStock();
   await seeNo(name);
@@ -81,7 +81,7 @@ test('a product opens on its movements today', async () => {
 test('a stock document is started from here', async () => {
   await openStock();
 
-  await tap('Stock document');
+  await tap('New stock document');
   await tap('Goods issue');
 
   expect(await see('Register')).toBeVisible();

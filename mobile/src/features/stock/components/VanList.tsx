@@ -4,7 +4,7 @@ import { SearchField } from '@/components/SearchField';
 import type { VanItem } from '@/data/stock/vanItems';
 import { WhenRead } from '@/widgets/WhenRead';
 
-import { useVanSearch, type Shelf } from '../useVanSearch';
+import type { Shelf, VanSearchState } from '../useVanSearch';
 import { NothingInVan } from './NothingInVan';
 import { StockDrafts } from './StockDrafts';
 import { VanItemRow } from './VanItemRow';
@@ -16,12 +16,14 @@ const SHELF_CHIPS: { value: Shelf; label: string }[] = [
 ];
 
 interface Props {
+  search: VanSearchState;
   onPress: (item: VanItem) => void;
   onRefresh: () => Promise<void>;
 }
 
-export function VanList({ onPress, onRefresh }: Props) {
-  const search = useVanSearch();
+export function VanList({ search, onPress, onRefresh }: Props) {
+  const counts = search.read.data?.counts;
+  const chips = SHELF_CHIPS.map((chip) => ({ ...chip, count: counts?.[chip.value] }));
 
   return (
     <RowList
@@ -33,7 +35,7 @@ export function VanList({ onPress, onRefresh }: Props) {
             value={search.query}
             onChangeText={search.setQuery}
           />
-          <FilterChips options={SHELF_CHIPS} value={search.shelf} onChange={search.setShelf} />
+          <FilterChips options={chips} value={search.shelf} onChange={search.setShelf} />
           {search.query === '' && <StockDrafts />}
         </>
       }
