@@ -20,6 +20,9 @@ export const instant = customType<AsText>({
   fromDriver: (text) => parseTimestamp(text).toISOString(),
 });
 
+/** An id. Comparing bytes makes its indexes quicker than sorting by a language's rules would. */
+export const bytewiseText = customType<AsText>({ dataType: () => 'text collate "C"' });
+
 /** Money, with room for any sum of the amounts that the API takes. */
 export function amount() {
   return numeric({ precision: 24, scale: 2 });

@@ -1,6 +1,6 @@
 CREATE TABLE "cash_entries" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"userId" text NOT NULL,
@@ -42,7 +42,7 @@ CREATE TABLE "companies" (
 --> statement-breakpoint
 CREATE TABLE "customers" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"name" text NOT NULL,
@@ -75,7 +75,7 @@ CREATE TABLE "devices" (
 --> statement-breakpoint
 CREATE TABLE "documents" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"userId" text NOT NULL,
@@ -130,7 +130,7 @@ CREATE TABLE "feed" (
 --> statement-breakpoint
 CREATE TABLE "baselines" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"value" numeric(26, 4) NOT NULL,
@@ -141,12 +141,12 @@ CREATE TABLE "baselines" (
 --> statement-breakpoint
 CREATE TABLE "figures" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"figure" text NOT NULL,
-	"ownerId" text NOT NULL,
-	"itemId" text NOT NULL,
+	"ownerId" text collate "C" NOT NULL,
+	"itemId" text collate "C" NOT NULL,
 	"value" numeric(26, 4) NOT NULL,
 	"opens" jsonb,
 	CONSTRAINT "figures_companyId_id_pk" PRIMARY KEY("companyId","id")
@@ -156,8 +156,8 @@ CREATE TABLE "movements" (
 	"companyId" integer NOT NULL,
 	"feedId" bigint NOT NULL,
 	"figure" text NOT NULL,
-	"ownerId" text NOT NULL,
-	"itemId" text NOT NULL,
+	"ownerId" text collate "C" NOT NULL,
+	"itemId" text collate "C" NOT NULL,
 	"change" numeric(26, 4) NOT NULL,
 	"isCount" boolean NOT NULL,
 	"opens" jsonb,
@@ -166,7 +166,7 @@ CREATE TABLE "movements" (
 --> statement-breakpoint
 CREATE TABLE "packagings" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"name" text NOT NULL,
@@ -176,7 +176,7 @@ CREATE TABLE "packagings" (
 --> statement-breakpoint
 CREATE TABLE "plans" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"userId" text NOT NULL,
@@ -190,7 +190,7 @@ CREATE TABLE "plans" (
 --> statement-breakpoint
 CREATE TABLE "products" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"name" text NOT NULL,
@@ -209,7 +209,7 @@ CREATE TABLE "products" (
 --> statement-breakpoint
 CREATE TABLE "promotions" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"name" text NOT NULL,
@@ -224,7 +224,7 @@ CREATE TABLE "promotions" (
 --> statement-breakpoint
 CREATE TABLE "rebate_rules" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"rebateGroupId" text NOT NULL,
@@ -249,7 +249,7 @@ CREATE TABLE "sign_in_attempts" (
 --> statement-breakpoint
 CREATE TABLE "tasks" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"userId" text NOT NULL,
@@ -272,7 +272,7 @@ CREATE TABLE "tasks" (
 --> statement-breakpoint
 CREATE TABLE "users" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"username" text NOT NULL,
@@ -289,30 +289,16 @@ CREATE TABLE "users" (
 --> statement-breakpoint
 CREATE TABLE "warehouses" (
 	"companyId" integer NOT NULL,
-	"id" text NOT NULL,
+	"id" text collate "C" NOT NULL,
 	"stamp" timestamp(3) with time zone NOT NULL,
 	"deleted" boolean DEFAULT false NOT NULL,
 	"name" text NOT NULL,
 	CONSTRAINT "warehouses_companyId_id_pk" PRIMARY KEY("companyId","id")
 );
 --> statement-breakpoint
-ALTER TABLE "cash_entries" ADD CONSTRAINT "cash_entries_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "customers" ADD CONSTRAINT "customers_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "devices" ADD CONSTRAINT "devices_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "documents" ADD CONSTRAINT "documents_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feed" ADD CONSTRAINT "feed_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "baselines" ADD CONSTRAINT "baselines_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "figures" ADD CONSTRAINT "figures_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "movements" ADD CONSTRAINT "movements_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "packagings" ADD CONSTRAINT "packagings_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "plans" ADD CONSTRAINT "plans_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "products" ADD CONSTRAINT "products_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "promotions" ADD CONSTRAINT "promotions_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "rebate_rules" ADD CONSTRAINT "rebate_rules_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "tasks" ADD CONSTRAINT "tasks_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "users" ADD CONSTRAINT "users_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "warehouses" ADD CONSTRAINT "warehouses_companyId_companies_id_fk" FOREIGN KEY ("companyId") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "cash_entries_userId_companyId_stamp_id_index" ON "cash_entries" USING btree ("userId","companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "customers_companyId_stamp_id_index" ON "customers" USING btree ("companyId","stamp","id");--> statement-breakpoint
 CREATE INDEX "documents_userId_companyId_stamp_id_index" ON "documents" USING btree ("userId","companyId","stamp","id");--> statement-breakpoint

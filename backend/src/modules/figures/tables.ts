@@ -1,9 +1,8 @@
 import type { FigureKey, Movement } from '@vanround/domain';
 import { isNull } from 'drizzle-orm';
-import { bigint, boolean, index, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
+import { bigint, boolean, index, integer, jsonb, pgTable, text } from 'drizzle-orm/pg-core';
 
-import { exact, instant } from '../../db/columns';
-import { companyIdColumn } from '../companies/tables';
+import { bytewiseText, exact, instant } from '../../db/columns';
 import { syncedColumns, syncedKey } from '../sync/columns';
 
 // A figure is its baseline from the ERP, plus the movements that the baseline doesn't include.
@@ -11,8 +10,8 @@ import { syncedColumns, syncedKey } from '../sync/columns';
 function keyColumns() {
   return {
     figure: text().$type<FigureKey['figure']>().notNull(),
-    ownerId: text().notNull(),
-    itemId: text().notNull(),
+    ownerId: bytewiseText().notNull(),
+    itemId: bytewiseText().notNull(),
   };
 }
 
@@ -58,7 +57,7 @@ export const baselines = pgTable(
 export const movements = pgTable(
   'movements',
   {
-    companyId: companyIdColumn(),
+    companyId: integer().notNull(),
     feedId: bigint({ mode: 'number' }).notNull(),
     ...keyColumns(),
     change: exact().notNull(),

@@ -1,15 +1,14 @@
 import {
   boolean,
   index,
+  integer,
   primaryKey,
-  text,
   type AnyPgColumn,
   type ExtraConfigColumn,
   type PgTable,
 } from 'drizzle-orm/pg-core';
 
-import { instant } from '../../db/columns';
-import { companyIdColumn } from '../companies/tables';
+import { bytewiseText, instant } from '../../db/columns';
 
 export type ColumnOf<Data> = AnyPgColumn<{ data: Data; notNull: true }>;
 
@@ -19,8 +18,9 @@ export type ColumnOf<Data> = AnyPgColumn<{ data: Data; notNull: true }>;
  */
 export function syncedColumns() {
   return {
-    companyId: companyIdColumn(),
-    id: text().notNull(),
+    // No foreign key: every write holds its company's row, and checking each row slows an import.
+    companyId: integer().notNull(),
+    id: bytewiseText().notNull(),
     /** The company's clock when the row last changed. */
     stamp: instant().notNull(),
     /** A deleted row stays, so that phones hear of it and work done offline can still name it. */
