@@ -33,7 +33,7 @@ test('notes are still there after the app is killed', async ({ rep }) => {
   await rep.type('Notes', 'Door seal is loose.');
   await expect(rep.text('Saved')).toBeVisible();
 
-  await rep.openApp();
+  await rep.restartApp();
 
   await rep.tap(/Check chiller and take order/);
   await expect(rep.field('Notes')).toHaveValue('Door seal is loose.');
