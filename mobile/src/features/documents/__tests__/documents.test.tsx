@@ -214,8 +214,8 @@ describe('a sale that the office rejects', () => {
 
     await tap('Copy to new draft');
     await tap('Register');
-    await see('The rejected original');
-    pressBack();
+    await tap('Details');
+    await tap(/The rejected original/);
 
     await see('Its replacement');
   });

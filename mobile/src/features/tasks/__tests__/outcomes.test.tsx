@@ -1,13 +1,5 @@
 import { aCustomer, aPlan, aTask, startDay, steps } from '@vanround/dev/testing';
-import {
-  openApp,
-  pickDate,
-  pressBack,
-  screen,
-  see,
-  tap,
-  typeInto,
-} from '@vanround/dev/testing/screens';
+import { openApp, pickDate, screen, see, tap, typeInto } from '@vanround/dev/testing/screens';
 import { AccessibilityInfo } from 'react-native';
 
 import { openVisit } from './openVisit';
@@ -89,7 +81,7 @@ describe('not done', () => {
     await tap('Not done');
     await typeInto('Details (optional)', 'Back on Monday');
 
-    await pressBack();
+    await tap('Cancel');
     await tap('Not done');
 
     expect(await screen.findByDisplayValue('Back on Monday')).toBeVisible();
