@@ -90,12 +90,8 @@ async function insertCopy(
     return insertDraft(tx, store, { ...opening, ...fromSale }, lines);
   }
   const prices = opening.replacesDocumentId ? 'kept' : 'todays';
-  return insertDraft(
-    tx,
-    store,
-    opening,
-    await linesToCopy(tx, original, prices, store.clock.now()),
-  );
+  const lines = await linesToCopy(tx, original, prices, store.clock.now());
+  return insertDraft(tx, store, opening, lines);
 }
 
 async function draftReplacement(tx: Db, store: Store, rejected: RegisteredDocument) {

@@ -14,7 +14,7 @@ export function keepsPrices(header: DraftHeader): boolean {
 }
 
 /**
- * For a copy that is no longer the deal that was rejected. The chosen lines go to today's prices,
+ * For a draft whose buyer or bundle has changed. The chosen lines go to today's prices,
  * one line a product, and their free goods are left for today's promotions to add.
  */
 export async function releaseKeptPrices(

@@ -19,8 +19,10 @@ export async function findDraftMadeFrom(
   documentIds: readonly string[],
 ): Promise<string | undefined> {
   const headers = await db.select().from(drafts);
-  return headers.find((header) => header.sourceDocumentIds?.some((id) => documentIds.includes(id)))
-    ?.id;
+  const made = headers.find(({ sourceDocumentIds }) =>
+    sourceDocumentIds?.some((id) => documentIds.includes(id)),
+  );
+  return made?.id;
 }
 
 export async function readHeader(db: Db, draftId: string): Promise<DraftHeader> {
