@@ -33,7 +33,7 @@ export const CUSTOMERS: ErpCustomer[] = readTable('customers.csv', rowSchema).ma
 export const CUSTOMER_ON_HOLD = 'C1023';
 export const LATE_PAYER = 'C1012';
 
-const LARGEST_INVOICE = '400';
+const LARGE_BALANCE = '400';
 
 export function customersWithDebts(today: CalendarDate): ErpCustomer[] {
   return CUSTOMERS.map((customer) => ({ ...customer, openItems: openItemsOf(customer, today) }));
@@ -42,7 +42,7 @@ export function customersWithDebts(today: CalendarDate): ErpCustomer[] {
 /** The office's invoices that make up the balance: one, or two for a large balance. */
 function openItemsOf({ id, balance = '0' }: ErpCustomer, today: CalendarDate): OpenItem[] {
   const owed = decimal(balance);
-  const older = toAmount(owed.gt(LARGEST_INVOICE) ? owed.times('0.37') : owed);
+  const older = toAmount(owed.gt(LARGE_BALANCE) ? owed.times('0.37') : owed);
   const amounts = [older, toAmount(owed.minus(older))].filter((amount) => decimal(amount).gt(0));
   const firstDue = plusDays(today, [CUSTOMER_ON_HOLD, LATE_PAYER].includes(id) ? -19 : 4);
 

@@ -48,7 +48,7 @@ function dealAt(visit: PastVisit, customer: ErpCustomer): Deal | undefined {
 /** Last night's empties, spot count and requirement, and this morning's loading. */
 export function vanPaperwork(rep: DemoRep, now: Date): PastDocument[] {
   const today = calendar.dateOf(now);
-  const pub = CUSTOMERS.find(
+  const kegHolder = CUSTOMERS.find(
     (customer) => customer.userId === rep.id && customer.packagingBalance?.KEG,
   );
   const lastNight = (time: string) => momentOf(plusDays(today, -1), time, now);
@@ -57,7 +57,7 @@ export function vanPaperwork(rep: DemoRep, now: Date): PastDocument[] {
     {
       type: 'packagingIn',
       at: lastNight('15:40'),
-      customer: pub,
+      customer: kegHolder,
       basket: { CRATE: '6', KEG: '2' },
     },
     { type: 'stockCount', at: lastNight('16:45'), basket: { 'COF-101': '8', 'DRK-101': '19' } },

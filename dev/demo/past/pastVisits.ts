@@ -13,9 +13,21 @@ import type { Schedule } from '../schedule';
 import { inTurn, MISSED_VISIT_REASONS, VISIT_NOTES } from '../visits';
 
 const MINUTE = 60_000;
-const STOP_TIMES = '07:50 08:28 08:51 09:14 09:37 10:20 10:55 11:32 12:10 13:45 14:25 15:05'.split(
-  ' ',
-);
+/** By a stop's position. The first is for a job outside any plan. */
+const STOP_TIMES = [
+  '07:50',
+  '08:28',
+  '08:51',
+  '09:14',
+  '09:37',
+  '10:20',
+  '10:55',
+  '11:32',
+  '12:10',
+  '13:45',
+  '14:25',
+  '15:05',
+];
 const STOPS_MADE_TODAY = 4;
 const MISSED_STOP = 4;
 

@@ -7,7 +7,7 @@ const running = new Set<AppProcess>();
 export interface AppProcess {
   /** Makes a call on the app's behalf. */
   call<Result>(work: () => Result | Promise<Result>): Promise<Result>;
-  /** Has `release` run when the app is killed, unless the app has called the returned function. */
+  /** Runs `release` once: when the returned function is called, or else when the app is killed. */
   own(release: () => void): () => void;
   kill(): void;
   /** Lets the app make this many more calls to its devices, and kills it at the next. */
