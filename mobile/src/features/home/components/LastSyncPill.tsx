@@ -1,13 +1,9 @@
-import { router } from 'expo-router';
-
 import { BandPill } from '@/components/BandPill';
 import { useFormat } from '@/hooks/useFormat';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { useToday } from '@/hooks/useToday';
 
-function openSync() {
-  router.navigate('/sync');
-}
+import { openSync } from '../openSync';
 
 export function LastSyncPill() {
   const format = useFormat();

@@ -1,13 +1,9 @@
-import { router } from 'expo-router';
-
 import { Banner } from '@/components/Banner';
 import type { OutboxEntry } from '@/data/outbox/reads';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import { countOf } from '@/utils/countOf';
 
-function openSync() {
-  router.navigate('/sync');
-}
+import { openSync } from '../openSync';
 
 function countUnsent(outbox: OutboxEntry[]): string {
   const documents = outbox.filter((entry) => entry.entity === 'document').length;
