@@ -51,7 +51,7 @@ async function pullAccount(access: Access) {
   return news;
 }
 
-/** Returns the sets that it asked about in vain. */
+/** Returns the sets that it asked about and that had no news. */
 async function pullGroup(
   access: Access,
   board: StatusBoard,

@@ -7,6 +7,9 @@ import { readNextToSend } from '@/data/outbox/reads';
 import type { OutboxItem } from '@/data/outbox/tables';
 import { messageOf } from '@/utils/messageOf';
 
+const FIRST_WAITS_MS = [30_000, 2 * 60_000];
+const LATER_WAIT_MS = 10 * 60_000;
+
 /** Why sending stopped. */
 export type SendResult =
   | { kind: 'emptied' }
@@ -15,8 +18,8 @@ export type SendResult =
   | { kind: 'held'; waitMs: number; error: string };
 
 function held(error: unknown, attempts: number): SendResult {
-  const waitSeconds = [30, 120][attempts - 1] ?? 600;
-  return { kind: 'held', waitMs: waitSeconds * 1000, error: messageOf(error) };
+  const waitMs = FIRST_WAITS_MS[attempts - 1] ?? LATER_WAIT_MS;
+  return { kind: 'held', waitMs, error: messageOf(error) };
 }
 
 function pauseLeft({ pausedUntil }: OutboxItem, now: Date): number {

@@ -9,8 +9,9 @@ import {
   type Decimal,
   type DocumentType,
 } from '@vanround/domain';
-import { and, between, count, desc, eq, inArray, ne, sql, type SQL } from 'drizzle-orm';
+import { and, between, count, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
+import { countWhere } from '@/db/countWhere';
 import type { Db } from '@/db/database';
 
 import { documents } from '../documents/tables';
@@ -146,8 +147,6 @@ export async function readCashBook(
 }
 
 export async function countCashBook(db: Db): Promise<Record<CashDirection, number>> {
-  const countWhere = (condition: SQL | undefined) =>
-    sql<number>`count(*) filter (where ${condition})`;
   const [entries] = await db
     .select({
       in: countWhere(isEntryIn({ direction: 'in' })),

@@ -1,5 +1,6 @@
-import { and, count, eq, sql, type SQLWrapper } from 'drizzle-orm';
+import { and, count, eq, type SQLWrapper } from 'drizzle-orm';
 
+import { countWhere } from '@/db/countWhere';
 import type { Db } from '@/db/database';
 
 import { outbox, type OutboxItem } from './tables';
@@ -42,7 +43,7 @@ export async function readOutbox(db: Db, subject?: Subject): Promise<OutboxEntry
 /** `unsent` includes the failed items. */
 export async function readOutboxCounts(db: Db): Promise<{ unsent: number; failed: number }> {
   const [counts] = await db
-    .select({ unsent: count(), failed: count(sql`nullif(${outbox.failed}, 0)`) })
+    .select({ unsent: count(), failed: countWhere(eq(outbox.failed, true)) })
     .from(outbox);
   return counts ?? { unsent: 0, failed: 0 };
 }

@@ -13,7 +13,7 @@ interface FinishedPull {
   setsWithoutNews: SyncSet[];
 }
 
-/** Notes in one commit what changes no list, as screens read again after each commit. */
+/** Stores the times and the cursors of quiet sets in one commit: screens re-read after each. */
 export async function finishPull(
   store: Store,
   { changedAt, setsWithoutNews, ...times }: FinishedPull,

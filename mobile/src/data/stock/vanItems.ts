@@ -1,7 +1,8 @@
 import { decimal, toAmount, type Decimal } from '@vanround/domain';
-import { and, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, eq, not, sql } from 'drizzle-orm';
 
 import { isOneOf } from '@/db/bulk';
+import { countWhere } from '@/db/countWhere';
 import type { Db } from '@/db/database';
 import { containsWords } from '@/db/search';
 
@@ -98,15 +99,13 @@ export function readVanItems(
 
 /** How many goods and packagings in the van match, and how many that it has run out of. */
 export function countVanItems(db: Db, query: string) {
-  const countIf = (condition?: SQL) => sql<number>`count(*) filter (where ${condition})`;
-
   return db.together(async (tx) => {
     const { levels, isZero } = await currentLevels(tx);
     const [counts] = await tx
       .select({
-        goods: countIf(and(not(isZero), isOfKind('goods'))),
-        packaging: countIf(and(not(isZero), isOfKind('packaging'))),
-        runOut: countIf(isZero),
+        goods: countWhere(and(not(isZero), isOfKind('goods'))),
+        packaging: countWhere(and(not(isZero), isOfKind('packaging'))),
+        runOut: countWhere(isZero),
       })
       .from(levels)
       .innerJoin(products, eq(products.id, levels.productId))
