@@ -1,10 +1,11 @@
-import { DOCUMENT_TYPES, isStanding } from '@vanround/domain';
+import { DOCUMENT_TYPES } from '@vanround/domain';
 import { and, eq } from 'drizzle-orm';
 
 import { enqueue } from '@/data/outbox/enqueue';
 import type { Store } from '@/data/store';
 
-import { readLinkedDocuments } from './lists';
+import { isUnsettledRejection } from './conditions';
+import { readReturnsFrom } from './reads';
 import { documents } from './tables';
 
 type Confirmation = { ok: true } | { ok: false; message: string };
@@ -15,21 +16,17 @@ type Confirmation = { ok: true } | { ok: false; message: string };
  */
 export function confirmUndone(store: Store, id: string): Promise<Confirmation> {
   return store.write(async (tx) => {
-    const standing = (await readLinkedDocuments(tx, id)).find(isStanding);
-    if (standing) {
-      const message = `${standing.number} was made from it and still counts. Register a copy instead.`;
+    const isIt = eq(documents.id, id);
+    const [document] = await tx.select().from(documents).where(and(isIt, isUnsettledRejection));
+    if (!document) return { ok: true };
+
+    const [returned] = await readReturnsFrom(tx, document);
+    if (returned) {
+      const message = `${returned.number} was made from it and still counts. Register a copy instead.`;
       return { ok: false, message };
     }
 
-    const [document] = await tx
-      .update(documents)
-      .set({ undone: true })
-      .where(
-        and(eq(documents.id, id), eq(documents.state, 'rejected'), eq(documents.undone, false)),
-      )
-      .returning({ type: documents.type, number: documents.number });
-    if (!document) return { ok: true };
-
+    await tx.update(documents).set({ undone: true }).where(isIt);
     await enqueue(
       tx,
       {

@@ -1,5 +1,7 @@
 import { aPackaging, draftOf, inVan, issue } from '@vanround/dev/testing';
 
+import { confirmUndone } from '@/data/documents/confirmUndone';
+
 import { addProduct } from '../addProduct';
 import { copyToDraft } from '../copyToDraft';
 import { readPackagingOffer, startPackagingNote } from '../packagingForSale';
@@ -97,4 +99,13 @@ test.each([
   const draftId = await draftOf(phone, { type, customerId: 'deli' });
 
   expect(await addProduct(phone.store, { draftId, productId })).toMatchObject({ ok: false });
+});
+
+test('a rejected sale can be undone though its packaging note stands', async () => {
+  const day = await startWithCoffeeInCrates();
+  const sale = await issue(day.phone, coffees('3'));
+  await issue(day.phone, await startPackagingNote(day.phone.store, sale.id));
+  await rejectAtOffice(day, sale);
+
+  expect(await confirmUndone(day.phone.store, sale.id)).toEqual({ ok: true });
 });
