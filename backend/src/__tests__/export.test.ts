@@ -76,6 +76,17 @@ test('a task that changed twice is written once, as it ended', async () => {
   expect(await rowsIn(exported, 'steps')).toMatchObject([{ label: 'Tidy', done: 'true' }]);
 });
 
+test('a task keeps the flags of its earlier changes', async () => {
+  const { office, phone, company, out } = await readyToExport();
+  await office.push('tasks', aTask());
+  await phone.changeTask('t1', { checklist: [{ id: 'removed', done: true }] });
+  await phone.changeTask('t1', { state: 'done' });
+
+  expect(await rowsIn(await exportWaiting(company, out), 'tasks')).toMatchObject([
+    { state: 'done', flags: 'stepsRemoved' },
+  ]);
+});
+
 test.each(['=1+1', '+353', '-5', '@SUM(A1)', '=1+1\nand more'])(
   'the note %j stays text in a spreadsheet',
   async (note) => {

@@ -17,19 +17,21 @@ export async function readGoods(scope: Scope, ids: string[]): Promise<Map<string
   const { db } = scope;
   const goods = new Map<string, Goods>();
 
-  for (const row of await db
+  const productRows = await db
     .select()
     .from(products)
-    .where(withIds(scope, products, ids))) {
+    .where(withIds(scope, products, ids));
+  for (const row of productRows) {
     const terms = termsOf({ ...row, sku: row.sku ?? row.id }, []);
     goods.set(row.id, { kind: 'product', deleted: row.deleted, terms });
   }
   if (goods.size === ids.length) return goods;
 
-  for (const row of await db
+  const packagingRows = await db
     .select()
     .from(packagings)
-    .where(withIds(scope, packagings, ids))) {
+    .where(withIds(scope, packagings, ids));
+  for (const row of packagingRows) {
     goods.set(row.id, { kind: 'packaging', deleted: row.deleted, terms: termsOfPackaging(row) });
   }
   return goods;

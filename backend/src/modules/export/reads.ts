@@ -6,7 +6,7 @@ import type { Scope } from '../companies/company';
 import { readSettings } from '../companies/service';
 import { feed } from '../feed/tables';
 
-export type Listed = Pick<FeedItem, 'id' | 'kind' | 'entityId' | 'userId'>;
+export type Listed = Pick<FeedItem, 'id' | 'kind' | 'entityId' | 'userId' | 'flags'>;
 
 export interface Days {
   from: CalendarDate;
@@ -15,7 +15,13 @@ export interface Days {
 
 function list({ db, companyId }: Scope, condition: SQL | undefined): Promise<Listed[]> {
   return db
-    .select({ id: feed.id, kind: feed.kind, entityId: feed.entityId, userId: feed.userId })
+    .select({
+      id: feed.id,
+      kind: feed.kind,
+      entityId: feed.entityId,
+      userId: feed.userId,
+      flags: feed.flags,
+    })
     .from(feed)
     .where(and(eq(feed.companyId, companyId), condition))
     .orderBy(feed.id);

@@ -1,4 +1,4 @@
-import { dateField, idsOf } from '@vanround/domain';
+import { dateField, distinct, groupBy, idsOf } from '@vanround/domain';
 import { sql } from 'drizzle-orm';
 import { z } from 'zod';
 
@@ -54,22 +54,29 @@ export async function exportDays(
 async function writeExport(scope: Scope, listed: Listed[], out: string, name: string) {
   const items = latestOfEach(listed);
   const ids = idsOf(items);
+  const listedById = new Map(items.map((item) => [item.id, item]));
 
   const folder = await publishFolder(out, name, async (unfinished) => {
     await startFiles(unfinished);
     for (let start = 0; start < ids.length; start += ITEMS_AT_A_TIME) {
       const page = await readItems(scope, ids.slice(start, start + ITEMS_AT_A_TIME));
-      await appendRows(unfinished, page.map(rowsOf));
+      await appendRows(
+        unfinished,
+        page.map((item) => rowsOf({ ...item, ...listedById.get(item.id) })),
+      );
     }
   });
   return { folder, items };
 }
 
-/** The feed has an item for every change to a task, and a rep's last one holds all of their work. */
+/** A rep's last change to a task holds all of their work, but not the earlier changes' flags. */
 function latestOfEach(items: Listed[]): Listed[] {
   const keyOf = ({ kind, entityId, userId }: Listed) => JSON.stringify([kind, entityId, userId]);
-  const latest = new Map(items.map((item) => [keyOf(item), item]));
-  return items.filter((item) => latest.get(keyOf(item)) === item);
+  const latest = [...groupBy(items.toReversed(), keyOf).values()].map((newestFirst) => ({
+    ...newestFirst[0],
+    flags: distinct(newestFirst.flatMap((item) => item.flags)),
+  }));
+  return latest.toReversed();
 }
 
 /** Two exports at once would both write the same items. Phones don't wait for this lock. */

@@ -90,9 +90,8 @@ export async function removeMovements(write: Write, feedId: number): Promise<voi
   const history = await readHistory(write, removed);
 
   const moved = removed.map(({ figure, ownerId, itemId }) => {
-    const key = { figure, ownerId, itemId };
-    const id = figureIdOf(key);
-    return { ...key, value: valueOver(baselineById.get(id), history.get(id)) };
+    const id = figureIdOf({ figure, ownerId, itemId });
+    return { figure, ownerId, itemId, value: valueOver(baselineById.get(id), history.get(id)) };
   });
   await saveMoved(write, moved);
 }
