@@ -8,17 +8,15 @@ import { CARD_PADDING, radius, shadow, spacing } from '@/theme/metrics';
 interface Props {
   variant?: 'raised' | 'outlined' | 'recessed';
   onPress?: () => void;
-  /** What a screen reader says for a pressable card, in place of all the text on it. */
-  accessibilityLabel?: string;
   children: ReactNode;
 }
 
-export function Card({ variant = 'raised', onPress, accessibilityLabel, children }: Props) {
+export function Card({ variant = 'raised', onPress, children }: Props) {
   const styles = useStyles();
   const Box = onPress ? Touchable : View;
 
   return (
-    <Box aria-label={accessibilityLabel} onPress={onPress} style={[styles.card, styles[variant]]}>
+    <Box onPress={onPress} style={[styles.card, styles[variant]]}>
       {children}
     </Box>
   );

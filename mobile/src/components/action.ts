@@ -1,4 +1,4 @@
-/** Something that a banner, toast, row or state view offers to do. */
+/** Something that a banner, menu, row or state view offers to do. */
 export interface Action {
   label: string;
   onPress: () => void;
