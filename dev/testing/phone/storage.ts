@@ -58,7 +58,7 @@ function connect(
   database: Sqlite.Database,
   watcher: StatementWatcher,
 ): SqliteConnection {
-  const close = app.own(() => {
+  app.own(() => {
     if (database.inTransaction) database.exec('ROLLBACK');
   });
 
@@ -72,7 +72,6 @@ function connect(
   return {
     exec: (script) => run(script, () => void database.exec(script)),
     query: (sql, params) => run(sql, () => runStatement(database, sql, params)),
-    close: () => app.call(close),
   };
 }
 

@@ -100,5 +100,5 @@ export function createAuth({ apiUrl, devices, onUnauthorised }: AuthOptions) {
     void Promise.allSettled([logOut(api)]);
   }
 
-  return { restore, signIn, signOut, forgetSession, close: stores.closeAll };
+  return { restore, signIn, signOut, forgetSession };
 }

@@ -22,9 +22,5 @@ export function createRepStores(devices: EngineDevices) {
       stores.set(name, store);
       return store;
     },
-    async closeAll(): Promise<void> {
-      for (const store of stores.values()) await store.close();
-      stores.clear();
-    },
   };
 }

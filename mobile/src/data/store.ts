@@ -12,14 +12,13 @@ export interface Store {
   onCommit(listener: () => void): () => void;
   clock: Clock;
   newId(): string;
-  close(): Promise<void>;
 }
 
 export async function openStore(
   { openDatabase, clock, newId }: Pick<EngineDevices, 'openDatabase' | 'clock' | 'newId'>,
   name: string,
 ): Promise<Store> {
-  const { db, transaction, close } = await prepareDatabase(await openDatabase(name));
+  const { db, transaction } = await prepareDatabase(await openDatabase(name));
   const commits = observable(0);
 
   async function write<Result>(work: (tx: Db) => Promise<Result>): Promise<Result> {
@@ -28,5 +27,5 @@ export async function openStore(
     return result;
   }
 
-  return { db, write, onCommit: commits.subscribe, clock, newId, close };
+  return { db, write, onCommit: commits.subscribe, clock, newId };
 }

@@ -16,7 +16,6 @@ export interface Database {
   db: Db;
   /** `work` must use the handle that it is given: the outer one would wait for it for ever. */
   transaction<Result>(work: (tx: Db) => Promise<Result>): Promise<Result>;
-  close(): Promise<void>;
 }
 
 // With `synchronous` below FULL a flat battery could undo a commit whose item the office already
@@ -62,6 +61,5 @@ export async function prepareDatabase(connection: SqliteConnection): Promise<Dat
       (reads) => takeTurn(() => reads(tx)),
     ),
     transaction: (work) => takeTurn(() => atomically(() => work(tx))),
-    close: () => takeTurn(() => connection.close()),
   };
 }

@@ -37,6 +37,5 @@ export async function openDatabase(name: string): Promise<SqliteConnection> {
   return {
     exec: (script) => database.execAsync(script),
     query,
-    close: () => database.closeAsync(),
   };
 }

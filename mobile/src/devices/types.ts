@@ -13,7 +13,6 @@ export interface SqliteConnection {
   exec(script: string): Promise<void>;
   /** Runs one statement. Each row is a list of its values, and a plain write gives no rows. */
   query(sql: string, params: SqlValue[]): Promise<unknown[][]>;
-  close(): Promise<void>;
 }
 
 export interface KeyValueStore {

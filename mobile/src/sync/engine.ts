@@ -99,13 +99,5 @@ export function createEngine({ apiUrl, devices }: { apiUrl: string; devices: Eng
     return { ok: true };
   }
 
-  /** Lets go of the network and the databases. The stored session stays. */
-  async function stop(): Promise<void> {
-    const idle = session?.sync.whenIdle();
-    endSession();
-    await idle;
-    await auth.close();
-  }
-
-  return { state, start, signIn, signOut, stop };
+  return { state, start, signIn, signOut };
 }

@@ -53,11 +53,11 @@ export function createRunner(access: Access, board: StatusBoard) {
 
     if (result.kind === 'held') {
       const retryAt = new Date(clock.now().getTime() + result.waitMs);
-      board.update({ retryAt, sendError: result.error });
+      board.update({ retryAt });
       cancelWakeUp = clock.after(result.waitMs, () => request({ urgent: true }));
       return;
     }
-    if (wasHeld) board.update({ retryAt: null, sendError: null });
+    if (wasHeld) board.update({ retryAt: null });
     if (result.kind === 'paused') cancelWakeUp = clock.after(result.waitMs, () => request({}));
   }
 

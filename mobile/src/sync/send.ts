@@ -15,11 +15,11 @@ export type SendResult =
   | { kind: 'emptied' }
   | { kind: 'signedOut' }
   | { kind: 'paused'; waitMs: number }
-  | { kind: 'held'; waitMs: number; error: string };
+  | { kind: 'held'; waitMs: number };
 
-function held(error: unknown, attempts: number): SendResult {
+function held(attempts: number): SendResult {
   const waitMs = FIRST_WAITS_MS[attempts - 1] ?? LATER_WAIT_MS;
-  return { kind: 'held', waitMs, error: messageOf(error) };
+  return { kind: 'held', waitMs };
 }
 
 function pauseLeft({ pausedUntil }: OutboxItem, now: Date): number {
@@ -42,8 +42,9 @@ export async function sendOutbox(access: Access, urgent: boolean): Promise<SendR
       const reasonToStop = await sendNext(access);
       if (reasonToStop) return reasonToStop;
     }
-  } catch (storageError) {
-    return held(storageError, 1);
+  } catch {
+    // The phone's storage failed or is full. The items are still in it, so they only have to wait.
+    return held(1);
   }
 }
 
@@ -59,7 +60,7 @@ async function sendNext({ api, store }: Access): Promise<SendResult | null> {
       await markRefused(store, item, error);
       return null;
     }
-    return held(error, await markUnanswered(store, item, messageOf(error)));
+    return held(await markUnanswered(store, item, messageOf(error)));
   }
   await markSent(store, item);
   return null;

@@ -20,9 +20,8 @@ export interface SyncStatus {
   online: boolean;
   /** When a pull last left every set up to date. */
   lastSyncAt: string | null;
-  /** While the outbox is held: when it is tried again, and why it is held. */
+  /** While the outbox is held: when it is tried again. */
   retryAt: Date | null;
-  sendError: string | null;
   sets: SetProgress[];
   sentItems: SetProgress;
 }
@@ -38,7 +37,6 @@ export function createStatusBoard(known: Pick<SyncStatus, 'online' | 'lastSyncAt
     ...known,
     running: false,
     retryAt: null,
-    sendError: null,
     sets: SET_GROUPS.map(notStarted),
     sentItems: notStarted(SENT_ITEMS),
   });
