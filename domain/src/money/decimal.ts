@@ -1,5 +1,7 @@
 import Big from 'big.js';
 
+import { memoize } from '../memoize';
+
 /** An exact number, as it stands in JSON and SQLite. */
 export type Decimal = string;
 
@@ -7,11 +9,15 @@ export type Decimal = string;
 export type Exact = Big;
 
 export function decimal(value: Decimal | Exact): Exact {
-  return new Big(value);
+  return typeof value === 'string' ? new Big(value) : value;
 }
 
 export const ZERO = decimal('0');
-const ONE_PERCENT = decimal('0.01');
+export const ONE = decimal('1');
+
+// Reading a number costs big.js more than multiplying by it, and a company uses few percentages.
+const fractionOf = memoize((percent) => decimal(percent).times('0.01'));
+const fractionLeftBy = memoize((percent) => ONE.minus(fractionOf(percent)));
 
 export function sum(values: readonly (Decimal | Exact)[]): Exact {
   let total = ZERO;
@@ -20,11 +26,11 @@ export function sum(values: readonly (Decimal | Exact)[]): Exact {
 }
 
 export function percentOf(value: Exact, percent: Decimal): Exact {
-  return value.times(percent).times(ONE_PERCENT);
+  return value.times(fractionOf(percent));
 }
 
 export function lessPercent(value: Exact, percent: Decimal): Exact {
-  return percent === '0' ? value : value.minus(percentOf(value, percent));
+  return percent === '0' ? value : value.times(fractionLeftBy(percent));
 }
 
 export function smallerOf(a: Exact, b: Exact): Exact {
@@ -60,7 +66,7 @@ function divisionTo(places: number, rounding: Big.RoundingMode) {
   Rounded.DP = places;
   Rounded.RM = rounding;
   return (dividend: Decimal | Exact, divisor: Decimal | Exact) =>
-    decimal(new Rounded(dividend).div(divisor));
+    new Big(new Rounded(dividend).div(divisor));
 }
 
 export const divideToCent = divisionTo(2, Big.roundHalfUp);

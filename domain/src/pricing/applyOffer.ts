@@ -21,8 +21,7 @@ export function applyOffer(offer: Offer, priceMode: PriceMode): DocumentLine[] |
   const { promotion, parts, gift } = offer;
 
   function promoted(line: DraftLine, exactNet: Exact): DocumentLine {
-    const priced = withAmounts(line, roundLine(exactNet, line.vatRate, priceMode));
-    return { ...priced, promotionId: promotion.id, promotionName: promotion.name };
+    return withAmounts(line, roundLine(exactNet, line.vatRate, priceMode), promotion);
   }
 
   function reduced({ item }: Part, saving: Exact): DocumentLine {
@@ -39,6 +38,9 @@ export function applyOffer(offer: Offer, priceMode: PriceMode): DocumentLine[] |
 
   const shares = spreadByValue(offer.bundles.times(promotion.rewardValue), parts);
   const lines = shares.map(({ part, share }) => reduced(part, part.value.minus(share)));
+  if (shares.every(({ part, share }) => share.lte(part.value))) return lines;
+
+  // A saving of a cent or less can turn into a rise once each line is rounded.
   const normalLines = parts.map(({ item }) => atNormalPrice(item.line, priceMode));
   return costsMore(lines, normalLines) ? null : lines;
 }
@@ -46,8 +48,13 @@ export function applyOffer(offer: Offer, priceMode: PriceMode): DocumentLine[] |
 /** Its id holds until the document is registered, when it gets a uuid like any other line. */
 function freeDraftLine(promotionId: string, { terms, qty }: NonNullable<Offer['gift']>): DraftLine {
   return {
-    ...terms,
     id: `free:${promotionId}`,
+    productId: terms.productId,
+    name: terms.name,
+    sku: terms.sku,
+    unit: terms.unit,
+    weighted: terms.weighted,
+    vatRate: terms.vatRate,
     qty: toQuantity(qty),
     unitNet: '0.00',
     rebatePct: '0',
@@ -62,8 +69,8 @@ function spreadByValue(price: Exact, parts: Part[]): { part: Part; share: Exact 
   let valueLeft = sum(parts.map((part) => part.value));
 
   return parts.map((part) => {
-    const share = part.value.eq(ZERO)
-      ? part.value
+    const share = part.value.eq(valueLeft)
+      ? priceLeft
       : divideToCent(priceLeft.times(part.value), valueLeft);
     priceLeft = priceLeft.minus(share);
     valueLeft = valueLeft.minus(part.value);
@@ -71,7 +78,6 @@ function spreadByValue(price: Exact, parts: Part[]): { part: Part; share: Exact 
   });
 }
 
-/** A saving of a cent or less can turn into a rise once each line is rounded. */
 function costsMore(lines: DocumentLine[], normalLines: DocumentLine[]): boolean {
   const offered = totalsOf(lines);
   const normal = totalsOf(normalLines);

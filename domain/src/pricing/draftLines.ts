@@ -1,4 +1,11 @@
-import type { DocumentLine, Packaging, PriceMode, Product, RebateRule } from '../contracts';
+import type {
+  DocumentLine,
+  Packaging,
+  PriceMode,
+  Product,
+  Promotion,
+  RebateRule,
+} from '../contracts';
 import { decimal, type Decimal } from '../money';
 import { priceLine } from './priceLine';
 import type { LineAmounts } from './totals';
@@ -60,7 +67,11 @@ function rebateOn({ id, categoryId }: OfferedProduct, rules: readonly RebateRule
   return best?.percent ?? '0';
 }
 
-export function withAmounts(line: DraftLine, amounts: LineAmounts): DocumentLine {
+export function withAmounts(
+  line: DraftLine,
+  amounts: LineAmounts,
+  promotion?: Promotion,
+): DocumentLine {
   return {
     id: line.id,
     productId: line.productId,
@@ -73,12 +84,14 @@ export function withAmounts(line: DraftLine, amounts: LineAmounts): DocumentLine
     vatRate: line.vatRate,
     rebatePct: line.rebatePct,
     discountPct: line.discountPct,
-    promotionId: null,
-    promotionName: null,
+    promotionId: promotion?.id ?? null,
+    promotionName: promotion?.name ?? null,
     isFree: false,
     expectedQty: null,
     correctsLineId: null,
-    ...amounts,
+    lineNet: amounts.lineNet,
+    lineVat: amounts.lineVat,
+    lineGross: amounts.lineGross,
   };
 }
 

@@ -3,6 +3,7 @@ import {
   decimal,
   divideToCent,
   lessPercent,
+  ONE,
   percentOf,
   roundToCent,
   toAmount,
@@ -23,6 +24,6 @@ export function minimumPrice(cost: Decimal, rule: MarginRule): Decimal {
   const nearest =
     rule.marginType === 'normal'
       ? roundToCent(percentOf(decimal(cost), rule.minMarginPct).plus(cost))
-      : divideToCent(cost, lessPercent(decimal('1'), rule.minMarginPct));
+      : divideToCent(cost, lessPercent(ONE, rule.minMarginPct));
   return toAmount(isBelowMargin(nearest, cost, rule) ? nearest.plus('0.01') : nearest);
 }

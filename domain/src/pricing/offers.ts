@@ -89,14 +89,14 @@ function matchBundles({ requiredItems }: Promotion, basket: Map<string, BasketIt
   for (const { productId, qty } of requiredItems) {
     const item = basket.get(productId);
     if (!item) return null;
-    const perBundle = decimal(qty);
-    if (item.qty.lt(perBundle)) return null;
-    needs.push({ item, perBundle });
+    needs.push({ item, perBundle: decimal(qty) });
   }
 
   const bundles = needs
     .map(({ item, perBundle }) => divideToWhole(item.qty, perBundle))
     .reduce(smallerOf);
+  if (bundles.eq(ZERO)) return null;
+
   const parts = needs.map(({ item, perBundle }) => ({
     item,
     value: item.unitPrice.times(perBundle.times(bundles)),

@@ -47,8 +47,9 @@ export function shareOf({ line, taken }: LineOrigin, qty: Decimal): LineAmounts 
   const gross = stillDue(line.lineGross, [taken.lineNet, taken.lineVat]);
   const vat = smallerOf(stillDue(line.lineVat, [taken.lineVat]), gross);
   const net = gross.minus(vat);
-  if (takenInAll.gt(line.qty)) return amountsOf(net, gross);
+  if (takenInAll.gt(line.qty)) return amountsOf(net, vat);
 
   // Two roundings can run a cent ahead on the net, which would leave the last step a negative one.
-  return amountsOf(smallerOf(net, decimal(line.lineNet).minus(taken.lineNet)), gross);
+  const cappedNet = smallerOf(net, decimal(line.lineNet).minus(taken.lineNet));
+  return amountsOf(cappedNet, gross.minus(cappedNet));
 }

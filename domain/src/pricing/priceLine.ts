@@ -3,6 +3,7 @@ import {
   decimal,
   divideToCent,
   lessPercent,
+  ONE,
   percentOf,
   roundToCent,
   type Decimal,
@@ -11,8 +12,6 @@ import {
 import type { LineAmounts } from './totals';
 
 export const PRICE_MODE_LABELS: Record<PriceMode, string> = { net: 'Net', gross: 'Gross' };
-
-const ONE = decimal('1');
 
 /** The exact net price of one unit, after the rebate and the manual discount. */
 export function unitPriceOf(
@@ -34,18 +33,15 @@ export function quotedPrice(net: Decimal | Exact, vatRate: Decimal, priceMode: P
 export function roundLine(exactNet: Exact, vatRate: Decimal, priceMode: PriceMode): LineAmounts {
   if (priceMode === 'gross') {
     const gross = roundToCent(withVat(exactNet, vatRate));
-    return amountsOf(divideToCent(gross, withVat(ONE, vatRate)), gross);
+    const net = divideToCent(gross, withVat(ONE, vatRate));
+    return amountsOf(net, gross.minus(net));
   }
   const net = roundToCent(exactNet);
-  return amountsOf(net, net.plus(roundToCent(percentOf(net, vatRate))));
+  return amountsOf(net, roundToCent(percentOf(net, vatRate)));
 }
 
-export function amountsOf(net: Exact, gross: Exact): LineAmounts {
-  return {
-    lineNet: net.toFixed(2),
-    lineVat: gross.minus(net).toFixed(2),
-    lineGross: gross.toFixed(2),
-  };
+export function amountsOf(net: Exact, vat: Exact): LineAmounts {
+  return { lineNet: net.toFixed(2), lineVat: vat.toFixed(2), lineGross: net.plus(vat).toFixed(2) };
 }
 
 interface LinePrice {

@@ -41,7 +41,7 @@ function priceAt(
     today,
     lines: chosen.map((line) => {
       const { id, qty, discountPct, origin } = line;
-      return { ...line[which].terms, id, qty, discountPct, origin };
+      return { id, qty, discountPct, origin, ...line[which].terms };
     }),
     // A promotion that the rep was shown counts here even if it has ended since.
     promotions: promotions.map((promotion) => ({ ...promotion, validTo: today })),
