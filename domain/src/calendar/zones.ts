@@ -1,3 +1,4 @@
+import { memoize } from '../memoize';
 import type { CalendarDate } from './dates';
 
 const QUARTER_HOUR = 15 * 60_000;
@@ -10,8 +11,10 @@ export interface ZoneCalendar {
   startOf(date: CalendarDate): Date;
 }
 
-/** Making an Intl formatter is slow on a phone, so keep the result rather than call this per row. */
-export function calendarIn(timeZone: string): ZoneCalendar {
+// Making an Intl formatter is slow, so each zone gets one.
+export const calendarIn = memoize(createCalendar);
+
+function createCalendar(timeZone: string): ZoneCalendar {
   const formatter = new Intl.DateTimeFormat('en-GB', {
     timeZone,
     day: '2-digit',

@@ -1,12 +1,12 @@
 import { calendarIn, plusDays, type CalendarDate } from '@vanround/domain';
-import { useCallback, useMemo, useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 import type { Clock } from '@/devices/types';
 
 /** The current date in a time zone. It changes at that zone's midnight. */
 export function useDateIn(timeZone: string, clock: Clock): CalendarDate {
-  const calendar = useMemo(() => calendarIn(timeZone), [timeZone]);
+  const calendar = calendarIn(timeZone);
 
   const subscribe = useCallback(
     (onChange: () => void) => {

@@ -1,5 +1,5 @@
 import { calendarIn } from '@vanround/domain';
-import { useMemo, useSyncExternalStore } from 'react';
+import { useSyncExternalStore } from 'react';
 
 import { useAccount } from '@/hooks/useAccount';
 import { useDevices } from '@/hooks/useDevices';
@@ -14,7 +14,7 @@ function greetingAt(hour: number): string {
 export function useGreeting(): string {
   const { clock } = useDevices();
   const { timeZone } = useAccount().company;
-  const calendar = useMemo(() => calendarIn(timeZone), [timeZone]);
+  const calendar = calendarIn(timeZone);
 
   return useSyncExternalStore(useSync().status.subscribe, () =>
     greetingAt(calendar.hourOf(clock.now())),
