@@ -7,6 +7,8 @@ import { radius, spacing, TOUCH_SIZE } from '@/theme/metrics';
 import { inputTypography, MAX_TEXT_SCALE } from '@/theme/typography';
 import { useColors } from '@/theme/useColors';
 
+const MAX_QUERY_LENGTH = 200;
+
 interface Props {
   label: string;
   placeholder: string;
@@ -28,6 +30,7 @@ export function SearchField({ label, placeholder, value, onChangeText, autoFocus
         placeholder={placeholder}
         value={value}
         onChangeText={onChangeText}
+        maxLength={MAX_QUERY_LENGTH}
         autoFocus={autoFocus}
         autoCapitalize="none"
         autoCorrect={false}

@@ -1,9 +1,10 @@
 import { searchWordsOf } from '@vanround/domain';
 import { and, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
-/** Not `like`, in which a typed % or _ would match anything. */
+/** `glob` scans faster than `instr` and `like`. In brackets, a typed wildcard is plain text. */
 export function contains(column: SQLWrapper, text: string): SQL {
-  return sql`instr(${column}, ${text}) > 0`;
+  const pattern = `*${text.replace(/[*?[]/g, '[$&]')}*`;
+  return sql`${column} glob ${pattern}`;
 }
 
 /** Whether a search column holds each word of the query, in any order. A blank query matches all. */

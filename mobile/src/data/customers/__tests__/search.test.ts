@@ -6,7 +6,7 @@ const customers = [
   aCustomer({ name: 'Żabka Łódź', taxId: 'PL 522-307-12-41', routeDay: 1 }),
   aCustomer({ name: 'Königlich Essen', taxId: '811907980', routeDay: 4 }),
   aCustomer({ name: 'O’Brien’s Corner Larder', taxId: 'IE4821937T', routeDay: 4 }),
-  aCustomer({ name: 'Éire 100% Juice' }),
+  aCustomer({ name: 'Éire 100%* Juice [new?]' }),
 ];
 
 async function search(filters) {
@@ -28,8 +28,8 @@ test.each([
   expect(await namesFound({ query })).toEqual([name]);
 });
 
-test('a typed percent sign is text, not a wildcard', async () => {
-  expect(await namesFound({ query: '%' })).toEqual(['Éire 100% Juice']);
+test.each(['%', '*', '?', '['])('a typed %s is text, not a wildcard', async (query) => {
+  expect(await namesFound({ query })).toEqual(['Éire 100%* Juice [new?]']);
 });
 
 test('a route day keeps only the customers visited on it', async () => {
@@ -39,7 +39,7 @@ test('a route day keeps only the customers visited on it', async () => {
 test('an accented name sorts under its plain letter', async () => {
   const [first] = await namesFound({});
 
-  expect(first).toBe('Éire 100% Juice');
+  expect(first).toBe('Éire 100%* Juice [new?]');
 });
 
 test('the total counts matches beyond the limit', async () => {
