@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BackButton } from '@/components/BackButton';
 import { Text } from '@/components/Text';
 import { spacing, TOUCH_SIZE } from '@/theme/metrics';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 /** In characters. A longer title is set smaller, to fit beside the buttons on a narrow phone. */
 const LONGEST_LARGE_TITLE = 15;
@@ -19,10 +20,11 @@ export interface BandBarProps {
 }
 
 export function BandBar({ title, subtitle, leading = <BackButton />, actions }: BandBarProps) {
+  const isShort = useIsShortScreen();
   if (!title && !leading && !actions) return null;
 
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, isShort && styles.tight]}>
       {leading}
       <View style={styles.titles}>
         {title ? (
@@ -53,5 +55,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  tight: { paddingVertical: spacing.xs },
   titles: { flex: 1, minHeight: TOUCH_SIZE, justifyContent: 'center' },
 });

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/metrics';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 interface Props {
   overline?: string;
@@ -19,6 +20,7 @@ export function BandHeading({
   titleLines,
   subtitle,
 }: Props) {
+  const isShort = useIsShortScreen();
   return (
     <View style={styles.heading}>
       {overline ? (
@@ -26,7 +28,12 @@ export function BandHeading({
           {overline}
         </Text>
       ) : null}
-      <Text role="heading" variant="largeTitle" tone="onBand" numberOfLines={titleLines}>
+      <Text
+        role="heading"
+        variant={isShort ? 'title' : 'largeTitle'}
+        tone="onBand"
+        numberOfLines={titleLines}
+      >
         {title}
       </Text>
       {subtitle ? <Text tone="onBandMuted">{subtitle}</Text> : null}
