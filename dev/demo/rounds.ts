@@ -9,7 +9,8 @@ import {
 
 import { HARBOUR_SETTINGS, type DemoRep } from './companies';
 import { CUSTOMERS } from './customers';
-import { inTurn, VISITS } from './visits';
+import { inTurn } from './inTurn';
+import { VISITS } from './visits';
 
 const DAYS_TO_SECOND_CALL = 3;
 

@@ -11,7 +11,8 @@ import type { DemoRep } from './companies';
 import { LATE_PAYER } from './customers';
 import { NORTH_REP } from './logins';
 import { customersOnRoute, roundOn, type Round } from './rounds';
-import { CHORES, DEBT_VISIT, inTurn, LAUNCH_VISIT } from './visits';
+import { inTurn } from './inTurn';
+import { CHORES, DEBT_VISIT, LAUNCH_VISIT } from './visits';
 
 export interface Schedule {
   plans: ErpPlan[];

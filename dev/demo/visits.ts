@@ -147,10 +147,3 @@ export const MISSED_VISIT_REASONS = [
   { reason: 'Contact away', reasonDetails: 'Nobody else is allowed to order' },
   { reason: 'Refused', reasonDetails: 'Too busy with a delivery of their own' },
 ];
-
-/** The item at that index, starting over when the list runs out. */
-export function inTurn<Item>(items: readonly Item[], index: number): Item {
-  const item = items[index % items.length];
-  if (item === undefined) throw new Error('There is nothing to take in turn');
-  return item;
-}

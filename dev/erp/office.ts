@@ -1,5 +1,6 @@
 import {
   feedPageSchema,
+  PUSHED_SET_NAMES,
   type ErpCustomer,
   type ErpPackaging,
   type ErpPlan,
@@ -11,6 +12,7 @@ import {
   type ErpTask,
   type ErpUser,
   type FeedItem,
+  type PushedSetName,
   type Warehouse,
 } from '@vanround/domain';
 
@@ -29,22 +31,7 @@ export interface ErpItems {
   plans: ErpPlan;
   tasks: ErpTask;
 }
-export type ErpSet = keyof ErpItems;
-export type ErpData = { [Set in ErpSet]?: ErpItems[Set][] };
-
-/** Each set comes after those that it refers to. */
-const PUSH_ORDER: ErpSet[] = [
-  'warehouses',
-  'users',
-  'packagings',
-  'customers',
-  'products',
-  'rebate-rules',
-  'promotions',
-  'stock',
-  'plans',
-  'tasks',
-];
+export type ErpData = { [Set in PushedSetName]?: ErpItems[Set][] };
 
 export type Office = ReturnType<typeof connectOffice>;
 
@@ -52,7 +39,7 @@ export type Office = ReturnType<typeof connectOffice>;
 export function connectOffice(apiUrl: string, erpKey: string) {
   const call = callerFor(apiUrl, erpKey);
 
-  async function push<Set extends ErpSet>(
+  async function push<Set extends PushedSetName>(
     set: Set,
     items: ErpItems[Set][],
     figures?: { includesThrough: number },
@@ -61,7 +48,7 @@ export function connectOffice(apiUrl: string, erpKey: string) {
   }
 
   async function pushAll(data: ErpData) {
-    for (const set of PUSH_ORDER) {
+    for (const set of PUSHED_SET_NAMES) {
       const items = data[set];
       if (items) await push(set, items);
     }
@@ -75,7 +62,7 @@ export function connectOffice(apiUrl: string, erpKey: string) {
   return {
     push,
     pushAll,
-    remove: (set: ErpSet, ids: string[]) => call('POST', `/erp/${set}`, { deleted: ids }),
+    remove: (set: PushedSetName, ids: string[]) => call('POST', `/erp/${set}`, { deleted: ids }),
     updateSettings: (settings: ErpSettings) => call('PATCH', '/erp/settings', settings),
     readFeed,
     accept: (feedId: number) => call('POST', `/erp/feed/${feedId}/accept`),

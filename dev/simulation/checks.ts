@@ -2,7 +2,6 @@ import {
   accountSchema,
   customerSchema,
   groupBy,
-  loginReplySchema,
   stockLevelSchema,
   syncPageSchema,
   type Customer,
@@ -14,7 +13,7 @@ import { readCustomer } from '@/data/customers/reads';
 import { readOutbox } from '@/data/outbox/reads';
 import { readVanStock } from '@/data/stock/reads';
 
-import { callerFor } from '../erp/http';
+import { signIn } from '../erp/signIn';
 import { findPaper, type Paper } from './papers';
 import { notesOn } from './repWork';
 import { add, figure, type Tally } from './tally';
@@ -125,8 +124,7 @@ async function figuresOnPhone({ phone: { db } }: Rep): Promise<Figures> {
 }
 
 async function figuresOnServer({ apiUrl }: World, { login, vanId }: Rep): Promise<Figures> {
-  const { token } = loginReplySchema.parse(await callerFor(apiUrl)('POST', '/auth/login', login));
-  const call = callerFor(apiUrl, token);
+  const call = await signIn(apiUrl, login);
   const levels = stockLevelSchema.array().parse(await call('GET', `/stock?warehouseId=${vanId}`));
   return {
     cash: accountSchema.parse(await call('GET', '/account')).cashOnHand,

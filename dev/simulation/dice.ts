@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import { inTurn } from '../demo/visits';
+import { inTurn } from '../demo/inTurn';
 
 export type Dice = ReturnType<typeof diceFor>;
 

@@ -1,8 +1,7 @@
-import { MAX_BATCH_ITEMS } from '@vanround/domain';
+import { MAX_BATCH_ITEMS, PUSHED_SET_NAMES } from '@vanround/domain';
 import { describe, expect, test } from 'vitest';
 
 import { pushBatches } from '../modules/erp/push';
-import { PUSHED_SET_NAMES } from '../modules/erp/sets';
 import { startBackend } from './support/backend';
 import { aPlan, aProduct, aTask, PASSWORD, times } from './support/builders';
 

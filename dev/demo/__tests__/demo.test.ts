@@ -1,9 +1,9 @@
-import { loginReplySchema, readBarcode, syncPageSchema, taskSchema } from '@vanround/domain';
+import { readBarcode, syncPageSchema, taskSchema } from '@vanround/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { loadDemo } from '..';
-import { callerFor } from '../../erp/http';
 import { connectOffice } from '../../erp/office';
+import { signIn } from '../../erp/signIn';
 import { createScratchDatabase } from '../../postgres/databases';
 import { startBackend } from '../../run/startBackend';
 import { PRODUCTS } from '../catalogue';
@@ -34,8 +34,8 @@ async function runDemo(now: Date) {
 }
 
 async function pull(set: string, login = NORTH_REP) {
-  const { token } = loginReplySchema.parse(await callerFor(apiUrl)('POST', '/auth/login', login));
-  return callerFor(apiUrl, token)('GET', `/sync/${set}`);
+  const call = await signIn(apiUrl, login);
+  return call('GET', `/sync/${set}`);
 }
 
 function readFeed() {

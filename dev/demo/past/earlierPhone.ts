@@ -1,13 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import {
-  DEVICE_HEADER,
-  deviceReplySchema,
-  loginReplySchema,
-  SEQUENCE_HEADER,
-} from '@vanround/domain';
+import { DEVICE_HEADER, deviceReplySchema, SEQUENCE_HEADER } from '@vanround/domain';
 
-import { callerFor } from '../../erp/http';
+import { signIn } from '../../erp/signIn';
 import type { DemoRep } from '../companies';
 
 /** The same name gives the same uuid on every start. */
@@ -18,10 +13,7 @@ export function uuidFor(name: string): string {
 
 /** Only a rep can report work, so the demo's past is sent as if from a phone they had before. */
 export async function signInEarlierPhone(apiUrl: string, rep: DemoRep, lastSequence: number) {
-  const { token } = loginReplySchema.parse(
-    await callerFor(apiUrl)('POST', '/auth/login', rep.login),
-  );
-  const call = callerFor(apiUrl, token);
+  const call = await signIn(apiUrl, rep.login);
   const deviceId = uuidFor(`phone of ${rep.id}`);
   const { seriesCode } = deviceReplySchema.parse(await call('PUT', `/devices/${deviceId}`));
   let sequence = lastSequence;

@@ -4,7 +4,7 @@ import { DEPOT, type DemoRep } from '../companies';
 import { CUSTOMER_ON_HOLD, CUSTOMERS } from '../customers';
 import { calendar, momentOf } from './moments';
 import { outcomeOf, type PastVisit } from './pastVisits';
-import { inTurn } from '../visits';
+import { inTurn } from '../inTurn';
 import type { PastDocument } from './writeUp';
 
 type Deal = Pick<PastDocument, 'type' | 'paymentMethod'>;

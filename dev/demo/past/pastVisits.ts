@@ -10,7 +10,8 @@ import {
 import { uuidFor } from './earlierPhone';
 import { calendar, momentOf } from './moments';
 import type { Schedule } from '../schedule';
-import { inTurn, MISSED_VISIT_REASONS, VISIT_NOTES } from '../visits';
+import { inTurn } from '../inTurn';
+import { MISSED_VISIT_REASONS, VISIT_NOTES } from '../visits';
 
 const MINUTE = 60_000;
 /** By a stop's position. The first is for a job outside any plan. */

@@ -2,6 +2,7 @@ import {
   DOCUMENT_TYPES,
   documentNumber,
   dueDateOf,
+  isCount,
   plusDays,
   priceLines,
   termsOf,
@@ -87,6 +88,5 @@ function linesOf(
   const today = calendar.dateOf(at);
   const promotions = promotionsAround(today);
   const priced = priceLines({ type, priceMode, lines, today, promotions, giftTerms: new Map() });
-  const isCount = DOCUMENT_TYPES[type].lines === 'counted';
-  return isCount ? priced.map((line) => ({ ...line, expectedQty: line.qty })) : priced;
+  return isCount({ type }) ? priced.map((line) => ({ ...line, expectedQty: line.qty })) : priced;
 }

@@ -14,6 +14,21 @@ import {
 } from './fields';
 import { checklistOf, planSchema, stepSchema, taskSchema } from './tasks';
 
+/** In the order of a first load: a set refers only to those before it. */
+export const PUSHED_SET_NAMES = [
+  'warehouses',
+  'users',
+  'packagings',
+  'customers',
+  'products',
+  'rebate-rules',
+  'promotions',
+  'stock',
+  'plans',
+  'tasks',
+] as const;
+export type PushedSetName = (typeof PUSHED_SET_NAMES)[number];
+
 // In every item below, a field that is left out keeps its stored value, or its default on a new row.
 
 export const MAX_BATCH_ITEMS = 100_000;

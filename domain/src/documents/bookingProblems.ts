@@ -1,5 +1,6 @@
 import { decimal, type Decimal } from '../money';
 import { totalsOf, type LineAmounts, type Totals } from '../pricing/totals';
+import { isCount } from './counts';
 import { DOCUMENT_TYPES, type DocumentType } from './documentTypes';
 
 interface Booking extends Totals {
@@ -27,10 +28,9 @@ function customerProblems({ type, customerId, paymentMethod }: Booking): Booking
 }
 
 function lineProblems({ type, lines }: Booking): BookingProblem[] {
-  const isCount = DOCUMENT_TYPES[type].lines === 'counted';
   const problems: BookingProblem[] = [];
   for (const [index, line] of lines.entries()) {
-    if (!isCount && decimal(line.qty).eq(0)) {
+    if (!isCount({ type }) && decimal(line.qty).eq(0)) {
       problems.push({ path: ['lines', index, 'qty'], message: 'Must be more than 0' });
     }
     if (!decimal(line.lineNet).plus(line.lineVat).eq(line.lineGross)) {

@@ -10,7 +10,7 @@ import {
   type TestCompany,
   type TestPhone,
 } from '@vanround/dev/testing';
-import { callerFor } from '@vanround/dev/erp/http';
+import { signIn } from '@vanround/dev/erp/signIn';
 import { toAmount, toQuantity } from '@vanround/domain';
 
 import { readCashOnHand } from '@/data/account/reads';
@@ -126,8 +126,7 @@ async function figuresOnPhone({ db }: TestPhone) {
 }
 
 async function figuresOnServer({ apiUrl, rep }: TestCompany) {
-  const { token } = await callerFor(apiUrl)('POST', '/auth/login', rep);
-  const call = callerFor(apiUrl, token);
+  const call = await signIn(apiUrl, rep);
   const { cashOnHand } = await call('GET', '/account');
   const stock = await call('GET', `/stock?warehouseId=${VAN_ID}`);
   const { items: customers } = await call('GET', '/sync/customers');

@@ -1,9 +1,11 @@
+import type { PushedSetName } from '@vanround/domain';
+
 import { onlyRow } from '../../db/sql';
 import { invalid } from '../../refusals';
 import type { Company, Scope } from '../companies/company';
 import type { Batch, PushedItem, Stored } from './batches';
 import { checkBatch, type Arriving } from './check';
-import { PUSHED_SETS, type PushedSetName } from './sets';
+import { PUSHED_SETS } from './sets';
 
 type NamedBatch = Batch<PushedItem> & { set: PushedSetName };
 

@@ -1,8 +1,9 @@
+import type { PushedSetName } from '@vanround/domain';
+
 import { invalid, Refusal } from '../../refusals';
 import type { Company } from '../companies/company';
 import type { PushedItem } from './batches';
 import { pushBatch, type PushResult } from './push';
-import type { PushedSetName } from './sets';
 
 /** A batch of one, whose problems name the field without its place in the batch. */
 export async function pushItem(

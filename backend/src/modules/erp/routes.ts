@@ -1,10 +1,10 @@
-import { erpBatchSchema, MAX_BATCH_ITEMS } from '@vanround/domain';
+import { erpBatchSchema, MAX_BATCH_ITEMS, PUSHED_SET_NAMES } from '@vanround/domain';
 import { z } from 'zod';
 
 import { companyOf } from '../../http/access';
 import { validatorFor, type Routes } from '../../http/routes';
 import { pushBatch } from './push';
-import { PUSHED_SET_NAMES, PUSHED_SETS } from './sets';
+import { PUSHED_SETS } from './sets';
 
 const MAX_BATCH_BYTES = 64 * 1024 * 1024;
 

@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
 
-import { byId, idsOf, type ErpTask, type Step, type Task, type TaskChange } from '@vanround/domain';
+import {
+  byId,
+  idsOf,
+  type ErpTask,
+  type Step,
+  type Task,
+  type TaskChange,
+  type TaskWork,
+} from '@vanround/domain';
 
 // The office owns what a task asks for and the rep owns what was done. Neither undoes the other.
 
@@ -42,10 +50,9 @@ export function ticksOnRemovedSteps(task: Task, change: TaskChange): TaskChange[
 }
 
 type Outcome = Pick<Task, 'state' | 'reason' | 'reasonDetails' | 'finishedAt'>;
-type RepFields = Outcome & Pick<Task, 'notes' | 'checklist'>;
 
 /** The rep's fields after a change. `now` stands in for any time that the phone left out. */
-export function mergeRepChange(task: Task, change: TaskChange, now: string): RepFields {
+export function mergeRepChange(task: Task, change: TaskChange, now: string): TaskWork {
   const ticks = byId(change.checklist);
   const checklist = task.checklist.map((step) => {
     const tick = ticks.get(step.id);

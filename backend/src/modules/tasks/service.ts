@@ -1,4 +1,10 @@
-import { findReasonProblem, taskSchema, type NewTask, type TaskChange } from '@vanround/domain';
+import {
+  findReasonProblem,
+  missingSteps,
+  taskSchema,
+  type NewTask,
+  type TaskChange,
+} from '@vanround/domain';
 import { and, eq, or } from 'drizzle-orm';
 
 import { conflict, invalid, notFound } from '../../refusals';
@@ -81,7 +87,7 @@ function flagsOf(task: TaskRow, { user }: Rep): Flag[] {
   const flags: Flag[] = [];
   if (task.deleted) flags.push('taskDeleted');
   if (task.userId !== user.id) flags.push('taskReassigned');
-  if (task.state === 'done' && task.checklist.some((step) => step.required && !step.done)) {
+  if (task.state === 'done' && missingSteps(task.checklist).length > 0) {
     flags.push('requiredStepsOpen');
   }
   return flags;

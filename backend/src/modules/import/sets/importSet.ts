@@ -1,7 +1,6 @@
-import { groupBy } from '@vanround/domain';
+import { groupBy, type PushedSetName } from '@vanround/domain';
 
 import type { Scope } from '../../companies/company';
-import type { PushedSetName } from '../../erp/sets';
 import type { Field } from '../reading/types';
 
 export interface ImportField extends Field {
