@@ -12,6 +12,7 @@ import { useColors } from '@/theme/useColors';
 const looks = {
   boxed: { label: { variant: 'label', tone: 'main' }, input: inputTypography.regular },
   underlined: { label: { variant: 'overline', tone: 'third' }, input: inputTypography.large },
+  figure: { label: { variant: 'overline', tone: 'third' }, input: inputTypography.figure },
 } as const;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
@@ -115,6 +116,7 @@ const useStyles = makeStyles((colors) => ({
   frame: { flexDirection: 'row', alignItems: 'center', borderColor: colors.border },
   boxed: { borderWidth: 1, borderRadius: radius.control, backgroundColor: colors.card },
   underlined: { borderBottomWidth: 2, marginTop: -spacing.xs },
+  figure: { borderBottomWidth: 2 },
   focused: { borderColor: colors.action },
   invalid: { borderColor: colors.text.bad },
   input: {

@@ -35,4 +35,5 @@ export const MAX_TEXT_SCALE = 2;
 export const inputTypography = {
   regular: { fontFamily: regular, fontSize: 15 },
   large: { fontFamily: regular, fontSize: 18 },
+  figure: { fontFamily: bold, fontSize: 34, letterSpacing: -1.2 },
 } satisfies Record<string, TextStyle>;

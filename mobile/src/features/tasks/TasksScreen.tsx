@@ -6,10 +6,10 @@ import { FloatingButton } from '@/components/FloatingButton';
 import { Screen } from '@/components/Screen';
 import { useDevices } from '@/hooks/useDevices';
 import { useFormat } from '@/hooks/useFormat';
+import { WeekStrip } from '@/widgets/WeekStrip';
 import { WhenRead } from '@/widgets/WhenRead';
 
 import { DayList } from './components/DayList';
-import { WeekStrip } from './components/WeekStrip';
 import { useDay } from './useDay';
 
 export function TasksScreen() {

@@ -12,9 +12,9 @@ import { useSync } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
 import { countOf } from '@/utils/countOf';
 import { openTask } from '@/widgets/tasks/openTask';
+import { TallyCard } from '@/widgets/tasks/TallyCard';
 
 import { Memo } from './Memo';
-import { PlanProgress } from './PlanProgress';
 import { StopRow } from './StopRow';
 
 interface Props {
@@ -60,7 +60,7 @@ export function PlanView({ plan, stops }: Props) {
       <RowList
         header={
           <>
-            {stops.length > 0 && <PlanProgress tally={tallyTasks(stops)} />}
+            {stops.length > 0 && <TallyCard tally={tallyTasks(stops)} />}
             <Memo heading="From the office" text={plan.note} />
           </>
         }

@@ -5,11 +5,12 @@ import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/theme/makeStyles';
 import { radius, spacing } from '@/theme/metrics';
-import { TallyBar } from '@/widgets/tasks/TallyBar';
+
+import { TallyBar } from './TallyBar';
 
 const STATES_IN_BAR_ORDER: TaskState[] = ['done', 'notDone', 'open'];
 
-export function PlanProgress({ tally }: { tally: TaskTally }) {
+export function TallyCard({ tally }: { tally: TaskTally }) {
   const styles = useStyles();
 
   return (

@@ -16,11 +16,11 @@ const MAX_DAY_SCALE = 1.3;
 interface Props {
   day: CalendarDate;
   /** The days that still have open tasks. */
-  busyDays: readonly CalendarDate[];
+  busyDays?: readonly CalendarDate[];
   onShowDay: (day: CalendarDate) => void;
 }
 
-export function WeekStrip({ day, busyDays, onShowDay }: Props) {
+export function WeekStrip({ day, busyDays = [], onShowDay }: Props) {
   const styles = useStyles();
 
   return (
