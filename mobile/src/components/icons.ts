@@ -19,6 +19,7 @@ import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import Copy from 'lucide-react-native/icons/copy';
 import CornerDownRight from 'lucide-react-native/icons/corner-down-right';
 import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
@@ -71,6 +72,7 @@ import User from 'lucide-react-native/icons/user';
 import UserRoundPen from 'lucide-react-native/icons/user-round-pen';
 import Wallet from 'lucide-react-native/icons/wallet';
 import Warehouse from 'lucide-react-native/icons/warehouse';
+import Weight from 'lucide-react-native/icons/weight';
 import Wifi from 'lucide-react-native/icons/wifi';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import X from 'lucide-react-native/icons/x';
@@ -96,6 +98,7 @@ export const icons = {
   'cloud-check': CloudCheck,
   'cloud-download': CloudDownload,
   'cloud-upload': CloudUpload,
+  copy: Copy,
   'corner-down-right': CornerDownRight,
   'corner-up-left': CornerUpLeft,
   ellipsis: Ellipsis,
@@ -148,6 +151,7 @@ export const icons = {
   'user-round-pen': UserRoundPen,
   wallet: Wallet,
   warehouse: Warehouse,
+  weight: Weight,
   wifi: Wifi,
   'wifi-off': WifiOff,
   x: X,
