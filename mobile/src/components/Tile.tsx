@@ -16,10 +16,12 @@ interface Props {
   onPress: () => void;
   /** How many things wait behind the tile. Zero shows nothing. */
   count?: number;
+  /** Puts the label beside the icon, for a tile that has half a line. */
+  low?: boolean;
 }
 
 /** Tiles in a `Cluster` share each line evenly, with fewer to a line as the text grows. */
-export function Tile({ icon, label, onPress, count = 0 }: Props) {
+export function Tile({ icon, label, onPress, count = 0, low }: Props) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
 
@@ -28,10 +30,10 @@ export function Tile({ icon, label, onPress, count = 0 }: Props) {
       aria-label={label}
       aria-valuetext={count > 0 ? `${count} waiting` : undefined}
       onPress={onPress}
-      style={[styles.tile, { flexBasis: NARROWEST * fontScale }]}
+      style={[styles.tile, low && styles.low, { flexBasis: NARROWEST * fontScale }]}
     >
       <Plate icon={icon} />
-      <Text variant="label" align="center">
+      <Text variant="label" align="center" style={styles.label}>
         {label}
       </Text>
       {count > 0 && (
@@ -54,5 +56,12 @@ const useStyles = makeStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  low: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingLeft: spacing.sm,
+    paddingVertical: spacing.sm,
+  },
+  label: { flexShrink: 1 },
   count: { position: 'absolute', top: 6, right: 6 },
 }));

@@ -4,11 +4,11 @@ import { readOutbox } from '@/data/outbox/reads';
 import { useRead } from '@/hooks/useRead';
 import { useSync } from '@/hooks/useSync';
 import { RejectionsBanner } from '@/widgets/documents/RejectionsBanner';
-import { TodayTasksCard } from '@/widgets/tasks/TodayTasksCard';
 
 import { DayHeading } from './components/DayHeading';
 import { HomeTiles } from './components/HomeTiles';
 import { LastSyncPill } from './components/LastSyncPill';
+import { TodayTasksCard } from './components/TodayTasksCard';
 import { UnsentBanner } from './components/UnsentBanner';
 import { VanFigures } from './components/VanFigures';
 

@@ -1,7 +1,9 @@
 import { BandHeading } from '@/components/BandHeading';
+import { Text } from '@/components/Text';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { useVanName } from '@/hooks/useVanName';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { useGreeting } from '../useGreeting';
 
@@ -10,12 +12,15 @@ export function DayHeading() {
   const today = useToday();
   const vanName = useVanName();
   const greeting = useGreeting();
+  const isShort = useIsShortScreen();
+  const dayAndVan = `${format.longDay(today)} · ${vanName}`;
 
-  return (
-    <BandHeading
-      overline={`${format.longDay(today)} · ${vanName}`}
-      overlineTone="gold"
-      title={greeting}
-    />
-  );
+  if (isShort) {
+    return (
+      <Text role="heading" variant="overline" tone="gold">
+        {dayAndVan}
+      </Text>
+    );
+  }
+  return <BandHeading overline={dayAndVan} overlineTone="gold" title={greeting} />;
 }

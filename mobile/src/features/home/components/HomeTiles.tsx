@@ -22,7 +22,8 @@ const WIDTH_FOR_FOUR = 360;
 
 export function HomeTiles({ unsent }: { unsent?: number }) {
   const { width, fontScale } = useWindowDimensions();
-  const rows = width / fontScale >= WIDTH_FOR_FOUR ? WIDE_ROWS : NARROW_ROWS;
+  const isNarrow = width / fontScale < WIDTH_FOR_FOUR;
+  const rows = isNarrow ? NARROW_ROWS : WIDE_ROWS;
 
   return rows.map((row, index) => (
     <Cluster key={index}>
@@ -31,6 +32,7 @@ export function HomeTiles({ unsent }: { unsent?: number }) {
           key={route}
           icon={icon}
           label={label}
+          low={isNarrow}
           count={route === '/sync' ? unsent : 0}
           onPress={() => router.navigate(route)}
         />

@@ -1,16 +1,15 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Logo } from '@/components/Logo';
 import { Text } from '@/components/Text';
 import { spacing } from '@/theme/metrics';
-
-/** On a shorter screen, the tall masthead would push the Sign in button out of sight. */
-const TALL_SCREEN = 700;
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 export function Masthead() {
-  const { height } = useWindowDimensions();
+  const isShort = useIsShortScreen();
 
-  if (height < TALL_SCREEN) {
+  // The tall masthead would push the Sign in button out of sight.
+  if (isShort) {
     return (
       <View style={styles.short}>
         <Logo size={42} />

@@ -3,7 +3,6 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
-import { Banner } from '@/components/Banner';
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -13,11 +12,10 @@ import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme/metrics';
-
-import { TallyBar } from './TallyBar';
-import { TaskRow } from './TaskRow';
-
-const ROWS = 3;
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
+import { ReadFailure } from '@/widgets/ReadFailure';
+import { TallyBar } from '@/widgets/tasks/TallyBar';
+import { TaskRow } from '@/widgets/tasks/TaskRow';
 
 function openTasks() {
   router.navigate('/tasks');
@@ -27,25 +25,17 @@ function openTasks() {
 export function TodayTasksCard() {
   const today = useToday();
   const format = useFormat();
+  const rows = useIsShortScreen() ? 2 : 3;
   const read = useRead(['todaysTasks', today], (db) => readTodaysTasks(db, today, format));
 
-  if (read.error) {
-    return (
-      <Banner
-        tone="bad"
-        icon="triangle-alert"
-        message="Today’s tasks could not be read"
-        action={{ label: 'Try again', onPress: read.retry }}
-      />
-    );
-  }
+  if (read.error) return <ReadFailure read={read} subject="Today’s tasks" />;
   if (!read.data) return null;
 
   const tally = tallyTasks(read.data);
   const agenda = agendaOf(read.data, today);
   const due = dueTasksOf(agenda);
   // Overdue tasks lead, but never push the next stop off the card.
-  const overdue = agenda.overdue.slice(0, due.length > 0 ? ROWS - 1 : ROWS);
+  const overdue = agenda.overdue.slice(0, due.length > 0 ? rows - 1 : rows);
 
   return (
     <RowGroup header={<Heading tally={tally} />}>
@@ -57,7 +47,7 @@ export function TodayTasksCard() {
           badge={<Badge label="Overdue" tone="bad" />}
         />
       ))}
-      {due.slice(0, ROWS - overdue.length).map((task, index) => (
+      {due.slice(0, rows - overdue.length).map((task, index) => (
         <TaskRow
           key={task.id}
           task={task}
