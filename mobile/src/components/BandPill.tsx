@@ -36,7 +36,7 @@ export function BandPill({ label, icon, tone, onPress }: Props) {
 
   if (!onPress) return pill;
   return (
-    <Touchable aria-label={label} hitSlop={slopFor(HEIGHT)} onPress={onPress}>
+    <Touchable aria-label={label} hitSlop={slopFor(HEIGHT)} onPress={onPress} style={styles.target}>
       {pill}
     </Touchable>
   );
@@ -54,5 +54,6 @@ const useStyles = makeStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.bandBorder,
   },
+  target: { maxWidth: '100%' },
   label: { flexShrink: 1 },
 }));

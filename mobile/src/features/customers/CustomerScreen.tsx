@@ -2,15 +2,14 @@ import { router } from 'expo-router';
 
 import { EmptyState } from '@/components/EmptyState';
 import { Screen } from '@/components/Screen';
-import { readCustomer } from '@/data/customers/reads';
-import { useRead } from '@/hooks/useRead';
 import { WhenRead } from '@/widgets/WhenRead';
 
 import { CustomerDetail } from './components/CustomerDetail';
+import { useCustomerFile } from './useCustomerFile';
 
 export function CustomerScreen({ id }: { id: string }) {
-  const read = useRead(['customer', id], (db) => readCustomer(db, id));
-  if (read.data) return <CustomerDetail customer={read.data} />;
+  const read = useCustomerFile(id);
+  if (read.data) return <CustomerDetail file={read.data} />;
 
   return (
     <Screen title="Customer">

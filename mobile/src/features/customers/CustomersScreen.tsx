@@ -21,7 +21,7 @@ export function CustomersScreen() {
   function describeFound(): string {
     const count = format.number(found?.total ?? 0);
     if (found?.routeDay) return `${count} on ${format.routeDay(found.routeDay)}’s route`;
-    return found?.query ? `${count} found` : `${count} in all`;
+    return found?.query ? `${count} found` : `${count} on your list`;
   }
 
   return (

@@ -3,14 +3,14 @@ import { Cluster } from '@/components/Cluster';
 import { Divider } from '@/components/Divider';
 import { Figure } from '@/components/Figure';
 import { ProgressBar } from '@/components/ProgressBar';
-import type { StoredCustomer } from '@/data/customers/reads';
 import { useFormat } from '@/hooks/useFormat';
 import { countOf } from '@/utils/countOf';
 import { creditOf } from '@/widgets/customers/credit';
 
+import type { CustomerFile } from '../useCustomerFile';
 import { PackagingHeld } from './PackagingHeld';
 
-export function BalanceCard({ customer }: { customer: StoredCustomer }) {
+export function BalanceCard({ customer, packaging }: Pick<CustomerFile, 'customer' | 'packaging'>) {
   const format = useFormat();
   const { balance, creditLimit, paymentDays, openItems } = customer;
   const { owes, isInCredit, hasLimit, isOverLimit, gapToLimit } = creditOf(customer);
@@ -46,7 +46,7 @@ export function BalanceCard({ customer }: { customer: StoredCustomer }) {
         />
       )}
       <Divider />
-      <PackagingHeld balance={customer.packagingBalance} />
+      <PackagingHeld packaging={packaging} />
     </Card>
   );
 }

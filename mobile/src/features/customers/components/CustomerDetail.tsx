@@ -1,66 +1,63 @@
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
-import { BandHeading } from '@/components/BandHeading';
 import { ScrollScreen } from '@/components/ScrollScreen';
-import type { StoredCustomer } from '@/data/customers/reads';
 import { useContact } from '@/hooks/useContact';
-import { useFormat } from '@/hooks/useFormat';
 import { NewDocumentSheet } from '@/widgets/documents/NewDocumentSheet';
+import { openTask } from '@/widgets/tasks/openTask';
 
-import { useCompleteTask } from '../useCompleteTask';
+import type { CustomerFile } from '../useCustomerFile';
 import { BalanceCard } from './BalanceCard';
-import { ContactSection } from './ContactSection';
 import { CustomerActions } from './CustomerActions';
+import { CustomerBand } from './CustomerBand';
 import { OpenItems } from './OpenItems';
 import { OpenTasks } from './OpenTasks';
 import { RecentDocuments } from './RecentDocuments';
 import { RecentVisits } from './RecentVisits';
+import { WhichTaskSheet } from './WhichTaskSheet';
 
-export function CustomerDetail({ customer }: { customer: StoredCustomer }) {
-  const { id, name, address, phone, routeDay, taxId } = customer;
-  const format = useFormat();
-  const contact = useContact();
-  const completeTask = useCompleteTask(id);
-  const [isChoosingSale, setIsChoosingSale] = useState(false);
-  const route = routeDay ? `${format.routeDay(routeDay)} route` : 'No route day';
+export function CustomerDetail({ file }: { file: CustomerFile }) {
+  const { customer, openTasks } = file;
+  const { id, name, phone } = customer;
+  const { call } = useContact();
+  const [sheet, setSheet] = useState<'whichSale' | 'whichTask' | null>(null);
+  const closeSheet = () => setSheet(null);
+
+  function completeTask() {
+    const [first] = openTasks;
+    if (first && openTasks.length === 1) openTask(first.id);
+    else setSheet('whichTask');
+  }
 
   return (
     <>
       <ScrollScreen
         scrolledTitle={name}
         actions={
-          phone ? (
-            <BandAction icon="phone" label="Call" onPress={() => contact.call(phone)} />
-          ) : null
+          phone ? <BandAction icon="phone" label="Call" onPress={() => call(phone)} /> : null
         }
-        band={
-          <BandHeading
-            overline={taxId ? `${route} · ${taxId}` : route}
-            title={name}
-            subtitle={address}
-          />
-        }
-        edgeCard={<BalanceCard customer={customer} />}
+        band={<CustomerBand customer={customer} />}
+        edgeCard={<BalanceCard customer={customer} packaging={file.packaging} />}
       >
         <CustomerActions
           customerId={id}
-          onNewSale={() => setIsChoosingSale(true)}
-          onCompleteTask={completeTask.start}
+          onNewSale={() => setSheet('whichSale')}
+          onCompleteTask={completeTask}
         />
-        <OpenTasks customerId={id} />
+        <OpenTasks customerId={id} tasks={openTasks} />
         <OpenItems customer={customer} />
-        <RecentDocuments customerId={id} />
-        <RecentVisits customerId={id} />
-        <ContactSection customer={customer} />
+        <RecentDocuments drafts={file.drafts} documents={file.documents} />
+        <RecentVisits visits={file.visits} />
       </ScrollScreen>
-      {completeTask.sheet}
-      {isChoosingSale && (
+      {sheet === 'whichTask' && (
+        <WhichTaskSheet customerId={id} tasks={openTasks} onClose={closeSheet} />
+      )}
+      {sheet === 'whichSale' && (
         <NewDocumentSheet
           title="New sale document"
           offers={({ money }) => money !== 'none'}
           customerId={id}
-          onClose={() => setIsChoosingSale(false)}
+          onClose={closeSheet}
         />
       )}
     </>

@@ -5,29 +5,20 @@ import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { SectionHeading } from '@/components/SectionHeading';
 import { Text } from '@/components/Text';
-import { readVisitsTo, type TaskSummary } from '@/data/tasks/lists';
+import type { TaskSummary } from '@/data/tasks/lists';
 import { useFormat } from '@/hooks/useFormat';
-import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme/metrics';
-import { ReadFailure } from '@/widgets/ReadFailure';
 import { openTask } from '@/widgets/tasks/openTask';
 import { TaskPlate } from '@/widgets/tasks/TaskPlate';
 
-const VISITS_SHOWN = 3;
-
-export function RecentVisits({ customerId }: { customerId: string }) {
-  const read = useRead(['visitsTo', customerId], (db) =>
-    readVisitsTo(db, customerId, VISITS_SHOWN),
-  );
-
-  if (read.error) return <ReadFailure read={read} subject="Recent visits" />;
-  if (!read.data?.length) return null;
+export function RecentVisits({ visits }: { visits: TaskSummary[] }) {
+  if (visits.length === 0) return null;
 
   return (
     <>
       <SectionHeading icon="calendar-check" title="Recent visits" />
-      {read.data.map((visit) => (
+      {visits.map((visit) => (
         <VisitCard key={visit.id} visit={visit} />
       ))}
     </>

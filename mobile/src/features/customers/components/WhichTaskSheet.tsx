@@ -2,10 +2,9 @@ import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import type { TaskSummary } from '@/data/tasks/lists';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { openNewTask } from '@/widgets/tasks/openNewTask';
 import { openTask } from '@/widgets/tasks/openTask';
 import { dueAndProgress } from '@/widgets/tasks/taskCaptions';
-
-import { openNewTask } from '../openNewTask';
 
 interface Props {
   customerId: string;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
 
-export function openNewTask(customerId: string): void {
+export function openNewTask(customerId?: string): void {
   router.navigate({ pathname: '/tasks/new', params: { customerId } });
 }
