@@ -10,13 +10,23 @@ interface Props {
   subtitle?: string;
   /** Makes a tap outside the sheet, or Android's Back, ask before it loses what was typed. */
   isChanged: boolean;
+  saveLabel?: string;
   busy: boolean;
   onSave: () => void;
   onClose: () => void;
   children: ReactNode;
 }
 
-export function FormSheet({ title, subtitle, isChanged, busy, onSave, onClose, children }: Props) {
+export function FormSheet({
+  title,
+  subtitle,
+  isChanged,
+  saveLabel = 'Save',
+  busy,
+  onSave,
+  onClose,
+  children,
+}: Props) {
   const [isAsking, setIsAsking] = useState(false);
 
   return (
@@ -28,7 +38,7 @@ export function FormSheet({ title, subtitle, isChanged, busy, onSave, onClose, c
         footer={
           <ButtonRow>
             <Button label="Cancel" variant="secondary" grow={1} onPress={onClose} />
-            <Button label="Save" grow={2} busy={busy} onPress={onSave} />
+            <Button label={saveLabel} grow={2} busy={busy} onPress={onSave} />
           </ButtonRow>
         }
       >

@@ -1,8 +1,9 @@
 import type { Agenda, TaskState } from '@vanround/domain';
-import { router } from 'expo-router';
 
 import type { ListSection } from '@/components/SectionedList';
 import type { TaskSummary } from '@/data/tasks/lists';
+
+import { openPlan } from './openPlan';
 
 export type StateFilter = TaskState | 'all';
 
@@ -22,7 +23,7 @@ function openSections({ overdue, plans, outsidePlans }: Agenda<TaskSummary>): Se
         tone: 'info',
         title: openStops[0]?.planName ?? '',
         detail: `${tally.finished} of ${tally.all}`,
-        onPress: () => router.navigate({ pathname: '/plans/[id]', params: { id: planId } }),
+        onPress: () => openPlan(planId),
       },
       data: openStops,
     })),

@@ -1,13 +1,12 @@
 import { adminPinField } from '@vanround/domain';
 import { useState } from 'react';
 
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useAdminPin } from '@/hooks/useAdminPin';
 import { useNotices } from '@/hooks/useNotices';
 import { problemWith } from '@/utils/problemWith';
-
-import { SettingSheet } from './SettingSheet';
 
 const pinInput = { autoComplete: 'off', inputMode: 'numeric', secureTextEntry: true } as const;
 
@@ -29,10 +28,12 @@ export function ChangePinSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <SettingSheet
+    <FormSheet
       title="Change the admin PIN"
       subtitle="For this phone, until the office sets a new one."
-      save={save}
+      isChanged={pin !== ''}
+      busy={save.busy}
+      onSave={save.run}
       onClose={onClose}
     >
       <TextField
@@ -50,6 +51,6 @@ export function ChangePinSheet({ onClose }: { onClose: () => void }) {
         error={hasTried ? repeatProblem : null}
         onChangeText={setRepeated}
       />
-    </SettingSheet>
+    </FormSheet>
   );
 }

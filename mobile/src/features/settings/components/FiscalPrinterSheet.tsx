@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { lettersByRate, type FiscalPairing } from '@/data/fiscal/pairing';
 import type { VatLetter } from '@/devices/fiscalPrinter';
@@ -10,13 +11,13 @@ import { useDevices } from '@/hooks/useDevices';
 import { useSettings } from '@/hooks/useSettings';
 import { messageOf } from '@/utils/messageOf';
 
-import { SettingSheet } from './SettingSheet';
 import { VatLetterFields } from './VatLetterFields';
 
 export function FiscalPrinterSheet({ onClose }: { onClose: () => void }) {
   const printer = useDevices().fiscalPrinter;
   const { fiscalPrinter: paired, changePrinters } = useSettings();
-  const [typed, setTyped] = useState(paired?.address ?? '');
+  const pairedAddress = paired?.address ?? '';
+  const [typed, setTyped] = useState(pairedAddress);
   const [error, setError] = useState<string | null>(null);
   const [reply, setReply] = useState<{ address: string; programmed: VatLetter[] } | null>(null);
   const [vatLetters, setVatLetters] = useState<FiscalPairing['vatLetters']>({});
@@ -43,11 +44,13 @@ export function FiscalPrinterSheet({ onClose }: { onClose: () => void }) {
   });
 
   return (
-    <SettingSheet
+    <FormSheet
       title="Fiscal printer"
       subtitle="A Novitus printer with NoviAPI, on the same network as this phone."
       saveLabel={isChecked ? 'Pair' : 'Check printer'}
-      save={isChecked ? pair : check}
+      isChanged={isChecked || address !== pairedAddress}
+      busy={pair.busy || check.busy}
+      onSave={isChecked ? pair.run : check.run}
       onClose={onClose}
     >
       <TextField
@@ -69,6 +72,6 @@ export function FiscalPrinterSheet({ onClose }: { onClose: () => void }) {
         />
       )}
       {paired && !isChecked && <Button label="Unpair" variant="negative" onPress={unpair.run} />}
-    </SettingSheet>
+    </FormSheet>
   );
 }

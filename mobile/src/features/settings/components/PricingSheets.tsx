@@ -3,14 +3,13 @@ import { useState } from 'react';
 
 import { ChoiceChips } from '@/components/ChoiceChips';
 import { ChoiceSheet } from '@/components/ChoiceSheet';
+import { FormSheet } from '@/components/FormSheet';
 import { TextField } from '@/components/TextField';
 import { useAccount } from '@/hooks/useAccount';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { useSettings } from '@/hooks/useSettings';
 import { problemWith } from '@/utils/problemWith';
-
-import { SettingSheet } from './SettingSheet';
 
 const SCOPE = 'For this phone, until the office changes it.';
 const EXAMPLE_COST = '8';
@@ -62,7 +61,14 @@ export function MarginSheet({ onClose }: { onClose: () => void }) {
   }
 
   return (
-    <SettingSheet title="Margin" subtitle={SCOPE} save={save} onClose={onClose}>
+    <FormSheet
+      title="Margin"
+      subtitle={SCOPE}
+      isChanged={marginType !== company.marginType || typed !== company.minMarginPct}
+      busy={save.busy}
+      onSave={save.run}
+      onClose={onClose}
+    >
       <ChoiceChips label="Type" options={marginTypes} value={marginType} onChange={setMarginType} />
       <TextField
         label="Minimum margin (%)"
@@ -72,6 +78,6 @@ export function MarginSheet({ onClose }: { onClose: () => void }) {
         hint={error ? undefined : example()}
         onChangeText={setTyped}
       />
-    </SettingSheet>
+    </FormSheet>
   );
 }

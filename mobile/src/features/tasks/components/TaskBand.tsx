@@ -1,5 +1,4 @@
 import { isOverdue, plusDays, type CalendarDate, type Format } from '@vanround/domain';
-import { router } from 'expo-router';
 
 import { BandButton } from '@/components/BandButton';
 import { BandHeading } from '@/components/BandHeading';
@@ -9,8 +8,9 @@ import type { TaskDetail } from '@/data/tasks/reads';
 import { useContact } from '@/hooks/useContact';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
+import { openCustomer } from '@/widgets/customers/openCustomer';
 
-import { DeliveryPill } from './Delivery';
+import { DeliveryPill } from './DeliveryPill';
 
 function placeInPlan({ planName, position, followUpOf }: TaskDetail): string {
   if (planName === null) return followUpOf ? 'Follow-up' : 'Task';
@@ -54,12 +54,7 @@ function CustomerButtons({ id, name, phone }: NonNullable<TaskDetail['customer']
 
   return (
     <Cluster>
-      <BandButton
-        link
-        icon="store"
-        label={name}
-        onPress={() => router.navigate({ pathname: '/customers/[id]', params: { id } })}
-      />
+      <BandButton link icon="store" label={name} onPress={() => openCustomer({ id })} />
       {phone ? <BandButton icon="phone" label="Call" onPress={() => call(phone)} /> : null}
     </Cluster>
   );

@@ -1,7 +1,8 @@
-import { router } from 'expo-router';
-
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import type { TaskDetail } from '@/data/tasks/reads';
+import { openNewTask } from '@/widgets/tasks/openNewTask';
+
+import { openPlan } from '../openPlan';
 
 function menuItems({ planId, planName, customer }: TaskDetail): MenuItem[] {
   const items: MenuItem[] = [];
@@ -10,15 +11,14 @@ function menuItems({ planId, planName, customer }: TaskDetail): MenuItem[] {
       icon: 'route',
       label: 'See the whole plan',
       description: planName,
-      onPress: () => router.navigate({ pathname: '/plans/[id]', params: { id: planId } }),
+      onPress: () => openPlan(planId),
     });
   }
   items.push({
     icon: 'plus',
     label: 'New task',
     description: customer ? `For ${customer.name}` : undefined,
-    onPress: () =>
-      router.navigate({ pathname: '/tasks/new', params: { customerId: customer?.id } }),
+    onPress: () => openNewTask(customer?.id),
   });
   return items;
 }

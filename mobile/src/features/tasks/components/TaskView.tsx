@@ -8,13 +8,13 @@ import { FieldError } from '@/components/FieldError';
 import { ScrollScreen } from '@/components/ScrollScreen';
 import { useFormat } from '@/hooks/useFormat';
 import { LeaveGuard } from '@/widgets/LeaveGuard';
+import { NotSentBanner } from '@/widgets/sync/NotSentBanner';
 
 import { useFinishing } from '../useFinishing';
 import { useNotDoneForm } from '../useNotDoneForm';
 import { useNotes } from '../useNotes';
 import type { Visit } from '../useVisit';
 import { Checklist } from './Checklist';
-import { RefusalBanner } from './Delivery';
 import { FinishedFooter } from './FinishedFooter';
 import { LinkedTasks } from './LinkedTasks';
 import { Memo } from './Memo';
@@ -36,7 +36,7 @@ const UNSAVED_REASON = {
 };
 
 export function TaskView({ visit }: { visit: Visit }) {
-  const { task, lastNote } = visit;
+  const { task, lastNote, refused } = visit;
   const format = useFormat();
   const notes = useNotes(task);
   const finishing = useFinishing(task, notes);
@@ -68,7 +68,7 @@ export function TaskView({ visit }: { visit: Visit }) {
         band={<TaskBand task={task} />}
         footer={renderFooter()}
       >
-        {visit.refused && <RefusalBanner item={visit.refused} />}
+        {refused && <NotSentBanner id={refused.id} reason={refused.lastError ?? ''} />}
         {task.withdrawn && (
           <Banner
             tone="info"

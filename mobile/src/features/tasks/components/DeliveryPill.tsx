@@ -2,11 +2,7 @@ import type { ComponentProps } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { BandPill } from '@/components/BandPill';
-import { Banner } from '@/components/Banner';
-import type { OutboxEntry } from '@/data/outbox/reads';
 import type { Delivery } from '@/data/tasks/delivery';
-import { useAction } from '@/hooks/useAction';
-import { useSync } from '@/hooks/useSync';
 
 const PILLS: Record<Delivery | 'untouched', ComponentProps<typeof BandPill>> = {
   untouched: { label: 'Up to date', icon: 'cloud-check' },
@@ -26,20 +22,5 @@ export function DeliveryPill({ delivery }: { delivery: Delivery | null }) {
     <View style={{ minWidth: WIDEST_PILL * fontScale, alignItems: 'flex-start' }}>
       <BandPill {...PILLS[delivery ?? 'untouched']} />
     </View>
-  );
-}
-
-export function RefusalBanner({ item }: { item: OutboxEntry }) {
-  const sync = useSync();
-  const retry = useAction(() => sync.retryItem(item.id));
-
-  return (
-    <Banner
-      tone="bad"
-      icon="triangle-alert"
-      title="The office doesn’t have this yet"
-      message={item.lastError ?? 'It was refused without a reason.'}
-      action={{ label: 'Retry', onPress: retry.run }}
-    />
   );
 }
