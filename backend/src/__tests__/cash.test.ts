@@ -49,7 +49,7 @@ test('a payout beyond the cash on hand is taken, flagged', async () => {
   expect(await office.feed()).toMatchObject([{ kind: 'cash', flags: ['cashShort'] }]);
 });
 
-test('a new phone gets the entries and the cash on hand', async () => {
+test("a receipt reaches the rep's new phone", async () => {
   const { phone, signIn } = await atDebtor();
   const receipt = aReceipt();
   await phone.post('/cash', receipt);
@@ -57,6 +57,14 @@ test('a new phone gets the entries and the cash on hand', async () => {
   const newPhone = await signIn('anna');
 
   expect(cashEntrySchema.parse((await newPhone.pull('cash')).items[0])).toMatchObject(receipt);
+});
+
+test('the cash on hand carries over to a new phone', async () => {
+  const { phone, signIn } = await atDebtor();
+  await phone.post('/cash', aReceipt());
+
+  const newPhone = await signIn('anna');
+
   expect((await newPhone.get('/account')).body.cashOnHand).toBe('120.00');
 });
 

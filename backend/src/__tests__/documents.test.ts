@@ -36,13 +36,21 @@ describe('the documents set', () => {
     expect((await (await signIn('anna')).pull('documents')).items).toMatchObject([body]);
   });
 
-  test("keeps a document's links, and what a count has absorbed of a line", async () => {
+  test("keeps a document's links", async () => {
     const { register, phone } = await openVan();
     const sourceDocumentIds = [randomUUID()];
-    await register({ sourceDocumentIds, line: { countedQty: '4' } });
-    expect((await phone.pull('documents')).items).toMatchObject([
-      { sourceDocumentIds, lines: [{ countedQty: '4' }] },
-    ]);
+
+    await register({ sourceDocumentIds });
+
+    expect((await phone.pull('documents')).items).toMatchObject([{ sourceDocumentIds }]);
+  });
+
+  test('keeps what a count has taken in of a line', async () => {
+    const { register, phone } = await openVan();
+
+    await register({ line: { countedQty: '4' } });
+
+    expect((await phone.pull('documents')).items).toMatchObject([{ lines: [{ countedQty: '4' }] }]);
   });
 
   test("holds nothing of another rep's", async () => {
@@ -147,14 +155,20 @@ describe('a rejection', () => {
     await expect.poll(() => sets).toEqual(['stock', 'customers', 'documents']);
   });
 
-  test('cannot follow an acceptance, nor the reverse', async () => {
+  test('cannot follow an acceptance', async () => {
     const { office, register } = await openVan();
-    const [accepted, rejected] = [await register(), await register()];
-    await office.accept(accepted);
-    await office.reject(rejected);
+    const sale = await register();
+    await office.accept(sale);
 
-    expect((await office.reject(accepted)).status).toBe(409);
-    expect((await office.accept(rejected)).status).toBe(409);
+    expect((await office.reject(sale)).status).toBe(409);
+  });
+
+  test('cannot be changed to an acceptance', async () => {
+    const { office, register } = await openVan();
+    const sale = await register();
+    await office.reject(sale);
+
+    expect((await office.accept(sale)).status).toBe(409);
   });
 
   test.each([

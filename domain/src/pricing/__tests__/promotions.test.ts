@@ -24,10 +24,10 @@ describe('3 of A, 10% off', () => {
   });
 
   test.each([
-    ['on its first day', { validFrom: TODAY }, '27.00'],
-    ['on its last day', { validTo: TODAY }, '27.00'],
-    ['the day before it starts', { validFrom: '2027-01-08' }, '30.00'],
-    ['the day after it ends', { validTo: '2027-01-06' }, '30.00'],
+    ['applies on its first day', { validFrom: TODAY }, '27.00'],
+    ['applies on its last day', { validTo: TODAY }, '27.00'],
+    ["doesn't apply the day before it starts", { validFrom: '2027-01-08' }, '30.00'],
+    ["doesn't apply the day after it ends", { validTo: '2027-01-06' }, '30.00'],
   ])('%s', (_, dates, net) => {
     const promotions = [{ ...promotion, ...dates }];
 

@@ -52,16 +52,22 @@ describe('a transaction', () => {
     expect(await readMeanwhile).toHaveLength(2);
   });
 
-  test('that fills the disk says so, and the next one works', async () => {
+  test('that fills the disk says so', async () => {
     const { db, transaction } = await openThings();
     await db.run(sql`pragma max_page_count = 1`);
 
-    const error = await transaction((tx) => upsertRows(tx, things, manyThings(5000))).catch(
-      messageOf,
-    );
+    const tooLarge = transaction((tx) => upsertRows(tx, things, manyThings(5000)));
+
+    expect(await tooLarge.catch(messageOf)).toContain("The phone's storage is full");
+  });
+
+  test('works after one that filled the disk', async () => {
+    const { db, transaction } = await openThings();
+    await db.run(sql`pragma max_page_count = 1`);
+    await expect(transaction((tx) => upsertRows(tx, things, manyThings(5000)))).rejects.toThrow();
+
     await transaction((tx) => upsertRows(tx, things, manyThings(1)));
 
-    expect(error).toContain("The phone's storage is full");
     expect(await db.$count(things)).toBe(1);
   });
 });

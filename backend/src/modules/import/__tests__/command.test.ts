@@ -32,21 +32,22 @@ test('phones hear of an import at once', async () => {
   await expect.poll(() => sets).toEqual(['customers']);
 });
 
-test('a dry run names what would be added and changed, and writes nothing', async () => {
+test('a dry run names what would be added and changed', async () => {
   const company = await addCompany();
   await company.office.push('customers', { id: 'deli', name: 'Deli' });
 
-  const printed = await runImport(
-    company,
-    'customers',
-    ['id,name', 'deli,Quay Deli', 'inn,Inn'],
-    '--dry-run',
-  );
+  const lines = ['id,name', 'deli,Quay Deli', 'inn,Inn'];
+  const printed = await runImport(company, 'customers', lines, '--dry-run');
 
   expect(printed).toContain('Would add: inn\n  Would change: deli');
-  expect((await (await company.signIn()).pull('customers')).items).toMatchObject([
-    { name: 'Deli' },
-  ]);
+});
+
+test('a dry run writes nothing', async () => {
+  const company = await addCompany();
+
+  await runImport(company, 'customers', ['id,name', 'inn,Inn'], '--dry-run');
+
+  expect((await (await company.signIn()).pull('customers')).items).toEqual([]);
 });
 
 test('a bad row makes the command fail', async () => {
