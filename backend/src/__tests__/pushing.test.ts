@@ -124,7 +124,7 @@ describe('a refused batch', () => {
     {
       set: 'promotions',
       items: [threeColas],
-      reason: 'items.0.requiredItems: There is no product "cola".',
+      reason: 'items.0.requiredItems.0.productId: There is no product "cola".',
     },
     {
       set: 'tasks',

@@ -38,7 +38,8 @@ export const pushedCustomers: PushedSet<ErpCustomer> = {
   references: [
     {
       field: 'packagingBalance',
-      idsIn: (customer) => Object.keys(customer.packagingBalance ?? {}),
+      idsIn: (customer) =>
+        Object.keys(customer.packagingBalance ?? {}).map((id) => ({ id, path: [id] })),
       tables: [packagings],
       noun: 'packaging',
     },

@@ -20,8 +20,8 @@ export interface Stored extends SavedIds {
 
 export interface Reference<Item> {
   field: string;
-  /** For a field that holds more than a plain id. */
-  idsIn?(item: Item): string[];
+  /** For a field that holds more than a plain id: each id, and the way to it from the field. */
+  idsIn?(item: Item): { id: string; path: PropertyKey[] }[];
   tables: SyncedTable[];
   noun: string;
 }

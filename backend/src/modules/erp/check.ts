@@ -18,9 +18,6 @@ import { withStoredFields } from './storedFields';
 
 const ITEMS_BETWEEN_PAUSES = 200;
 
-/** The items that could be parsed, by their place in the batch. */
-type ParsedItems = Map<number, PushedItem>;
-
 /** The items of earlier batches that will be stored together with this one. */
 export type Arriving = Map<SyncedTable, PushedItem[]>;
 
@@ -40,37 +37,45 @@ export async function checkBatch(
     found.push(await findUnknownIds(scope, parsed, reference, arriving));
   found.push(await findFeedIdProblems(scope, sent));
 
-  return { batch: { ...sent, items: [...parsed.values()] }, problems: found.flat() };
+  return { batch: { ...sent, items: parsed }, problems: found.flat() };
 }
 
+/** An item that fails keeps its sound fields, so that the later checks still cover those. */
 async function parseItems({ itemSchema }: PushedSet, items: PushedItem[]) {
-  const parsed: ParsedItems = new Map();
+  const parsed: PushedItem[] = [];
   const problems: Problem[] = [];
+
   for (const [index, item] of items.entries()) {
     // Other companies' requests are served in the pauses.
     if (index % ITEMS_BETWEEN_PAUSES === 0) await setImmediate();
 
     const { data } = itemSchema.safeParse(item);
     if (data) {
-      parsed.set(index, data);
+      parsed.push(data);
       continue;
     }
+
+    const soundFields = { ...item };
     for (const { path, message } of findProblems(itemSchema, item)) {
       problems.push({ path: ['items', index, ...path], message });
+      soundFields[String(path[0])] = undefined;
     }
+    parsed.push(soundFields);
   }
   return { parsed, problems };
 }
 
 function findRepeats(
   { keyFields = ['id'] }: PushedSet,
-  items: ParsedItems,
+  items: PushedItem[],
   deleted: string[],
 ): Problem[] {
   const [field] = keyFields;
   const seen = new Set(deleted);
   const problems = [];
-  for (const [index, item] of items) {
+  for (const [index, item] of items.entries()) {
+    if (keyFields.some((keyField) => item[keyField] === undefined)) continue;
+
     // No id holds a NUL.
     const key = keyFields.map((keyField) => item[keyField]).join('\0');
     if (seen.has(key)) problems.push(itemProblem(index, field, `"${item[field]}" appears twice`));
@@ -81,13 +86,14 @@ function findRepeats(
 
 async function findUnknownIds(
   scope: Scope,
-  items: ParsedItems,
+  items: PushedItem[],
   { field, idsIn, tables, noun }: Reference<PushedItem>,
   arriving: Arriving,
 ): Promise<Problem[]> {
-  const named = [...items].flatMap(([index, item]) => {
-    const ids = idsIn?.(item) ?? [item[field]].filter((id) => typeof id === 'string');
-    return ids.map((id) => ({ index, id }));
+  const named = items.flatMap((item, index) => {
+    if (item[field] == null) return [];
+    const ids = idsIn?.(item) ?? [{ id: String(item[field]), path: [] }];
+    return ids.map(({ id, path }) => ({ id, path: ['items', index, field, ...path] }));
   });
   if (named.length === 0) return [];
 
@@ -97,7 +103,7 @@ async function findUnknownIds(
   );
   return named
     .filter(({ id }) => !known.has(id) && !coming.has(id))
-    .map(({ index, id }) => itemProblem(index, field, `There is no ${noun} "${id}"`));
+    .map(({ id, path }) => ({ path, message: `There is no ${noun} "${id}"` }));
 }
 
 /** Otherwise the figures would claim to include sales that haven't been made yet. */

@@ -91,6 +91,14 @@ function inTermsOfFile(
   });
 }
 
+/** By row. Of a cell that could not be read, there is nothing more to say. */
+function mergeProblems(unread: FileProblem[], refused: FileProblem[]): FileProblem[] {
+  const cellOf = ({ row, column }: FileProblem) => `${row} ${column}`;
+  const unreadCells = new Set(unread.map(cellOf));
+  const further = refused.filter((problem) => !unreadCells.has(cellOf(problem)));
+  return [...unread, ...further].sort((a, b) => a.row - b.row);
+}
+
 /** Stores the whole file through the ERP API's own code, or nothing if any row is bad. */
 export async function importFile(
   company: Company,
@@ -119,11 +127,7 @@ export async function importFile(
 
   if (hasBadRows || problems.length > 0) {
     const traced = inTermsOfFile([...assembly.problems, ...problems], rows, columns);
-    return {
-      ok: false,
-      problems: [...file.problems, ...traced].sort((a, b) => a.row - b.row),
-      ignoredColumns,
-    };
+    return { ok: false, problems: mergeProblems(file.problems, traced), ignoredColumns };
   }
   if (assembly.doubt) throw new Error(`${assembly.doubt} Nothing was imported.`);
 

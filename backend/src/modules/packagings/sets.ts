@@ -4,7 +4,6 @@ import { isAnyOf } from '../../db/sql';
 import { storeBatch, type PushedSet } from '../erp/batches';
 import { figures } from '../figures/tables';
 import { hasFigure } from '../figures/values';
-import { products } from '../products/tables';
 import { refuseSharedIds } from '../stock/sharedIds';
 import { everyRep, type PulledSet } from '../sync/pages';
 import { packagings } from './tables';
@@ -24,7 +23,7 @@ export const pushedPackagings: PushedSet<ErpPackaging> = {
   example: { id: 'CRATE', name: 'Bottle crate', depositNet: '4.00' },
   store: (company, batch) =>
     company.write(async (write) => {
-      await refuseSharedIds(write, batch.items, products, 'product');
+      await refuseSharedIds(write, 'packagings', batch.items);
       return storeBatch(write, packagings, batch, 'packagings');
     }),
 };

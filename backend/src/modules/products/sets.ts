@@ -35,7 +35,7 @@ export const pushedProducts: PushedSet<ErpProduct> = {
   references: [{ field: 'packagingId', tables: [packagings], noun: 'packaging' }],
   store: (company, batch) =>
     company.write(async (write) => {
-      await refuseSharedIds(write, batch.items, packagings, 'packaging');
+      await refuseSharedIds(write, 'products', batch.items);
       return storeBatch(write, products, batch, 'products');
     }),
 };

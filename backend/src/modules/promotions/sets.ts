@@ -27,7 +27,11 @@ export const pushedPromotions: PushedSet<ErpPromotion> = {
     { field: 'rewardProductId', tables: [products], noun: 'product' },
     {
       field: 'requiredItems',
-      idsIn: (promotion) => promotion.requiredItems.map((item) => item.productId),
+      idsIn: (promotion) =>
+        promotion.requiredItems.map((item, index) => ({
+          id: item.productId,
+          path: [index, 'productId'],
+        })),
       tables: [products],
       noun: 'product',
     },

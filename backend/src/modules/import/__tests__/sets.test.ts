@@ -90,6 +90,14 @@ describe('a file with bad rows', () => {
     ]);
   });
 
+  test("names a row's unknown id along with its bad cell", async () => {
+    const { load } = await startImporting();
+
+    const { problems } = await load('products', lines[0], 'c,Tea,cheap,23,barrel');
+
+    expect(problems).toMatchObject([{ column: 'Net price' }, { column: 'packagingId' }]);
+  });
+
   test('writes not even its good ones', async () => {
     const { load, pulled } = await startImporting();
 
@@ -114,6 +122,15 @@ test('a barcode on two products is refused', async () => {
   const { messages } = await load('products', 'id,barcodes', 'a,036000291452', 'b,0036000291452');
 
   expect(messages).toEqual([expect.stringMatching(/^Row 3.*also in row 2/)]);
+});
+
+test("a product with a packaging's id is traced to its row", async () => {
+  const { load } = await startImporting();
+  await load('packagings', 'id,name', 'b,Crate');
+
+  const { messages } = await load('products', ...PRODUCTS);
+
+  expect(messages).toEqual(['Row 3, column "id": "b" is already the id of a packaging']);
 });
 
 test('stock listed twice for one van names both rows', async () => {
@@ -146,6 +163,37 @@ describe('promotions', () => {
     ]);
   });
 
+  test('an unknown product is traced to its own row', async () => {
+    const { load } = await startImporting();
+    await load('products', ...PRODUCTS);
+
+    const { problems } = await load('promotions', header, firstRow, 'p,,tea,1,,,,');
+
+    expect(problems).toMatchObject([{ row: 3, column: 'productId' }]);
+  });
+
+  test('a percent off may have its sign', async () => {
+    const { load, pulled } = await startImporting();
+    await load('products', ...PRODUCTS);
+
+    await load('promotions', header, 'p,Deal,a,3,percent,10%,2027-01-01,2027-01-31');
+
+    expect(await pulled('promotions')).toMatchObject([{ rewardValue: '10' }]);
+  });
+
+  test.each([
+    ['percent,0.1', 'could be 10% or 0.1%'],
+    ['fixed price,10%', 'Must be a price'],
+  ])('the reward "%s" is refused', async (reward, fault) => {
+    const { load } = await startImporting();
+    await load('products', ...PRODUCTS);
+
+    const row = `p,Deal,a,3,${reward},2027-01-01,2027-01-31`;
+    const { messages } = await load('promotions', header, row);
+
+    expect(messages).toEqual([expect.stringContaining(fault)]);
+  });
+
   test('rows of one bundle may not contradict each other', async () => {
     const { load } = await startImporting();
     await load('products', ...PRODUCTS);
@@ -174,6 +222,14 @@ describe('tasks', () => {
       { label: 'Check chiller', required: false },
       { label: 'Take order', required: true },
     ]);
+  });
+
+  test('a bad cell in the row that names a plan is not blamed on its other tasks', async () => {
+    const { load } = await startImporting();
+
+    const { problems } = await load('tasks', ...round.with(1, 't1,anna,Visit,soon,,north,North'));
+
+    expect(problems).toMatchObject([{ row: 2, column: 'dueDate' }]);
   });
 
   test('a new plan spans its tasks', async () => {

@@ -7,6 +7,8 @@ export type CellFormat = { row: number; column: number } & (
   { kind: 'percent' } | { kind: 'padded'; digits: number } | { kind: 'error' }
 );
 
+const LETTERS = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
+
 const BUILT_IN_CODES = [
   ['9', '0%'],
   ['10', '0.00%'],
@@ -24,8 +26,7 @@ function tagsNamed(name: string, xml: string): string[] {
 }
 
 function attribute(name: string, tag = ''): string {
-  const start = tag.indexOf(`${name}="`);
-  return start < 0 ? '' : (tag.slice(start).split('"')[1] ?? '');
+  return new RegExp(`[\\s:]${name}="([^"]*)"`).exec(tag)?.[1] ?? '';
 }
 
 /** By style number, without the literal text that a format adds. */
@@ -43,21 +44,22 @@ function readFormatCodes(workbook: Buffer): string[] {
 }
 
 function readSheetXml(workbook: Buffer, sheetIndex: number): string {
-  const id = attribute(':id', tagsNamed('sheet', readPart(workbook, '/workbook.xml'))[sheetIndex]);
+  const id = attribute('id', tagsNamed('sheet', readPart(workbook, '/workbook.xml'))[sheetIndex]);
   const links = tagsNamed('Relationship', readPart(workbook, '/workbook.xml.rels'));
   const target = attribute(
-    ' Target',
-    links.find((link) => attribute(' Id', link) === id),
+    'Target',
+    links.find((link) => attribute('Id', link) === id),
   );
   return readPart(workbook, target.replace(/^\//, ''));
 }
 
 /** "B3" is row 2 and column 1. */
 function placeOf(tag: string): { row: number; column: number } {
-  const reference = attribute(' r', tag);
+  const reference = attribute('r', tag);
   let column = 0;
-  for (const letter of reference.replace(/\d/g, ''))
-    column = column * 26 + parseInt(letter, 36) - 9;
+  for (const letter of reference.replace(/\d/g, '')) {
+    column = column * LETTERS.length + LETTERS.indexOf(letter) + 1;
+  }
   return { row: Number(reference.replace(/\D/g, '')) - 1, column: column - 1 };
 }
 
@@ -67,8 +69,8 @@ export function readCellFormats(workbook: Buffer, sheetIndex: number): CellForma
   const formats: CellFormat[] = [];
 
   for (const tag of tagsNamed('c', readSheetXml(workbook, sheetIndex))) {
-    const code = codes[Number(attribute(' s', tag))] ?? '';
-    if (attribute(' t', tag) === 'e') formats.push({ kind: 'error', ...placeOf(tag) });
+    const code = codes[Number(attribute('s', tag))] ?? '';
+    if (attribute('t', tag) === 'e') formats.push({ kind: 'error', ...placeOf(tag) });
     else if (code.includes('%')) formats.push({ kind: 'percent', ...placeOf(tag) });
     else if (/^00+$/.test(code))
       formats.push({ kind: 'padded', digits: code.length, ...placeOf(tag) });

@@ -1,5 +1,5 @@
 import { readDate, readWeekday } from './dates';
-import { readInteger, readNumber, readPercent } from './numbers';
+import { readInteger, readNumber, readNumberOrPercent, readPercent } from './numbers';
 import { BadCell } from './problems';
 import { textOf, type Cell, type FieldKind, type Notation, type Value } from './types';
 
@@ -50,6 +50,7 @@ const READERS: Record<FieldKind, (cell: Cell, notation: Notation) => Value | Bad
   textList: (cell) => split(textOf(cell).normalize(), /[|\n]/),
   number: readNumber,
   percent: readPercent,
+  numberOrPercent: readNumberOrPercent,
   integer: readInteger,
   date: (cell, notation) => readDate(textOf(cell), notation),
   yesNo: (cell) => readYesNo(textOf(cell)),
@@ -61,11 +62,5 @@ export function readCell(cell: Cell, kind: FieldKind, notation: Notation = {}): 
   if (isBlank(text)) return kind === 'idList' || kind === 'textList' ? [] : null;
   if (SPREADSHEET_ERROR.test(text))
     return new BadCell(text, "is a spreadsheet's error. Correct the cell");
-  if (text.includes('\uFFFD')) {
-    return new BadCell(
-      text,
-      'has bytes that are not UTF-8. Name the encoding, such as --encoding windows-1252',
-    );
-  }
   return READERS[kind](typeof cell === 'string' ? text : cell, notation);
 }

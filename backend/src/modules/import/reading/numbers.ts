@@ -68,6 +68,14 @@ export function readPercent(cell: Cell, notation: Notation): Decimal | BadCell {
   return new BadCell(text, `could be ${asFraction}% or ${value}%. Write it with a % sign`);
 }
 
+/** For a column that holds both. A percent keeps its sign, as in `7.5%`. */
+export function readNumberOrPercent(cell: Cell, notation: Notation): string | BadCell {
+  if (!textOf(cell).endsWith('%')) return readNumber(cell, notation);
+
+  const percent = readPercent(cell, notation);
+  return percent instanceof BadCell ? percent : `${percent}%`;
+}
+
 export function readInteger(cell: Cell, notation: Notation): number | BadCell {
   const value = readNumber(cell, notation);
   if (value instanceof BadCell) return value;

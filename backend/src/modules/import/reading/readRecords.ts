@@ -28,7 +28,7 @@ export interface ReadOptions extends Pick<Notation, 'decimalMark' | 'dateOrder'>
 }
 
 export interface FileContents {
-  /** The rows without a fault. */
+  /** Rows with a bad cell too, unless it is their key, so that their other cells get checked. */
   records: FileRecord[];
   problems: FileProblem[];
   /** The fields that the file or its map gives, each with the file's own heading. */
@@ -110,7 +110,7 @@ export async function readRecords(
 
     // A delimiter in an unquoted cell has shifted the rest of the row, even if its last cell is blank.
     if (table.delimiter && cells.length > header.length) {
-      const message = `Has ${cells.length} cells under ${header.length} headings. Put quotes around any cell with ${JSON.stringify(table.delimiter)} in it, or remove a spare one`;
+      const message = `Has ${cells.length} cells under ${header.length} headings. Put quotes around any cell with ${JSON.stringify(table.delimiter)} in it, with no space before them, or remove a spare one`;
       problems.push({ row, column: null, message });
     } else {
       read(cells, row);

@@ -5,7 +5,11 @@ import { textOf, type Cell, type FileRecord, type Notation, type Value } from '.
 
 const TOTAL_LABEL = /^(grand |sub)?totals?:?$/i;
 
-/** Gathers rows as records, and the faults of those that can't become one. */
+function isKey({ required = false, kind }: Column): boolean {
+  return required && kind === 'id';
+}
+
+/** Gathers rows as records, and the faults in their cells. */
 export function createRowReader(columns: Column[], notation: Notation) {
   const records: FileRecord[] = [];
   const problems: FileProblem[] = [];
@@ -25,19 +29,22 @@ export function createRowReader(columns: Column[], notation: Notation) {
 
   function read(cells: Cell[], row: number): void {
     const values: FileRecord['values'] = {};
-    const problemsBefore = problems.length;
+    const faulty: Column[] = [];
 
     for (const column of columns) {
       const value = readCell(column.cellIn(cells), column.kind, notation);
+      values[column.name] = value instanceof BadCell ? null : value;
+
       const message = value instanceof BadCell ? value.message : findFault(column, value, row);
-      if (message) problems.push({ row, column: column.heading, message });
-      if (!(value instanceof BadCell)) values[column.name] = value;
+      if (!message) continue;
+      problems.push({ row, column: column.heading, message });
+      faulty.push(column);
     }
-    if (problems.length === problemsBefore) {
-      records.push({ row, values });
-    } else if (cells.some((cell) => TOTAL_LABEL.test(textOf(cell)))) {
+
+    if (faulty.length > 0 && cells.some((cell) => TOTAL_LABEL.test(textOf(cell)))) {
       problems.push({ row, column: null, message: 'Looks like a row of totals. If so, remove it' });
     }
+    if (!faulty.some(isKey)) records.push({ row, values });
   }
 
   return { read, records, problems };

@@ -5,6 +5,7 @@ export type FieldKind =
   | 'textList'
   | 'number'
   | 'percent'
+  | 'numberOrPercent'
   | 'integer'
   | 'date'
   | 'yesNo'
@@ -25,7 +26,7 @@ export type Value = string | number | boolean | string[] | null;
 export interface FileRecord {
   /** As a spreadsheet numbers it. */
   row: number;
-  /** A field that the file lacks is absent. A blank cell is null, or an empty list. */
+  /** A field that the file lacks is absent. A blank or bad cell is null, or an empty list. */
   values: Record<string, Value>;
 }
 

@@ -1,5 +1,7 @@
 import { groupBy, promotionSchema } from '@vanround/domain';
 
+import { readPercent } from '../reading/numbers';
+import { BadCell } from '../reading/problems';
 import { agreedValues, itemFromRows, type ImportSet, type Row } from './importSet';
 
 const SHARED_FIELDS = [
@@ -25,6 +27,15 @@ function withRewardType(row: Row): Row {
 
 function promotionFrom(rows: [Row, ...Row[]]) {
   const { values, problems } = agreedValues(rows, SHARED_FIELDS);
+  if (values.rewardType === 'percent' && typeof values.rewardValue === 'string') {
+    const percent = readPercent(values.rewardValue, { decimalMark: '.' });
+    if (percent instanceof BadCell) {
+      problems.push({ row: rows[0].row, field: 'rewardValue', message: percent.message });
+    } else {
+      values.rewardValue = percent;
+    }
+  }
+
   const requiredItems = rows.map(({ values: { productId, qty } }) => ({ productId, qty }));
   const listsProducts = 'productId' in rows[0].values || 'qty' in rows[0].values;
 
@@ -43,7 +54,7 @@ export const promotions: ImportSet = {
     productId: { kind: 'id' },
     qty: { kind: 'number' },
     rewardType: { kind: 'text' },
-    rewardValue: { kind: 'number' },
+    rewardValue: { kind: 'numberOrPercent' },
     rewardProductId: { kind: 'id' },
     validFrom: { kind: 'date' },
     validTo: { kind: 'date' },

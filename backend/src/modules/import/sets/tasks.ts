@@ -33,6 +33,7 @@ function planFrom(rows: [Row, ...Row[]], isNew: boolean) {
   const { values, problems } = agreedValues(rows, Object.values(PLAN_COLUMNS));
   const dueDates = isNew ? rows.flatMap((row) => row.values.dueDate ?? []).sort() : [];
 
+  const columns = values.planStartDate ? PLAN_COLUMNS : { ...PLAN_COLUMNS, startDate: 'dueDate' };
   const item: ImportItem = {
     values: {
       id: values.planId,
@@ -42,7 +43,7 @@ function planFrom(rows: [Row, ...Row[]], isNew: boolean) {
       startDate: values.planStartDate ?? dueDates.at(0),
       endDate: values.planEndDate ?? dueDates.at(-1),
     },
-    cellAt: ([field]) => ({ row: first.row, field: PLAN_COLUMNS[String(field)] ?? String(field) }),
+    cellAt: ([field]) => ({ row: first.row, field: columns[String(field)] ?? String(field) }),
   };
   return { item, problems };
 }
