@@ -1,5 +1,5 @@
 import type { CashDirection } from '../contracts';
-import { decimal, type Decimal } from '../money';
+import { decimal, type Decimal, type Exact } from '../money';
 
 export const CASH_DIRECTIONS: Record<CashDirection, { label: string; prefix: string }> = {
   in: { label: 'Cash receipt', prefix: 'CIN' },
@@ -15,6 +15,11 @@ export function findPayerProblem(entry: {
   const characters = [...(entry.payerText ?? '').trim()];
   if (entry.customerId !== null || characters.length >= SHORTEST_PAYER_TEXT) return null;
   return `Enter a name of at least ${SHORTEST_PAYER_TEXT} characters`;
+}
+
+/** What an entry adds to the cash on hand, and takes off its customer's balance. */
+export function intoPouch(entry: { direction: CashDirection; amount: Decimal }): Exact {
+  return entry.direction === 'in' ? decimal(entry.amount) : decimal(entry.amount).neg();
 }
 
 export function exceedsCashOnHand(

@@ -1,5 +1,5 @@
-import type { OpenItem, Settlement } from '../contracts';
-import { decimal, smallerOf, toAmount, type Decimal } from '../money';
+import type { CashEntry, OpenItem, Settlement } from '../contracts';
+import { decimal, smallerOf, sum, toAmount, type Decimal } from '../money';
 
 /** Spreads a receipt over the chosen open items, oldest first. Any rest stays on the account. */
 export function settle(amount: Decimal, chosen: readonly OpenItem[]): Settlement[] {
@@ -16,4 +16,10 @@ export function settle(amount: Decimal, chosen: readonly OpenItem[]): Settlement
     left = left.minus(paid);
   }
   return settlements;
+}
+
+/** The part of an entry that settles no document. */
+export function leftOnAccount(entry: Pick<CashEntry, 'amount' | 'settlements'>): Decimal {
+  const settled = sum(entry.settlements.map((settlement) => settlement.amount));
+  return toAmount(decimal(entry.amount).minus(settled));
 }

@@ -3,18 +3,26 @@ import type { PaymentMethod, RegisteredDocument, Task } from '../contracts';
 import { DOCUMENT_TYPE_NAMES, DOCUMENT_TYPES, isStanding, type DocumentType } from '../documents';
 import { groupBy } from '../lists';
 import { sum, toAmount, type Decimal } from '../money';
+import { describeReason } from '../tasks';
 import type { SettlementList } from './settlementList';
 
 export interface ReportedTask extends Pick<
   Task,
-  'title' | 'state' | 'reason' | 'reasonDetails' | 'finishedAt'
+  'id' | 'title' | 'state' | 'reason' | 'reasonDetails' | 'finishedAt'
 > {
   customerName: string | null;
 }
 
 export interface ReportedDocument extends Pick<
   RegisteredDocument,
-  'number' | 'type' | 'state' | 'paymentMethod' | 'totalGross' | 'fiscalised' | 'rejectReason'
+  | 'id'
+  | 'number'
+  | 'type'
+  | 'state'
+  | 'paymentMethod'
+  | 'totalGross'
+  | 'fiscalised'
+  | 'rejectReason'
 > {
   buyerName: string | null;
 }
@@ -34,6 +42,16 @@ export interface DocumentGroup {
   paymentMethod: PaymentMethod | null;
   count: number;
   totalGross: Decimal;
+}
+
+/** "Corner Larder · Closed: Back on Monday" */
+export function describeReportedTask(task: ReportedTask): string {
+  return [task.customerName, describeReason(task)].filter(Boolean).join(' · ');
+}
+
+/** "Corner Larder · The account is on hold" */
+export function describeReportedDocument({ buyerName, rejectReason }: ReportedDocument): string {
+  return [buyerName, rejectReason].filter(Boolean).join(' · ');
 }
 
 /** The documents that stand, by type and payment method. */

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../calendar';
+import { intoPouch } from '../cash';
 import type { CashDirection, CashEntry } from '../contracts';
-import { decimal, sum, toAmount, type Decimal, type Exact } from '../money';
+import { decimal, sum, toAmount, type Decimal } from '../money';
 
 /** Both days are included. */
 export interface Period {
@@ -20,6 +21,7 @@ export interface SettlementLine extends Pick<
   | 'issueDate'
   | 'createdAt'
 > {
+  /** The customer, the one-off payer or the one-off buyer. A cash sale may have none. */
   name: string | null;
 }
 
@@ -34,12 +36,14 @@ export interface SettlementList extends Period {
   closingCash: Decimal;
 }
 
-function totalOf(lines: readonly SettlementLine[], direction: CashDirection): Exact {
-  return sum(lines.filter((line) => line.direction === direction).map((line) => line.amount));
-}
-
-function netOf(lines: readonly SettlementLine[]): Exact {
-  return totalOf(lines, 'in').minus(totalOf(lines, 'out'));
+export function totalsByDirection(
+  lines: readonly SettlementLine[],
+): Record<CashDirection, Decimal> {
+  function totalOf(direction: CashDirection): Decimal {
+    const going = lines.filter((line) => line.direction === direction);
+    return toAmount(sum(going.map((line) => line.amount)));
+  }
+  return { in: totalOf('in'), out: totalOf('out') };
 }
 
 /** Works back from the cash on hand, so it takes every line since the period began, later ones too. */
@@ -48,18 +52,23 @@ export function settlementListOf(
   linesSince: readonly SettlementLine[],
   cashOnHand: Decimal,
 ): SettlementList {
+  const isListed = (line: SettlementLine) => customerId === null || line.customerId === customerId;
+  const later = linesSince.filter((line) => line.issueDate > to);
   const inPeriod = linesSince.filter((line) => line.issueDate <= to);
-  const lines = inPeriod.filter((line) => customerId === null || line.customerId === customerId);
-  const opening = decimal(cashOnHand).minus(netOf(linesSince));
+  const lines = inPeriod.filter(isListed);
+
+  const totals = totalsByDirection(lines);
+  const withOthers = sum(inPeriod.filter((line) => !isListed(line)).map(intoPouch));
+  const closing = decimal(cashOnHand).minus(sum(later.map(intoPouch)));
 
   return {
     from,
     to,
     lines,
-    openingCash: toAmount(opening),
-    cashIn: toAmount(totalOf(lines, 'in')),
-    cashOut: toAmount(totalOf(lines, 'out')),
-    withOthers: toAmount(netOf(inPeriod).minus(netOf(lines))),
-    closingCash: toAmount(opening.plus(netOf(inPeriod))),
+    openingCash: toAmount(closing.minus(withOthers).minus(totals.in).plus(totals.out)),
+    cashIn: totals.in,
+    cashOut: totals.out,
+    withOthers: toAmount(withOthers),
+    closingCash: toAmount(closing),
   };
 }

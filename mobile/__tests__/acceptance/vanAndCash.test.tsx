@@ -6,9 +6,10 @@ test('Acceptance check 8: a cash receipt from a one-off payer is not saved witho
   await openApp(phone, '/cash');
   await tap('New receipt');
   await typeInto('Amount', '25.00');
-  await typeInto('One-off payer', '   ');
+  await tap('One-off payer');
+  await typeInto('Payer’s name', '   ');
 
-  await tap('Save');
+  await tap('Receive €25.00');
 
   expect(await see('Enter a name of at least 3 characters')).toBeOnTheScreen();
   await phone.syncNow();

@@ -1,8 +1,7 @@
 import {
   CASH_DIRECTIONS,
   decimal,
-  sum,
-  toAmount,
+  leftOnAccount,
   type CashEntry,
   type Settlement,
 } from '@vanround/domain';
@@ -24,7 +23,7 @@ export function cashEntryPrintout(context: PrintContext, entry: PrintableEntry):
   const { money, fullDate, time } = context.format;
   const { direction, amount, settlements } = entry;
   const settlesItems = settlements.length > 0;
-  const rest = decimal(amount).minus(sum(settlements.map((settlement) => settlement.amount)));
+  const rest = leftOnAccount(entry);
   const columns: Column<Settlement>[] = [
     { heading: 'In payment of', cell: (settlement) => settlement.number },
     { heading: 'Amount', isNumber: true, cell: (settlement) => money(settlement.amount) },
@@ -45,7 +44,7 @@ export function cashEntryPrintout(context: PrintContext, entry: PrintableEntry):
       ]),
       settlesItems && section(null, table(context.paper, columns, settlements)),
       totals(
-        [['Left on account', settlesItems && rest.gt(0) && money(toAmount(rest))]],
+        [['Left on account', settlesItems && decimal(rest).gt(0) && money(rest)]],
         [WORDING[direction].total, money(amount)],
       ),
       passage('Note', entry.note),

@@ -1,13 +1,14 @@
 import {
   DOCUMENT_TYPE_NAMES,
   DOCUMENT_TYPES,
-  sum,
-  toAmount,
+  totalsByDirection,
   type CalendarDate,
   type CashDirection,
   type CashEntry,
   type Decimal,
   type DocumentType,
+  type Settlement,
+  type SettlementLine,
 } from '@vanround/domain';
 import { and, between, count, desc, eq, inArray, ne, sql } from 'drizzle-orm';
 
@@ -19,21 +20,11 @@ import { isFailedItemOf } from '../outbox/reads';
 import { outbox } from '../outbox/tables';
 import { cashEntries } from './tables';
 
-/** Money into or out of the pouch: a receipt, a payout, a cash sale or a cash refund. */
-export interface CashBookLine {
+/** A receipt, a payout, a cash sale or a cash refund. */
+export interface CashBookLine extends SettlementLine {
   source: 'cash' | 'document';
   id: string;
-  number: string | null;
   state: CashEntry['state'];
-  direction: CashDirection;
-  amount: Decimal;
-  customerId: string | null;
-  /** The customer, the one-off payer or the one-off buyer. A receipt may have none. */
-  name: string | null;
-  note: string;
-  settledCount: number;
-  issueDate: CalendarDate;
-  createdAt: string;
   sendError: string | null;
 }
 
@@ -44,9 +35,12 @@ interface CashFilter {
   customerId?: string | null;
 }
 
-function directionOf(type: DocumentType): CashDirection {
-  return DOCUMENT_TYPES[type].money === 'refund' ? 'out' : 'in';
+function typesThat(money: 'charge' | 'refund'): DocumentType[] {
+  return DOCUMENT_TYPE_NAMES.filter((type) => DOCUMENT_TYPES[type].money === money);
 }
+
+const TYPES_GOING = { in: typesThat('charge'), out: typesThat('refund') };
+const isRefund = inArray(documents.type, TYPES_GOING.out);
 
 function isEntryIn({ direction, days, customerId }: CashFilter) {
   return and(
@@ -57,26 +51,23 @@ function isEntryIn({ direction, days, customerId }: CashFilter) {
   );
 }
 
-function typesGoing(direction: CashFilter['direction']): DocumentType[] {
-  return DOCUMENT_TYPE_NAMES.filter(
-    (type) =>
-      DOCUMENT_TYPES[type].money !== 'none' && (!direction || directionOf(type) === direction),
-  );
-}
-
 function isDocumentIn({ direction, days, customerId }: CashFilter) {
   return and(
     eq(documents.paymentMethod, 'cash'),
     ne(documents.state, 'rejected'),
-    inArray(documents.type, typesGoing(direction)),
+    inArray(
+      documents.type,
+      direction ? TYPES_GOING[direction] : [...TYPES_GOING.in, ...TYPES_GOING.out],
+    ),
     days && between(documents.issueDate, ...days),
     customerId ? eq(documents.customerId, customerId) : undefined,
   );
 }
 
-async function readEntries(db: Db, filter: CashFilter, limit: number): Promise<CashBookLine[]> {
-  const rows = await db
+function selectEntries(db: Db, filter: CashFilter) {
+  return db
     .select({
+      source: sql<CashBookLine['source']>`'cash'`,
       id: cashEntries.id,
       number: cashEntries.number,
       state: sql<CashEntry['state']>`${cashEntries.state}`,
@@ -85,49 +76,37 @@ async function readEntries(db: Db, filter: CashFilter, limit: number): Promise<C
       customerId: cashEntries.customerId,
       name: sql<string | null>`coalesce(${cashEntries.customerName}, ${cashEntries.payerText})`,
       note: cashEntries.note,
-      settledCount: sql<number>`json_array_length(${cashEntries.settlements})`,
+      settlements: cashEntries.settlements,
       issueDate: cashEntries.issueDate,
       createdAt: cashEntries.createdAt,
       sendError: outbox.lastError,
     })
     .from(cashEntries)
     .leftJoin(outbox, isFailedItemOf('cash', cashEntries.id))
-    .where(isEntryIn(filter))
-    .orderBy(desc(cashEntries.issueDate), desc(cashEntries.createdAt))
-    .limit(limit);
-  return rows.map((row) => ({ ...row, source: 'cash' }));
+    .where(isEntryIn(filter));
 }
 
-async function readSalesAndRefunds(
-  db: Db,
-  filter: CashFilter,
-  limit: number,
-): Promise<CashBookLine[]> {
-  const rows = await db
+function selectSalesAndRefunds(db: Db, filter: CashFilter) {
+  return db
     .select({
+      source: sql<CashBookLine['source']>`'document'`,
       id: documents.id,
-      type: documents.type,
       number: documents.number,
       state: sql<CashEntry['state']>`${documents.state}`,
+      direction: sql<CashDirection>`iif(${isRefund}, 'out', 'in')`,
       amount: documents.totalGross,
       customerId: documents.customerId,
       name: sql<string | null>`${documents.buyer} ->> 'name'`,
       note: documents.note,
+      settlements: sql<Settlement[]>`'[]'`,
       issueDate: documents.issueDate,
-      createdAt: documents.createdAt,
+      // A union is ordered by bare names, and without the alias this one could be the outbox's.
+      createdAt: sql<string>`${documents.createdAt}`.as('createdAt'),
       sendError: outbox.lastError,
     })
     .from(documents)
     .leftJoin(outbox, isFailedItemOf('document', documents.id))
-    .where(isDocumentIn(filter))
-    .orderBy(desc(documents.issueDate), desc(documents.createdAt))
-    .limit(limit);
-  return rows.map(({ type, ...row }) => ({
-    ...row,
-    source: 'document',
-    direction: directionOf(type),
-    settledCount: 0,
-  }));
+    .where(isDocumentIn(filter));
 }
 
 /** Newest first. */
@@ -135,15 +114,10 @@ export async function readCashBook(
   db: Db,
   { limit = Number.MAX_SAFE_INTEGER, ...filter }: CashFilter & { limit?: number },
 ): Promise<CashBookLine[]> {
-  const entries = await readEntries(db, filter, limit);
-  const salesAndRefunds = await readSalesAndRefunds(db, filter, limit);
-  return [...entries, ...salesAndRefunds]
-    .sort(
-      (a, b) =>
-        Date.parse(b.issueDate) - Date.parse(a.issueDate) ||
-        Date.parse(b.createdAt) - Date.parse(a.createdAt),
-    )
-    .slice(0, limit);
+  return selectEntries(db, filter)
+    .unionAll(selectSalesAndRefunds(db, filter))
+    .orderBy(desc(cashEntries.issueDate), desc(cashEntries.createdAt))
+    .limit(limit);
 }
 
 export async function countCashBook(db: Db): Promise<Record<CashDirection, number>> {
@@ -154,7 +128,7 @@ export async function countCashBook(db: Db): Promise<Record<CashDirection, numbe
     })
     .from(cashEntries);
   const [sales] = await db
-    .select({ all: count(), out: countWhere(inArray(documents.type, typesGoing('out'))) })
+    .select({ all: count(), out: countWhere(isRefund) })
     .from(documents)
     .where(isDocumentIn({}));
   if (!entries || !sales) return { in: 0, out: 0 };
@@ -165,12 +139,5 @@ export async function readCashTotals(
   db: Db,
   day: CalendarDate,
 ): Promise<Record<CashDirection, Decimal>> {
-  const lines = await readCashBook(db, { days: [day, day] });
-
-  function totalOf(direction: CashDirection): Decimal {
-    return toAmount(
-      sum(lines.filter((line) => line.direction === direction).map((line) => line.amount)),
-    );
-  }
-  return { in: totalOf('in'), out: totalOf('out') };
+  return totalsByDirection(await readCashBook(db, { days: [day, day] }));
 }

@@ -1,6 +1,4 @@
 import {
-  byId,
-  idsOf,
   plusDays,
   settlementListOf,
   type CalendarDate,
@@ -13,10 +11,8 @@ import {
 
 import { readCashOnHand } from '@/data/account/reads';
 import { readCashBook } from '@/data/cash/cashBook';
-import { cashEntries } from '@/data/cash/tables';
 import { readDocumentsOfDay, readNotFiscalisedUpTo } from '@/data/documents/lists';
 import { readTodaysTasks } from '@/data/tasks/lists';
-import { isOneOf } from '@/db/bulk';
 import type { Db } from '@/db/database';
 
 /** Not today: a phone with a wrong clock may have dated something later. */
@@ -28,15 +24,7 @@ export function readSettlementList(
 ): Promise<SettlementList> {
   return db.together(async (tx) => {
     const book = await readCashBook(tx, { days: [choice.from, LAST_POSSIBLE_DAY] });
-    const settlingIds = idsOf(book.filter((line) => line.settledCount > 0));
-    const entries = byId(
-      await tx.select().from(cashEntries).where(isOneOf(cashEntries.id, settlingIds)),
-    );
-
-    const oldestFirst = book
-      .map((line) => ({ settlements: entries.get(line.id)?.settlements ?? [], ...line }))
-      .reverse();
-    return settlementListOf(choice, oldestFirst, await readCashOnHand(tx));
+    return settlementListOf(choice, book.reverse(), await readCashOnHand(tx));
   });
 }
 

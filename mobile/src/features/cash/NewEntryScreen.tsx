@@ -1,78 +1,76 @@
+import { CASH_DIRECTIONS } from '@vanround/domain';
 import { Redirect } from 'expo-router';
 import { useRef, useState } from 'react';
-import type { TextInput } from 'react-native';
+import { Keyboard, type TextInput } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { FieldError } from '@/components/FieldError';
-import { PickerField } from '@/components/PickerField';
+import { ChoiceChips } from '@/components/ChoiceChips';
 import { ScrollScreen } from '@/components/ScrollScreen';
+import { SectionHeading } from '@/components/SectionHeading';
 import { TextField } from '@/components/TextField';
 import { useAction } from '@/hooks/useAction';
 import { useFormat } from '@/hooks/useFormat';
 import { CustomerPicker } from '@/widgets/customers/CustomerPicker';
 import { LeaveGuard } from '@/widgets/LeaveGuard';
 
+import { AmountCard } from './components/AmountCard';
+import { CustomerField } from './components/CustomerField';
 import { SettledItems } from './components/SettledItems';
+import { directionLooks } from './directionLooks';
+import { entryWording } from './entryWording';
 import { useEntryForm, type EntryStart } from './useEntryForm';
 
-const wording = {
-  in: { noun: 'receipt', oneOff: 'One-off payer', example: 'Name, and address if you need it' },
-  out: { noun: 'payout', oneOff: 'One-off payee', example: 'A garage, the depot cashier…' },
-};
-
 export function NewEntryScreen(start: EntryStart) {
-  const format = useFormat();
+  const { money } = useFormat();
   const form = useEntryForm(start);
   const amountRef = useRef<TextInput>(null);
   const payerRef = useRef<TextInput>(null);
   const noteRef = useRef<TextInput>(null);
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
-  const { noun, oneOff, example } = wording[start.direction];
+  const wording = entryWording[start.direction];
+  const { icon, tone } = directionLooks[start.direction];
 
   const save = useAction(async () => {
     const errors = await form.save();
     if (errors.amount) amountRef.current?.focus();
     else if (errors.payerText) payerRef.current?.focus();
     else if (errors.note) noteRef.current?.focus();
+    // On a small phone the keyboard would hide any other error.
+    else Keyboard.dismiss();
   });
-
-  function chooseCustomer(id: string | null) {
-    form.chooseCustomer(id);
-    setIsPickingCustomer(false);
-  }
 
   return (
     <>
       <ScrollScreen
-        title={`New ${noun}`}
-        subtitle={form.cashOnHand && `${format.money(form.cashOnHand)} on hand`}
+        title={CASH_DIRECTIONS[start.direction].label}
+        edgeCard={<AmountCard ref={amountRef} form={form} autoFocus={!start.customerId} />}
         footer={
-          <Button label="Save" icon="check" busy={save.busy || form.isSaved} onPress={save.run} />
+          <Button
+            label={`${wording.verb} ${form.amount ? money(form.amount) : 'cash'}`}
+            icon="check"
+            busy={save.busy || form.isSaved}
+            onPress={save.run}
+          />
         }
       >
-        <TextField
-          ref={amountRef}
-          label="Amount"
-          placeholder={format.money(0)}
-          inputMode="decimal"
-          autoFocus={!start.customerId}
-          value={form.amount}
-          error={form.errors.amount}
-          onChangeText={(text) => form.set('amount', text)}
+        <SectionHeading icon={icon} tone={tone} title={wording.party} />
+        <ChoiceChips
+          options={
+            [
+              { value: 'customer', label: 'Customer', icon: 'store' },
+              { value: 'oneOff', label: wording.oneOff, icon: 'user' },
+            ] as const
+          }
+          value={form.party}
+          onChange={(party) => form.set('party', party)}
         />
-        <PickerField
-          label="Customer (optional)"
-          icon="store"
-          value={form.customer?.name}
-          placeholder="Choose a customer"
-          onPress={() => setIsPickingCustomer(true)}
-        />
-        <FieldError message={form.errors.customerId} />
-        {form.customer === null && (
+        {form.party === 'customer' ? (
+          <CustomerField form={form} onPress={() => setIsPickingCustomer(true)} />
+        ) : (
           <TextField
             ref={payerRef}
-            label={oneOff}
-            placeholder={example}
+            label={wording.oneOffName}
+            placeholder={wording.oneOffExample}
             hint="For someone who isn’t on your customer list"
             autoCapitalize="words"
             value={form.payerText}
@@ -81,9 +79,12 @@ export function NewEntryScreen(start: EntryStart) {
           />
         )}
         {start.direction === 'in' && <SettledItems form={form} />}
+        <SectionHeading icon="notebook-pen" title="Note" detail="Optional" />
         <TextField
           ref={noteRef}
-          label="Note (optional)"
+          label="Note"
+          hideLabel
+          placeholder="What it is for"
           multiline
           value={form.note}
           error={form.errors.note}
@@ -96,10 +97,16 @@ export function NewEntryScreen(start: EntryStart) {
             <Button
               label="Not on the list"
               variant="secondary"
-              onPress={() => chooseCustomer(null)}
+              onPress={() => {
+                form.set('party', 'oneOff');
+                setIsPickingCustomer(false);
+              }}
             />
           }
-          onPick={({ id }) => chooseCustomer(id)}
+          onPick={({ id }) => {
+            form.chooseCustomer(id);
+            setIsPickingCustomer(false);
+          }}
           onClose={() => setIsPickingCustomer(false)}
         />
       )}
@@ -108,7 +115,7 @@ export function NewEntryScreen(start: EntryStart) {
       ) : (
         <LeaveGuard
           when={form.hasText}
-          title={`Discard this ${noun}?`}
+          title={`Discard this ${wording.noun}?`}
           message="What you typed will be lost."
         />
       )}

@@ -8,7 +8,7 @@ import {
 import { useState } from 'react';
 
 import { readCashOnHand } from '@/data/account/reads';
-import { registerCashEntry, type CashRefusal } from '@/data/cash/registerCashEntry';
+import { registerCashEntry } from '@/data/cash/registerCashEntry';
 import { readCustomer } from '@/data/customers/reads';
 import { useRead } from '@/hooks/useRead';
 import { useStore } from '@/hooks/useStore';
@@ -24,14 +24,15 @@ export interface EntryStart {
 interface Values {
   /** Null until the rep types one, and meanwhile the sum of the chosen open items. */
   amount: string | null;
+  /** Says which of the next two counts. The other is kept in case the rep switches back. */
+  party: 'customer' | 'oneOff';
   customerId: string | null;
   payerText: string;
   settlements: string[];
   note: string;
 }
 
-type Field = CashRefusal['field'];
-type Errors = Partial<Record<Field, string | null>>;
+type Errors = Partial<Record<keyof Values, string | null>>;
 
 export type EntryForm = ReturnType<typeof useEntryForm>;
 
@@ -42,29 +43,33 @@ export function useEntryForm({ direction, ...start }: EntryStart) {
   const [isSaved, setIsSaved] = useState(false);
   const [values, setValues] = useState<Values>({
     amount: null,
+    // Most payouts go to a garage or the depot.
+    party: direction === 'in' ? 'customer' : 'oneOff',
     customerId: start.customerId ?? null,
     payerText: '',
     settlements: start.openItemId ? [start.openItemId] : [],
     note: '',
   });
-  const { customerId, payerText, settlements: openItemIds, note } = values;
+  const { party, payerText, settlements: openItemIds, note } = values;
+  const customerId = party === 'customer' ? values.customerId : null;
 
-  const known = useRead(['cashEntryForm', customerId], async (db) => ({
+  const known = useRead(['cashEntryForm', values.customerId], async (db) => ({
     cashOnHand: await readCashOnHand(db),
-    customer: customerId ? await readCustomer(db, customerId) : null,
+    customer: values.customerId ? await readCustomer(db, values.customerId) : null,
   })).data;
-  const chosenItems =
-    known?.customer?.openItems.filter((item) => openItemIds.includes(item.id)) ?? [];
+  const customer = party === 'customer' ? known?.customer : null;
+  const chosenItems = customer?.openItems.filter((item) => openItemIds.includes(item.id)) ?? [];
   const owedOnChosen =
     chosenItems.length > 0 ? toAmount(sum(chosenItems.map((item) => item.amount))) : '';
-  const amount = values.amount ?? owedOnChosen;
+  const amountText = values.amount ?? owedOnChosen;
+  const typed = readTypedAmount(amountText);
 
-  function set<Name extends Field>(field: Name, value: Values[Name]) {
+  function set<Field extends keyof Values>(field: Field, value: Values[Field]) {
     setValues((current) => ({ ...current, [field]: value }));
     setErrors((current) => ({ ...current, [field]: null }));
   }
 
-  function chooseCustomer(chosenId: string | null) {
+  function chooseCustomer(chosenId: string) {
     if (chosenId !== customerId) set('settlements', []);
     set('customerId', chosenId);
   }
@@ -74,9 +79,16 @@ export function useEntryForm({ direction, ...start }: EntryStart) {
     if (!values.amount?.trim()) set('amount', null);
   }
 
+  function findPartyError(): Errors | null {
+    if (party === 'customer' && !customerId) return { customerId: 'No customer is chosen yet' };
+    const problem = findPayerProblem({ customerId, payerText });
+    return problem ? { payerText: problem } : null;
+  }
+
   async function register(): Promise<Errors> {
-    const typed = readTypedAmount(amount);
-    if (!typed.ok) return { amount: typed.message, payerText: findPayerProblem(values) };
+    const partyError = findPartyError();
+    if (!typed.ok) return { amount: typed.message, ...partyError };
+    if (partyError) return partyError;
 
     const entry = { id, direction, amount: typed.value, customerId, payerText, openItemIds, note };
     const result = await registerCashEntry(store, entry);
@@ -90,17 +102,20 @@ export function useEntryForm({ direction, ...start }: EntryStart) {
     return found;
   }
 
-  const hasText = [values.amount, payerText, note].some((text) => text?.trim());
-
   return {
-    ...known,
     id,
-    amount,
+    direction,
+    cashOnHand: known?.cashOnHand,
+    amountText,
+    /** Null while the text is not an amount. */
+    amount: typed.ok ? typed.value : null,
+    party,
+    customer,
     payerText,
-    note,
     chosenItems,
+    note,
     errors,
-    hasText,
+    hasText: [values.amount, payerText, note].some((text) => text?.trim()),
     isSaved,
     set,
     chooseCustomer,

@@ -38,9 +38,10 @@ describe('a receipt', () => {
     await open('/cash');
     await tap('New receipt');
     await typeInto('Amount', '12,50');
-    await typeInto('One-off payer', 'Market stall 12');
+    await tap('One-off payer');
+    await typeInto('Payer’s name', 'Market stall 12');
 
-    await tap('Save');
+    await tap('Receive €12.50');
     await see('Received');
     pressBack();
 
@@ -68,12 +69,29 @@ describe('a receipt', () => {
     await see('€50.00 · leaves €30.00 owed');
   });
 
+  test('shows the balance that it would leave', async () => {
+    await open('/cash/receipt?customerId=larder');
+
+    await typeInto('Amount', '120');
+
+    await see('€30.00');
+  });
+
+  test('from a customer is refused until one is chosen', async () => {
+    await open('/cash/receipt');
+    await typeInto('Amount', '10');
+
+    await tap('Receive €10.00');
+
+    await see('No customer is chosen yet');
+  });
+
   test('started from an open invoice takes it off the customer’s screen', async () => {
     await open('/customers/larder');
     await tap('F-100');
     await see('€100.00 · paid in full');
 
-    await tap('Save');
+    await tap('Receive €100.00');
     await see('Documents settled');
     pressBack();
 
@@ -81,10 +99,10 @@ describe('a receipt', () => {
     await seeNo('F-100');
   });
 
-  test('is made once by a double tap on Save', async () => {
+  test('is made once by a double tap', async () => {
     const { phone, office } = await open('/cash/receipt?customerId=larder');
     await typeInto('Amount', '10');
-    const save = await see('Save');
+    const save = await see('Receive €10.00');
 
     fireEvent.press(save);
     fireEvent.press(save);
@@ -96,22 +114,23 @@ describe('a receipt', () => {
 
   test('with a bad amount is refused at the field, and the form is kept', async () => {
     await open('/cash/receipt');
-    await typeInto('One-off payer', 'Market stall 12');
+    await tap('One-off payer');
+    await typeInto('Payer’s name', 'Market stall 12');
     await typeInto('Amount', '12.505');
 
-    await tap('Save');
+    await tap('Receive cash');
 
     await see('Use at most 2 decimal places');
-    expect(screen.getByLabelText('One-off payer')).toHaveDisplayValue('Market stall 12');
+    expect(screen.getByLabelText('Payer’s name')).toHaveDisplayValue('Market stall 12');
   });
 });
 
 test('a payout of more than the cash on hand is refused', async () => {
   await open('/cash/payout');
   await typeInto('Amount', '40.01');
-  await typeInto('One-off payee', 'Northquay Fuels');
+  await typeInto('Payee’s name', 'Northquay Fuels');
 
-  await tap('Save');
+  await tap('Pay out €40.01');
 
   await see('You have only €40.00 in cash');
 });

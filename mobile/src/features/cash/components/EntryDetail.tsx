@@ -1,4 +1,4 @@
-import { decimal, sum, toAmount } from '@vanround/domain';
+import { leftOnAccount } from '@vanround/domain';
 import { router } from 'expo-router';
 
 import { Banner } from '@/components/Banner';
@@ -17,15 +17,14 @@ import { useAccount } from '@/hooks/useAccount';
 import { useFormat } from '@/hooks/useFormat';
 import { NotSentBanner } from '@/widgets/sync/NotSentBanner';
 
+import { entryWording } from '../entryWording';
 import { EntryBand } from './EntryBand';
-
-const verbs = { in: 'Received', out: 'Paid out' };
 
 export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
   const { user } = useAccount();
   const { money, fullDate } = useFormat();
   const { id, direction, amount, customerId, settlements, note, sendError } = entry;
-  const onAccount = decimal(amount).minus(sum(settlements.map((settlement) => settlement.amount)));
+  const { done } = entryWording[direction];
 
   return (
     <ScrollScreen
@@ -41,11 +40,11 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
       edgeCard={
         <Card>
           <Cluster>
-            <Figure label={verbs[direction]} value={money(amount)} note="In cash" />
+            <Figure label={done} value={money(amount)} note="In cash" />
             {customerId ? (
               <Figure
                 label="On account"
-                value={money(toAmount(onAccount))}
+                value={money(leftOnAccount(entry))}
                 note="Against no document"
               />
             ) : null}
@@ -84,7 +83,7 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
       <SectionHeading icon="info" tone="neutral" title="Details" />
       <RowGroup>
         <ValueRow label="Date" value={fullDate(entry.issueDate)} />
-        <ValueRow label={`${verbs[direction]} by`} value={user.name} />
+        <ValueRow label={`${done} by`} value={user.name} />
         {note ? <Row title="Note" subtitle={note} subtitleTone="second" /> : null}
       </RowGroup>
     </ScrollScreen>

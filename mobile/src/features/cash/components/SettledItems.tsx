@@ -1,4 +1,4 @@
-import { decimal, readTypedAmount, settle, sum, toAmount, type OpenItem } from '@vanround/domain';
+import { decimal, leftOnAccount, settle, toAmount, type OpenItem } from '@vanround/domain';
 
 import { Banner } from '@/components/Banner';
 import { CheckRow } from '@/components/CheckRow';
@@ -15,12 +15,11 @@ export function SettledItems({ form }: { form: EntryForm }) {
   const { money, dayAndMonth } = useFormat();
   const today = useToday();
   const { customer, chosenItems } = form;
-  if (!customer) return null;
+  if (!customer || customer.openItems.length === 0) return null;
 
-  const typed = readTypedAmount(form.amount);
-  const amount = typed.ok ? typed.value : '0';
+  const amount = form.amount ?? '0';
   const settlements = settle(amount, chosenItems);
-  const rest = decimal(amount).minus(sum(settlements.map((settlement) => settlement.amount)));
+  const rest = leftOnAccount({ amount, settlements });
 
   function describe(item: OpenItem): string {
     const paid = settlements.find(({ documentId }) => documentId === item.id)?.amount ?? '0';
@@ -33,33 +32,29 @@ export function SettledItems({ form }: { form: EntryForm }) {
 
   return (
     <>
-      {customer.openItems.length > 0 && (
-        <>
-          <SectionHeading
-            icon="file-clock"
-            title="Documents to settle"
-            detail={`${chosenItems.length} of ${customer.openItems.length}`}
+      <SectionHeading
+        icon="file-clock"
+        title="Documents to settle"
+        detail={`${chosenItems.length} of ${customer.openItems.length}`}
+      />
+      <GrowingRows
+        items={customer.openItems}
+        renderItem={(item) => (
+          <CheckRow
+            key={item.id}
+            title={item.number}
+            subtitle={`${money(item.amount)} · ${describe(item)}`}
+            checked={chosenItems.includes(item)}
+            onToggle={() => form.toggleItem(item.id)}
           />
-          <GrowingRows
-            items={customer.openItems}
-            renderItem={(item) => (
-              <CheckRow
-                key={item.id}
-                title={item.number}
-                subtitle={`${money(item.amount)} · ${describe(item)}`}
-                checked={chosenItems.includes(item)}
-                onToggle={() => form.toggleItem(item.id)}
-              />
-            )}
-          />
-          <FieldError message={form.errors.settlements} />
-        </>
-      )}
-      {rest.gt(0) && (
+        )}
+      />
+      <FieldError message={form.errors.settlements} />
+      {decimal(rest).gt(0) && (
         <Banner
           tone="info"
           icon="info"
-          message={`${money(toAmount(rest))} stays on their account`}
+          message={`${money(rest)} settles no document, and stays on their account`}
         />
       )}
     </>

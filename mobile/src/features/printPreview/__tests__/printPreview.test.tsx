@@ -82,8 +82,9 @@ test('a cash receipt has a print preview', async () => {
   const { phone } = await startDay();
   await openApp(phone, '/cash/receipt');
   await typeInto('Amount', '5');
-  await typeInto('One-off payer', 'Market stall 12');
-  await tap('Save');
+  await tap('One-off payer');
+  await typeInto('Payer’s name', 'Market stall 12');
+  await tap('Receive €5.00');
 
   await tap('Print preview');
 

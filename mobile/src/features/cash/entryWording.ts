@@ -1,0 +1,20 @@
+export const entryWording = {
+  in: {
+    noun: 'receipt',
+    verb: 'Receive',
+    done: 'Received',
+    party: 'Received from',
+    oneOff: 'One-off payer',
+    oneOffName: 'Payer’s name',
+    oneOffExample: 'Name, and address if you need it',
+  },
+  out: {
+    noun: 'payout',
+    verb: 'Pay out',
+    done: 'Paid out',
+    party: 'Paid to',
+    oneOff: 'One-off payee',
+    oneOffName: 'Payee’s name',
+    oneOffExample: 'A garage, the depot cashier…',
+  },
+};
