@@ -14,6 +14,6 @@ test('a receipt on the roll', async ({ page, rep }) => {
 
 test('the day report', async ({ page, rep }) => {
   await rep.tap('Day report');
-  await rep.button('Print').waitFor();
+  await rep.text('Closing cash').waitFor();
   await photograph(page, 'day-report');
 });

@@ -1,15 +1,24 @@
+import type { CalendarDate } from '@vanround/domain';
+import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
-import { readDayReport } from '@/data/reports/reads';
+import { Button } from '@/components/Button';
+import { ScrollScreen } from '@/components/ScrollScreen';
 import { useDevices } from '@/hooks/useDevices';
 import { useFormat } from '@/hooks/useFormat';
-import { useRead } from '@/hooks/useRead';
 import { useToday } from '@/hooks/useToday';
-import { dayPrintout } from '@/printouts/reports/dayPrintout';
-import { PrintPreview } from '@/widgets/printing/PrintPreview';
+import { WeekStrip } from '@/widgets/WeekStrip';
+import { WhenRead } from '@/widgets/WhenRead';
 
+import { DayCash } from './components/DayCash';
+import { DayDocuments } from './components/DayDocuments';
+import { DayFigures } from './components/DayFigures';
+import { DayTasks } from './components/DayTasks';
+import { NotFiscalised } from './components/NotFiscalised';
+import { Rejected } from './components/Rejected';
 import { firstReportableDay } from './periods';
+import { useDayReport } from './useDayReport';
 
 export function DayReportScreen() {
   const { DatePicker } = useDevices();
@@ -17,27 +26,54 @@ export function DayReportScreen() {
   const today = useToday();
   const [day, setDay] = useState(today);
   const [isPicking, setIsPicking] = useState(false);
-  const read = useRead(['dayReport', day], (db) => readDayReport(db, day, format));
+  const read = useDayReport(day);
+  const report = read.data;
+  const firstDay = firstReportableDay(today);
+
+  function showDay(date: CalendarDate) {
+    setIsPicking(false);
+    setDay(date < firstDay ? firstDay : date);
+  }
 
   return (
     <>
-      <PrintPreview
+      <ScrollScreen
         title="Day report"
         subtitle={format.longDay(day)}
         actions={
           <BandAction icon="calendar" label="Pick a date" onPress={() => setIsPicking(true)} />
         }
-        read={read}
-        printoutOf={dayPrintout}
-      />
+        band={
+          <>
+            <WeekStrip day={day} onShowDay={showDay} />
+            {report && <DayFigures report={report} />}
+          </>
+        }
+        footer={
+          <Button
+            label="Print preview"
+            icon="printer"
+            onPress={() => router.navigate({ pathname: '/print/day/[day]', params: { day } })}
+          />
+        }
+      >
+        <WhenRead read={read} subject="The report">
+          {report && (
+            <>
+              <NotFiscalised receipts={report.notFiscalised} />
+              <Rejected documents={report.documents} />
+              <DayTasks tasks={report.tasks} />
+              <DayDocuments documents={report.documents} />
+              <DayCash cash={report.cash} />
+            </>
+          )}
+        </WhenRead>
+      </ScrollScreen>
       {isPicking && (
         <DatePicker
           value={day}
-          minimum={firstReportableDay(today)}
-          onPick={(date) => {
-            setIsPicking(false);
-            setDay(date);
-          }}
+          minimum={firstDay}
+          onPick={showDay}
           onCancel={() => setIsPicking(false)}
         />
       )}

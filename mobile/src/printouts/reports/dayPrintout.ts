@@ -1,5 +1,6 @@
 import {
-  describeReason,
+  describeReportedDocument,
+  describeReportedTask,
   DOCUMENT_TYPES,
   groupDocuments,
   hasPrices,
@@ -24,11 +25,8 @@ function taskOutcomes({ format, paper }: PrintContext, tasks: ReportedTask[]): C
   if (tasks.length === 0) return nothing('No tasks were planned.');
 
   const columns: Column<ReportedTask>[] = [
-    { heading: 'Task', cell: (task) => withDetail(task.title, task.customerName) },
-    {
-      heading: 'Outcome',
-      cell: (task) => withDetail(TASK_STATE_LABELS[task.state], describeReason(task)),
-    },
+    { heading: 'Task', cell: (task) => withDetail(task.title, describeReportedTask(task)) },
+    { heading: 'Outcome', isNumber: true, cell: (task) => TASK_STATE_LABELS[task.state] },
     {
       heading: 'Time',
       isNumber: true,
@@ -63,10 +61,11 @@ function documentTotals({ format, paper }: PrintContext, documents: ReportedDocu
 }
 
 function listed({ format, paper }: PrintContext, documents: ReportedDocument[]): Content {
-  const detailOf = ({ buyerName, rejectReason }: ReportedDocument) =>
-    [buyerName, rejectReason].filter(Boolean).join(' · ');
   const columns: Column<ReportedDocument>[] = [
-    { heading: 'Document', cell: (document) => withDetail(document.number, detailOf(document)) },
+    {
+      heading: 'Document',
+      cell: (document) => withDetail(document.number, describeReportedDocument(document)),
+    },
     {
       heading: 'Gross',
       isNumber: true,

@@ -1,5 +1,13 @@
 import { aCustomer, aProduct, aTask, inVan, issue, startDay } from '@vanround/dev/testing';
-import { openApp, pickDate, previewedPage, tap, waitFor } from '@vanround/dev/testing/screens';
+import {
+  openApp,
+  pickDate,
+  previewedPage,
+  screen,
+  see,
+  tap,
+  waitFor,
+} from '@vanround/dev/testing/screens';
 
 import { markNotDone } from '@/data/tasks/markNotDone';
 
@@ -61,18 +69,39 @@ describe('the settlement list', () => {
 });
 
 describe('the day report', () => {
-  test('opens from Home, with each task’s outcome and reason', async () => {
-    const { phone } = await sellTwoCoffees();
-    await markNotDone(phone.store, { taskId: 'visit', reason: 'Closed' });
-    await openApp(phone);
+  test('opens from Home, with the day’s sales and closing cash', async () => {
+    await openApp((await sellTwoCoffees()).phone);
 
     await tap('Day report');
 
-    await expectPageToSay('Check chiller Not done Closed');
+    expect(await screen.findByLabelText('Sales: €24.60')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Closing cash: €124.60')).toBeOnTheScreen();
+  });
+
+  test('leads to a receipt that is not yet fiscalised', async () => {
+    const { phone, receipt } = await sellTwoCoffees();
+    await openApp(phone, '/reports/day');
+
+    await tap(receipt.number);
+    await tap('Fiscalise');
+
+    await see('No fiscal printer is paired');
+  });
+});
+
+describe('the printed day report', () => {
+  test('has each task’s reason and outcome', async () => {
+    const { phone } = await sellTwoCoffees();
+    await markNotDone(phone.store, { taskId: 'visit', reason: 'Closed' });
+    await openApp(phone, '/reports/day');
+
+    await tap('Print preview');
+
+    await expectPageToSay('Check chiller Closed Not done');
   });
 
   test('totals the documents by type and payment', async () => {
-    await openApp((await sellTwoCoffees()).phone, '/reports/day');
+    await openApp((await sellTwoCoffees()).phone, '/print/day/2027-01-07');
 
     await expectPageToSay('Invoice Cash 1 €12.30 Receipt Cash 1 €12.30 Sales less returns €24.60');
   });
@@ -85,6 +114,7 @@ describe('the day report', () => {
 
     await tap('Pick a date');
     await pickDate('2027-01-07');
+    await tap('Print preview');
 
     await expectPageToSay('Check chiller Open');
   });
@@ -93,7 +123,7 @@ describe('the day report', () => {
     const { phone, receipt } = await sellTwoCoffees();
     phone.clock.set('2027-01-08T09:00:00Z');
 
-    await openApp(phone, '/reports/day');
+    await openApp(phone, '/print/day/2027-01-08');
 
     await expectPageToSay(`Receipts not yet fiscalised Document Gross ${receipt.number}`);
   });
