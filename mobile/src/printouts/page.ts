@@ -56,17 +56,19 @@ export function page({ account: { company }, paper }: PrintContext, content: Pag
         ${stylesFor(paper)}
       </head>
       <body>
-        <header>
-          <div>
-            <p class="company">${company.name}</p>
-            ${addressOf(company)}
-          </div>
-          <hgroup>
-            <h1>${title}</h1>
-            <p>${reference}</p>
-          </hgroup>
-        </header>
-        ${stamp && html`<p class="stamp"><b>${stamp.title}</b> ${stamp.text}</p>`} ${body}
+        <main>
+          <header>
+            <div>
+              <p class="company">${company.name}</p>
+              ${addressOf(company)}
+            </div>
+            <hgroup>
+              <h1>${title}</h1>
+              <p>${reference}</p>
+            </hgroup>
+          </header>
+          ${stamp && html`<p class="stamp"><b>${stamp.title}</b> ${stamp.text}</p>`} ${body}
+        </main>
       </body>
     </html>`;
   return { name, html: markup, paper };

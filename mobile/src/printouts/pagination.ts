@@ -17,8 +17,12 @@ function lineLengths(cell: Content): number[] {
   return lines.map((line) => asText(line).trim().length);
 }
 
-/** The widest column is the one that wraps, within what the others leave of the page. */
-function charactersPerLine(rows: number[][][]): number {
+function totalOf(widths: number[]): number {
+  return widths.reduce((total, width) => total + width, 0);
+}
+
+/** In characters. The widest column is the one that wraps, within what the others leave of the page. */
+function columnWidths(rows: number[][][]): number[] {
   const widths: number[] = [];
   for (const cells of rows) {
     for (const [column, lengths] of cells.entries()) {
@@ -26,8 +30,14 @@ function charactersPerLine(rows: number[][][]): number {
     }
   }
   const across = (PAGE_WIDTH - CELL_PADDING * (widths.length - 1)) / CHARACTER_WIDTH;
-  const others = widths.reduce((total, width) => total + width, 0) - Math.max(...widths);
-  return Math.max(across - others, across / widths.length);
+  const others = totalOf(widths) - Math.max(...widths);
+  const widest = Math.max(across - others, across / widths.length);
+  return widths.map((width) => Math.min(width, widest));
+}
+
+function asPercentages(widths: number[]): number[] {
+  const padded = widths.map((width) => width * CHARACTER_WIDTH + CELL_PADDING);
+  return padded.map((width) => (100 * width) / totalOf(padded));
 }
 
 function rowHeight(cells: number[][], perLine: number): number {
@@ -41,12 +51,10 @@ export function paginate<Row>(
   rows: readonly Row[],
   headings: string[],
   cellsOf: (row: Row) => Content[],
-): Row[][] {
+): { pages: Row[][]; columnPercentages: number[] } {
   const measured = rows.map((row) => ({ row, cells: cellsOf(row).map(lineLengths) }));
-  const perLine = charactersPerLine([
-    headings.map(lineLengths),
-    ...measured.map(({ cells }) => cells),
-  ]);
+  const widths = columnWidths([headings.map(lineLengths), ...measured.map(({ cells }) => cells)]);
+  const perLine = Math.max(...widths);
 
   let page: Row[] = [];
   let room = FIRST_PAGE_HEIGHT;
@@ -61,5 +69,5 @@ export function paginate<Row>(
     page.push(row);
     room -= height;
   }
-  return pages;
+  return { pages, columnPercentages: asPercentages(widths) };
 }

@@ -8,7 +8,7 @@ const SHARED = `
 * { box-sizing: border-box; margin: 0; padding: 0 }
 body {
   font: 1rem/1.4 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
-  font-variant-numeric: tabular-nums; color: #000; background: #fff;
+  font-variant-numeric: tabular-nums; color: #000;
   overflow-wrap: anywhere; -webkit-text-size-adjust: none;
 }
 h2, dt, th { color: var(--muted); font-size: .8rem; font-weight: 700 }
@@ -48,7 +48,7 @@ h2, dt { margin-bottom: .2rem }
 .parties b { font-size: 1.25rem }
 .facts { display: grid; grid-template-columns: repeat(4, 1fr); gap: 1rem 2rem }
 dd { font-size: 1.1rem }
-table + table { margin-top: 1rem; break-before: page }
+.pages table + table { break-before: page }
 section:has(table) ~ section table { break-inside: avoid }
 th, td { padding: .55rem 0 .55rem 1.3rem; border-bottom: var(--rule) }
 td { overflow-wrap: normal }
@@ -58,6 +58,7 @@ th { border-bottom: .12rem solid var(--ink) }
 .sku { display: inline-block; margin-left: .3rem }
 .summary { display: flex; align-items: flex-start; break-inside: avoid }
 .summary section { width: 48% }
+@media screen { main { aspect-ratio: ${PAPERS.a4.width} / ${PAPERS.a4.height} } }
 `;
 
 const ROLL = `
@@ -82,15 +83,29 @@ td.lead { font-size: 1rem; font-weight: 700 }
 .number:first-child { text-align: left }
 `;
 
+// A screen shows one endless sheet on the app's own ground, so a table's pages join up again.
+const ON_SCREEN = `
+body { padding: 4vw 0 }
+main { margin: auto; background: #fff; box-shadow: 0 0 0 1px rgba(0, 0, 0, .08), 0 .6vw 2vw rgba(0, 0, 0, .18) }
+.pages { display: table; width: 100%; border-collapse: collapse }
+.pages table { display: contents }
+.pages table + table colgroup, .pages table + table thead { display: none }
+`;
+
 const DESIGNS = {
-  a4: { rules: A4, fontSize: 9, pageNumber: 'counter(page) " / " counter(pages)' },
-  roll: { rules: ROLL, fontSize: 8.5, pageNumber: 'none' },
+  a4: {
+    rules: A4,
+    fontSize: 9,
+    pageNumber: 'counter(page) " / " counter(pages)',
+    screenPercentage: 92,
+  },
+  roll: { rules: ROLL, fontSize: 8.5, pageNumber: 'none', screenPercentage: 84 },
 };
 
 /** Every size is in rem, so that a screen can show the whole width of the page at any scale. */
 export function stylesFor(paper: Paper): Html {
   const { width, height, margin } = PAPERS[paper];
-  const { rules, fontSize, pageNumber } = DESIGNS[paper];
+  const { rules, fontSize, pageNumber, screenPercentage } = DESIGNS[paper];
 
   const markup = `<style>
 ${SHARED}
@@ -99,8 +114,9 @@ html { font-size: ${fontSize}pt }
 @page { size: ${width}pt ${height}pt; margin: ${margin}pt }
 @page { @bottom-right { content: ${pageNumber}; font: 8pt sans-serif } }
 @media screen {
-  html { font-size: ${(100 * fontSize) / width}vw }
-  body { padding: ${margin / fontSize}rem }
+  ${ON_SCREEN}
+  html { font-size: ${(screenPercentage * fontSize) / width}vw }
+  main { width: ${screenPercentage}%; padding: ${margin / fontSize}rem }
 }
 </style>`;
   return { markup };

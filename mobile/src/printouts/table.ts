@@ -30,8 +30,9 @@ function line<Row>(columns: Column<Row>[], row: Row): Html {
   </tr>`;
 }
 
-function plainTable<Row>(columns: Column<Row>[], rows: readonly Row[]): Html {
+function plainTable<Row>(columns: Column<Row>[], rows: readonly Row[], widths?: Html[]): Html {
   return html`<table>
+    ${widths}
     <thead>
       ${headings(columns)}
     </thead>
@@ -60,18 +61,27 @@ function twoLineTable<Row>(lead: Column<Row>, rest: Column<Row>[], rows: readonl
   </table>`;
 }
 
-function tablePerPage<Row>(columns: Column<Row>[], rows: readonly Row[]): Html {
-  const titles = columns.map((column) => column.heading);
-  const pages = paginate(rows, titles, (row) => columns.map((column) => column.cell(row)));
-  return html`${pages.map((page) => plainTable(columns, page))}`;
-}
-
 /** Where the columns are too many for the roll, the first one gets a line to itself. */
 export function table<Row>(paper: Paper, columns: Column<Row>[], rows: readonly Row[]): Html {
-  if (paper === 'a4') return tablePerPage(columns, rows);
+  if (paper === 'a4') return plainTable(columns, rows);
 
   const kept = columns.filter((column) => !column.isA4Only);
   const [lead, ...rest] = kept;
   if (lead && kept.length > COLUMNS_ACROSS_ROLL) return twoLineTable(lead, rest, rows);
   return plainTable(kept, rows);
+}
+
+/** For the first table under the letterhead, where it may run over many A4 pages. */
+export function longTable<Row>(paper: Paper, columns: Column<Row>[], rows: readonly Row[]): Html {
+  if (paper !== 'a4') return table(paper, columns, rows);
+
+  const { pages, columnPercentages } = paginate(
+    rows,
+    columns.map((column) => column.heading),
+    (row) => columns.map((column) => column.cell(row)),
+  );
+  const widths = columnPercentages.map(
+    (share) => html`<col style="width: ${share.toFixed(1)}%" />`,
+  );
+  return html`<div class="pages">${pages.map((page) => plainTable(columns, page, widths))}</div>`;
 }

@@ -78,6 +78,15 @@ describe('a long invoice on A4', () => {
     expect(linesUnderEachHeading('Tea').reduce((all, count) => all + count)).toBe(120);
   });
 
+  test('has the same column widths on every page', () => {
+    const lines = [aLine({ name: 'Ground coffee' }), ...Array(120).fill(aLine({ name: 'Tea' }))];
+    const { html } = documentPrintout(onPaper(), aDocument({ lines }));
+
+    const widthsByPage = html.match(/(<col [^>]*>)+/g);
+
+    expect(widthsByPage[1]).toBe(widthsByPage[0]);
+  });
+
   test('has fewer lines to a page when their names wrap', () => {
     const longName = 'Żurek staropolski na zakwasie z białą kiełbasą, słoik 680 ml';
 

@@ -3,7 +3,7 @@ import { decimal, differenceOf, type DocumentLine, type Format } from '@vanround
 import { html, type Content } from '../html';
 import type { PrintContext } from '../page';
 import { facts, passage, section, signatures } from '../parts';
-import { table, type Column } from '../table';
+import { longTable, type Column } from '../table';
 import { PRODUCT_COLUMN, quantityColumn } from './columns';
 import type { PrintableDocument } from './printable';
 import { warehouseName } from './warehouseName';
@@ -33,7 +33,7 @@ export function countBody(context: PrintContext, document: PrintableDocument): C
       ['Issued by', account.user.name],
       ['Lines that differ', `${lines.filter(differs).length} of ${lines.length}`],
     ]),
-    section(null, table(paper, columns, lines)),
+    section(null, longTable(paper, columns, lines)),
     passage('Note', document.note),
     signatures('Counted by', 'Checked by'),
   ];

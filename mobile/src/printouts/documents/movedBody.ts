@@ -3,7 +3,7 @@ import { DOCUMENT_TYPES } from '@vanround/domain';
 import type { Content } from '../html';
 import type { PrintContext } from '../page';
 import { facts, parties, passage, section, signatures } from '../parts';
-import { table } from '../table';
+import { longTable } from '../table';
 import { PRODUCT_COLUMN, quantityColumn } from './columns';
 import type { PrintableDocument } from './printable';
 import { warehouseName } from './warehouseName';
@@ -27,7 +27,7 @@ export function movedBody(context: PrintContext, document: PrintableDocument): C
       ['Issued by', account.user.name],
       ['Lines', format.number(document.lines.length)],
     ]),
-    section(null, table(paper, columns, document.lines)),
+    section(null, longTable(paper, columns, document.lines)),
     passage('Note', document.note),
     stock === 'none'
       ? signatures('Requested by', 'Approved by')

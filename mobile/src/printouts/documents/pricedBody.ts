@@ -11,7 +11,7 @@ import {
 import { html, type Content } from '../html';
 import type { PrintContext } from '../page';
 import { facts, parties, passage, section, signatures, totals } from '../parts';
-import { table, type Column } from '../table';
+import { longTable, table, type Column } from '../table';
 import { PRODUCT_COLUMN, quantityColumn } from './columns';
 import { paymentTerms } from './paymentTerms';
 import type { PrintableDocument } from './printable';
@@ -36,7 +36,7 @@ function linesTable({ format, paper }: PrintContext, { lines, priceMode }: Print
     { heading: 'Net', isNumber: true, isA4Only: !isNet, cell: (line) => money(line.lineNet) },
     { heading: 'Gross', isNumber: true, isA4Only: isNet, cell: (line) => money(line.lineGross) },
   ];
-  return table(paper, columns, lines);
+  return longTable(paper, columns, lines);
 }
 
 function vatTable({ format: { money, percent }, paper }: PrintContext, lines: DocumentLine[]) {

@@ -2,7 +2,7 @@ import type { Format, SettlementLine, SettlementList } from '@vanround/domain';
 
 import { page, type PrintContext, type Printout } from '../page';
 import { facts, section, signatures, withDetail } from '../parts';
-import { table, type Column } from '../table';
+import { longTable, type Column } from '../table';
 import { cashTotals, nothing, repAndVan } from './reportParts';
 
 function describe({ number, settlements, note }: SettlementLine): string {
@@ -52,7 +52,7 @@ export function settlementsPrintout(
       section(
         null,
         lines.length > 0
-          ? table(paper, columnsIn(format), lines)
+          ? longTable(paper, columnsIn(format), lines)
           : nothing('No cash changed hands.'),
       ),
       cashTotals(format, list),

@@ -3,7 +3,7 @@ import { sum, toAmount, type Decimal, type LineTerms } from '@vanround/domain';
 import type { Content } from '../html';
 import { page, type PrintContext, type Printout } from '../page';
 import { facts, section, signatures, totals } from '../parts';
-import { table, type Column } from '../table';
+import { longTable, table, type Column } from '../table';
 import { nothing, repAndVan } from './reportParts';
 
 interface StockItem extends Pick<LineTerms, 'name' | 'sku' | 'unit' | 'unitNet'> {
@@ -12,14 +12,10 @@ interface StockItem extends Pick<LineTerms, 'name' | 'sku' | 'unit' | 'unitNet'>
   value: Decimal;
 }
 
-const GOODS = { title: 'Goods', price: 'Net price', total: 'Net value' };
-const PACKAGING = { title: 'Packaging', price: 'Deposit', total: 'Deposit value' };
+const GOODS = { title: 'Goods', price: 'Net price', total: 'Net value', table: longTable };
+const PACKAGING = { title: 'Packaging', price: 'Deposit', total: 'Deposit value', table };
 
-function valued(
-  { format, paper }: PrintContext,
-  wording: typeof GOODS,
-  items: StockItem[],
-): Content {
+function valued({ format, paper }: PrintContext, kind: typeof GOODS, items: StockItem[]): Content {
   if (items.length === 0) return null;
 
   const columns: Column<StockItem>[] = [
@@ -27,13 +23,13 @@ function valued(
     { heading: 'SKU', isA4Only: true, cell: (item) => item.sku },
     { heading: 'Qty', isNumber: true, cell: (item) => format.number(item.qty) },
     { heading: 'Unit', cell: (item) => item.unit },
-    { heading: wording.price, isNumber: true, cell: (item) => format.money(item.unitNet) },
+    { heading: kind.price, isNumber: true, cell: (item) => format.money(item.unitNet) },
     { heading: 'Value', isNumber: true, cell: (item) => format.money(item.value) },
   ];
   const value = toAmount(sum(items.map((item) => item.value)));
-  return section(wording.title, [
-    table(paper, columns, items),
-    totals([], [wording.total, format.money(value)]),
+  return section(kind.title, [
+    kind.table(paper, columns, items),
+    totals([], [kind.total, format.money(value)]),
   ]);
 }
 

@@ -68,7 +68,7 @@ export function PrintPreview<Data>({
         {children}
         <ChoiceChips options={paperOptions} value={paper} onChange={setPaper} />
       </ScrollView>
-      <View style={styles.page}>
+      <View style={styles.ground}>
         <PageView printout={printout} />
       </View>
     </Screen>
@@ -109,10 +109,6 @@ function Actions({ printout, mainAction }: { printout: Printout; mainAction: Rea
 const useStyles = makeStyles((colors) => ({
   abovePage: { flexGrow: 0, maxHeight: '70%' },
   options: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  page: {
-    flex: 1,
-    borderTopWidth: 1,
-    borderTopColor: colors.border,
-    backgroundColor: colors.recessed,
-  },
+  // `recessed` is too near to white for paper to stand out on it.
+  ground: { flex: 1, backgroundColor: colors.border },
 }));
