@@ -69,7 +69,7 @@ function checkLines({ type, lines, priceChange }: Draft): Verdict {
   return priceChange && refuse('pricesChanged', 'Prices have changed since you began this draft');
 }
 
-function checkCount({ lines }: Draft): Verdict {
+export function checkCount({ lines }: Draft): Verdict {
   if (!lines.some(goesOnDocument)) return refuse('noLines', 'Count at least one product');
 
   const [first, ...others] = lines.filter((line) => line.countState === 'countAgain');

@@ -1,9 +1,10 @@
 import {
+  DOCUMENT_TYPES,
   hasPrices,
   isCount,
   quotedPrice,
-  type Decimal,
-  type Exact,
+  uncountedQuantity,
+  type DocumentType,
   type Format,
   type LineTerms,
   type PriceMode,
@@ -11,28 +12,26 @@ import {
 
 import type { Draft, PricedLine } from '@/data/drafts/types';
 
-/** "€10.00 / pack" */
+/** The list price, as in "€10.00 / pack". */
 export function pricePerUnit(
-  net: Decimal | Exact,
-  { vatRate, unit }: LineTerms,
+  { unitNet, vatRate, unit }: LineTerms,
   priceMode: PriceMode,
   format: Format,
 ): string {
-  return `${format.money(quotedPrice(net, vatRate, priceMode))} / ${unit}`;
-}
-
-/** "9.600 kg in van" */
-export function vanStock(inVan: Decimal, product: LineTerms, format: Format): string {
-  return `${format.quantity(inVan, product)} in van`;
+  return `${format.money(quotedPrice(unitNet, vatRate, priceMode))} / ${unit}`;
 }
 
 /** What the rep needs to know while typing a line's quantity. */
 export function lineFacts(line: PricedLine, draft: Draft, format: Format): string {
-  if (isCount(draft)) return `Expected ${format.quantity(line.inVan, line)}`;
+  const inVan = format.quantity(line.inVan, line);
+  if (isCount(draft)) return `Expected ${inVan}`;
+  if (!hasPrices(draft)) return `${inVan} in van`;
+  return `${pricePerUnit(line, draft.priceMode, format)} · ${inVan} in van`;
+}
 
-  const stock = vanStock(line.inVan, line, format);
-  if (!hasPrices(draft)) return stock;
-  return `${pricePerUnit(line.unitNet, line, draft.priceMode, format)} · ${stock}`;
+/** Whether the line takes more out of the van than it holds. */
+export function isShort(line: PricedLine, type: DocumentType): boolean {
+  return DOCUMENT_TYPES[type].stock === 'down' && uncountedQuantity(line).gt(line.inVan);
 }
 
 /** What on a line stands in the way of registering. */

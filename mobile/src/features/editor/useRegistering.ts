@@ -1,4 +1,4 @@
-import { DOCUMENT_TYPES } from '@vanround/domain';
+import { DOCUMENT_TYPES, isPackagingNote } from '@vanround/domain';
 import { router, useNavigation } from 'expo-router';
 import { useState } from 'react';
 
@@ -23,7 +23,7 @@ export function useRegistering({ id, type }: Draft) {
 
     const { label, money } = DOCUMENT_TYPES[type];
     const pathname = money === 'none' ? '/documents/[id]' : '/print/document/[id]';
-    show(`${label} registered`);
+    show(`${isPackagingNote({ type }) ? 'Packaging note' : label} registered`);
     // The session may have ended while the stock was being checked.
     if (navigation.isFocused()) router.replace({ pathname, params: { id } });
   });

@@ -38,7 +38,7 @@ export function ShortageSheet({ shortages, stockUnverified, onClose }: Props) {
         <Banner
           tone="waiting"
           icon="wifi-off"
-          message="The office didn’t answer, so these are the phone’s own figures."
+          message="The office couldn’t be reached, so these are the phone’s own figures."
         />
       )}
     </BottomSheet>

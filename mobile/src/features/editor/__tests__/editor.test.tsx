@@ -101,7 +101,7 @@ describe('the product search', () => {
     expect(await see('€10.00 / kg · 10.000 kg in van')).toBeVisible();
   });
 
-  test('quotes the gross price that a rebated product will be charged at', async () => {
+  test('shows the list price and the rebate, as the line will', async () => {
     const shop = await openShop({
       customers: [aCustomer({ id: 'larder', rebateGroupId: 'shops' })],
       products: [{ ...coffee, netPrice: '1.99' }],
@@ -112,7 +112,8 @@ describe('the product search', () => {
 
     await tap('Add product');
 
-    expect(await see('€2.33 / pack · 10 in van')).toBeVisible();
+    expect(await see('€2.45 / pack · 10 in van')).toBeVisible();
+    expect(screen.getByText('5% rebate')).toBeVisible();
   });
 
   test('asks for the weight of a weighted product', async () => {

@@ -36,6 +36,6 @@ describe('a packaging note', () => {
 
     await tap('Register');
 
-    await see('Packaging accepted registered');
+    await see('Packaging note registered');
   });
 });

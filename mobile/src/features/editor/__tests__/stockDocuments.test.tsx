@@ -1,8 +1,8 @@
+import { act, fireEvent } from '@testing-library/react-native';
 import { aPackaging, draftOf, issue } from '@vanround/dev/testing';
 import { openApp, screen, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
 
 import { startGoodsReceipt } from '@/data/drafts/startGoodsReceipt';
-
 import { readVanStock } from '@/data/stock/reads';
 
 import { ItemRow } from '../components/ItemRow';
@@ -65,6 +65,27 @@ describe('a count of the whole van', () => {
     await see('Review the count');
 
     expect(await see('2 short')).toBeVisible();
+  });
+
+  test('is reviewed even if Register is tapped before the first count is drawn', async () => {
+    await openCount();
+    const same = screen.getByLabelText('Same as expected: Coffee');
+    const register = screen.getByLabelText('Register');
+
+    await act(async () => {
+      fireEvent.press(same);
+      fireEvent.press(register);
+    });
+
+    expect(await see('Review the count')).toBeVisible();
+  });
+
+  test('with nothing counted says so', async () => {
+    await openCount();
+
+    await tap('Register');
+
+    expect(await see('Count at least one product')).toBeVisible();
   });
 
   test('sets what was counted and leaves the rest', async () => {

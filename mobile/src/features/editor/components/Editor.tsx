@@ -6,9 +6,7 @@ import { BusyCover } from '@/components/BusyCover';
 import { Screen } from '@/components/Screen';
 import type { Draft } from '@/data/drafts/types';
 
-import { CountBand } from '../count/CountBand';
 import { CountLines } from '../count/CountLines';
-import { isReadyForReview } from '../count/countProgress';
 import { CountTotals } from '../count/CountTotals';
 import { PackagingBand } from '../packaging/PackagingBand';
 import { PackagingLines } from '../packaging/PackagingLines';
@@ -29,7 +27,7 @@ import { EditorFooter } from './EditorFooter';
 
 function partsFor(draft: Draft) {
   if (hasPrices(draft)) return { Band: SaleBand, Lines: SaleLines, Totals: SaleTotals };
-  if (isCount(draft)) return { Band: CountBand, Lines: CountLines, Totals: CountTotals };
+  if (isCount(draft)) return { Band: null, Lines: CountLines, Totals: CountTotals };
   if (isPackagingNote(draft)) {
     return { Band: PackagingBand, Lines: PackagingLines, Totals: PackagingTotals };
   }
@@ -50,14 +48,14 @@ export function Editor({ draft }: { draft: Draft }) {
         title={DOCUMENT_TYPES[draft.type].label}
         subtitle={busy ? 'Registering…' : 'Draft · saved'}
         actions={<BandAction icon="ellipsis" label="More" onPress={() => setSheet('menu')} />}
-        band={<Band draft={draft} onOpen={setSheet} />}
+        band={Band && <Band draft={draft} onOpen={setSheet} />}
         footer={
           <EditorFooter
             draft={draft}
             totals={<Totals draft={draft} />}
             refusal={refusal}
             busy={busy}
-            onRegister={isReadyForReview(draft.lines) ? () => setSheet('review') : register}
+            onRegister={isCount(draft) ? () => setSheet('review') : register}
             onOpen={setSheet}
           />
         }

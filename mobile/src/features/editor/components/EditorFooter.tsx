@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { ButtonRow } from '@/components/ButtonRow';
 import { FieldError } from '@/components/FieldError';
-import { goesOnDocument } from '@/data/drafts/counting';
 import type { RegisterRefusal } from '@/data/drafts/types';
 import { spacing } from '@/theme/metrics';
 
@@ -19,7 +18,7 @@ interface Props extends DraftPartProps {
 }
 
 export function EditorFooter({ draft, totals, refusal, busy, onRegister, onOpen }: Props) {
-  const lacksLines = refusal?.refusal === 'noLines' && !draft.lines.some(goesOnDocument);
+  const lacksLines = refusal?.refusal === 'noLines' && draft.lines.length === 0;
 
   return (
     <>

@@ -1,7 +1,7 @@
-import { memo } from 'react';
+import type { LineTerms } from '@vanround/domain';
+import type { ReactNode } from 'react';
 
 import { Plate } from '@/components/Plate';
-import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { PricedLine } from '@/data/drafts/types';
 import { spacing } from '@/theme/metrics';
@@ -9,39 +9,24 @@ import { spacing } from '@/theme/metrics';
 import { CountRow } from '../count/CountRow';
 import type { LineChanges } from '../useLineChanges';
 import { ItemRow } from './ItemRow';
-import { LineStepper } from './LineStepper';
+import { RowQuantity } from './RowQuantity';
 
 interface Props {
-  productId: string;
-  name: string;
-  caption: string;
+  product: Pick<LineTerms, 'productId' | 'name'>;
+  details: ReactNode;
   line: PricedLine | undefined;
   changes: LineChanges;
 }
 
 /** One tap adds the product. From then on the row holds its line's controls. */
-export const ProductRow = memo(function ProductRow({
-  productId,
-  name,
-  caption,
-  line,
-  changes,
-}: Props) {
+export function ProductRow({ product: { productId, name }, details, line, changes }: Props) {
   const add = () => changes.add(productId);
 
   if (line?.countState) return <CountRow line={line} changes={changes} />;
   return (
-    <ItemRow
-      name={name}
-      details={
-        <Text variant="caption" tone="third">
-          {caption}
-        </Text>
-      }
-      onPress={line ? () => changes.edit(line.id) : add}
-    >
+    <ItemRow name={name} details={details} onPress={line ? () => changes.edit(line.id) : add}>
       {line ? (
-        <LineStepper line={line} changes={changes} />
+        <RowQuantity line={line} changes={changes} />
       ) : (
         <Touchable aria-label={`Add ${name}`} hitSlop={spacing.sm} onPress={add}>
           <Plate icon="plus" size="avatar" />
@@ -49,4 +34,4 @@ export const ProductRow = memo(function ProductRow({
       )}
     </ItemRow>
   );
-});
+}

@@ -9,7 +9,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { DifferenceBadge } from '@/widgets/documents/DifferenceBadge';
 
 import { ItemRow } from '../components/ItemRow';
-import { LineStepper } from '../components/LineStepper';
+import { RowQuantity } from '../components/RowQuantity';
 import type { LineChanges } from '../useLineChanges';
 
 interface Props {
@@ -36,7 +36,7 @@ export const CountRow = memo(function CountRow({ line, changes }: Props) {
       onPress={() => changes.edit(line.id)}
     >
       {isCounted ? (
-        <LineStepper line={line} changes={changes} />
+        <RowQuantity line={line} changes={changes} />
       ) : (
         <FirstCount line={line} changes={changes} />
       )}

@@ -6,12 +6,14 @@ import { FullScreenSheet } from '@/components/FullScreenSheet';
 import { Row } from '@/components/Row';
 import { RowList } from '@/components/RowList';
 import { Text } from '@/components/Text';
+import { checkCount } from '@/data/drafts/registerChecks';
 import { readVanItems } from '@/data/stock/vanItems';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
 import { countOf } from '@/utils/countOf';
 import { DifferenceBadge } from '@/widgets/documents/DifferenceBadge';
 
+import { NotYetSheet } from '../sheets/NotYetSheet';
 import type { DraftSheetProps } from '../types';
 import { countProgress } from './countProgress';
 
@@ -30,6 +32,9 @@ export function ReviewSheet({ draft, onRegister, onClose }: Props) {
     onClose();
     onRegister();
   }
+
+  const refusal = checkCount(draft);
+  if (refusal) return <NotYetSheet reason={refusal.message} onClose={onClose} />;
 
   return (
     <FullScreenSheet

@@ -12,8 +12,3 @@ export function countProgress(all: PricedLine[]) {
     differing: counted.filter((line) => differenceOf(line) !== '0'),
   };
 }
-
-export function isReadyForReview(lines: PricedLine[]): boolean {
-  const states = new Set(lines.map((line) => line.countState));
-  return states.has('counted') && !states.has('countAgain');
-}

@@ -6,10 +6,11 @@ import { Cluster } from '@/components/Cluster';
 import type { Draft, PricedLine } from '@/data/drafts/types';
 import { useFormat } from '@/hooks/useFormat';
 import { CARD_PADDING, spacing } from '@/theme/metrics';
+import { InVan } from '@/widgets/documents/InVan';
 
-import { InVan } from '../components/InVan';
 import { ItemRow } from '../components/ItemRow';
 import { LineStepper } from '../components/LineStepper';
+import { isShort } from '../lineCaptions';
 import type { LineChanges } from '../useLineChanges';
 
 interface Props {
@@ -38,7 +39,7 @@ export function PackagingRow({ line, draft, changes }: Props) {
     <View>
       <ItemRow
         name={line.name}
-        details={<InVan line={line} type={draft.type} />}
+        details={<InVan qty={line.inVan} isShort={isShort(line, draft.type)} />}
         onPress={() => changes.edit(line.id)}
       >
         <LineStepper line={line} changes={changes} />

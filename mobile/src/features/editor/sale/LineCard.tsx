@@ -11,12 +11,12 @@ import { Touchable } from '@/components/Touchable';
 import type { PricedLine } from '@/data/drafts/types';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/metrics';
+import { InVan } from '@/widgets/documents/InVan';
 import { LineBadges } from '@/widgets/documents/LineBadges';
 
-import { InVan } from '../components/InVan';
-import { obstacleOn, pricePerUnit } from '../lineCaptions';
-import type { LineChanges } from '../useLineChanges';
 import { LineStepper } from '../components/LineStepper';
+import { isShort, obstacleOn, pricePerUnit } from '../lineCaptions';
+import type { LineChanges } from '../useLineChanges';
 
 interface Props {
   line: PricedLine;
@@ -41,8 +41,8 @@ export const LineCard = memo(function LineCard({ line, type, priceMode, changes 
             <Text variant="amount">{format.money(line.lineGross)}</Text>
           </View>
           <Text variant="caption" tone="third">
-            {pricePerUnit(line.unitNet, line, priceMode, format)} ·{' '}
-            <InVan line={line} type={type} />
+            {pricePerUnit(line, priceMode, format)} ·{' '}
+            <InVan qty={line.inVan} product={line} isShort={isShort(line, type)} />
           </Text>
         </View>
         <LineBadges line={line} />

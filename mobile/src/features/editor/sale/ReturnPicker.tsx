@@ -2,6 +2,7 @@ import { groupBy, quantityLeft, sum, toQuantity } from '@vanround/domain';
 
 import { EmptyState } from '@/components/EmptyState';
 import { RowList } from '@/components/RowList';
+import { Text } from '@/components/Text';
 import { readReturnable } from '@/data/documents/reads';
 import { useFormat } from '@/hooks/useFormat';
 import { useRead } from '@/hooks/useRead';
@@ -9,9 +10,9 @@ import { WhenRead } from '@/widgets/WhenRead';
 
 import { ProductRow } from '../components/ProductRow';
 import { lineOf } from '../lineOf';
-import type { LineChanges } from '../useLineChanges';
 import { PickerSheet } from '../sheets/PickerSheet';
 import type { DraftSheetProps } from '../types';
+import type { LineChanges } from '../useLineChanges';
 
 interface Props extends DraftSheetProps {
   saleId: string;
@@ -41,9 +42,12 @@ export function ReturnPicker({ draft, saleId, changes, onClose }: Props) {
         keyOf={({ product }) => product.productId}
         renderItem={({ product, left }) => (
           <ProductRow
-            productId={product.productId}
-            name={product.name}
-            caption={`Up to ${format.quantity(left, product)}`}
+            product={product}
+            details={
+              <Text variant="caption" tone="third">
+                Up to {format.quantity(left, product)}
+              </Text>
+            }
             line={lineOf(draft, product.productId)}
             changes={changes}
           />

@@ -1,18 +1,18 @@
 import { ReviewSheet } from '../count/ReviewSheet';
-import { RequirementSheet } from '../stock/RequirementSheet';
-import { WarehouseSheet } from '../stock/WarehouseSheet';
-import type { DraftLinesProps, DraftSheetProps, SheetName } from '../types';
 import { BuyerPicker } from '../sale/BuyerPicker';
-import { DraftMenu } from './DraftMenu';
-import { DeleteDraftSheet } from './DeleteDraftSheet';
-import { DraftScanner } from './DraftScanner';
-import { NoteSheet } from './NoteSheet';
 import { OneOffBuyerSheet } from '../sale/OneOffBuyerSheet';
 import { PaymentSheet } from '../sale/PaymentSheet';
 import { PriceChangeSheet } from '../sale/PriceChangeSheet';
 import { PriceModeSheet } from '../sale/PriceModeSheet';
-import { ProductPicker } from './ProductPicker';
 import { ReturnPicker } from '../sale/ReturnPicker';
+import { RequirementSheet } from '../stock/RequirementSheet';
+import { WarehouseSheet } from '../stock/WarehouseSheet';
+import type { DraftLinesProps, DraftSheetProps, SheetName } from '../types';
+import { DeleteDraftSheet } from './DeleteDraftSheet';
+import { DraftMenu } from './DraftMenu';
+import { DraftScanner } from './DraftScanner';
+import { NoteSheet } from './NoteSheet';
+import { ProductPicker } from './ProductPicker';
 
 interface Props extends DraftLinesProps, DraftSheetProps {
   name: SheetName;

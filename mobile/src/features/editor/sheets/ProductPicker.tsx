@@ -1,41 +1,24 @@
-import { hasPrices, roundToCent, unitPriceOf } from '@vanround/domain';
-
 import { EmptyState } from '@/components/EmptyState';
 import { RowList } from '@/components/RowList';
 import { SearchField } from '@/components/SearchField';
-import type { OfferedProduct } from '@/data/products/reads';
-import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
 import { WhenRead } from '@/widgets/WhenRead';
 
-import { ProductRow } from '../components/ProductRow';
-import { pricePerUnit, vanStock } from '../lineCaptions';
+import { OfferedRow } from '../components/OfferedRow';
 import { lineOf } from '../lineOf';
+import type { DraftSheetProps } from '../types';
 import type { LineChanges } from '../useLineChanges';
 import { useOfferedProducts } from '../useOfferedProducts';
 import { PickerSheet } from './PickerSheet';
-import type { DraftSheetProps } from '../types';
 
 interface Props extends DraftSheetProps {
   changes: LineChanges;
 }
 
 export function ProductPicker({ draft, changes, onClose }: Props) {
-  const format = useFormat();
   const { syncNow } = useSync();
   const { typed, setTyped, read, showMore } = useOfferedProducts(draft);
   const { usual = [], others = [] } = read.data ?? {};
-
-  function captionOf({ terms, inVan }: OfferedProduct) {
-    const stock = vanStock(inVan, terms, format);
-    if (!hasPrices(draft)) return stock;
-
-    const exact = unitPriceOf({ ...terms, discountPct: '0' });
-    // A gross price is rounded after its VAT is added, and a list price not at all.
-    const isRebatedNet = draft.priceMode === 'net' && !exact.eq(terms.unitNet);
-    const net = isRebatedNet ? roundToCent(exact) : exact;
-    return `${pricePerUnit(net, terms, draft.priceMode, format)} · ${stock}`;
-  }
 
   const nothingFound = read.data?.query ? (
     <EmptyState
@@ -73,11 +56,11 @@ export function ProductPicker({ draft, changes, onClose }: Props) {
         ]}
         keyOf={(product) => product.terms.productId}
         renderItem={(product) => (
-          <ProductRow
-            productId={product.terms.productId}
-            name={product.terms.name}
-            caption={captionOf(product)}
+          <OfferedRow
+            product={product}
             line={lineOf(draft, product.terms.productId)}
+            type={draft.type}
+            priceMode={draft.priceMode}
             changes={changes}
           />
         )}

@@ -1,12 +1,10 @@
-import { BottomSheet } from '@/components/BottomSheet';
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
 import type { RegisterRefusal } from '@/data/drafts/types';
+import { ShortageSheet } from '@/widgets/documents/ShortageSheet';
 
-import type { DraftSheetProps } from '../types';
 import { ApprovalSheet } from '../sale/ApprovalSheet';
 import { PriceChangeSheet } from '../sale/PriceChangeSheet';
-import { ShortageSheet } from '@/widgets/documents/ShortageSheet';
+import type { DraftSheetProps } from '../types';
+import { NotYetSheet } from './NotYetSheet';
 
 interface Props extends DraftSheetProps {
   refusal: RegisterRefusal;
@@ -38,14 +36,6 @@ export function RefusalSheet({ refusal, draft, onRegister, onClose }: Props) {
     case 'pricesChanged':
       return <PriceChangeSheet draft={draft} onClose={onClose} />;
     default:
-      return (
-        <BottomSheet
-          title="This can’t be registered yet"
-          onClose={onClose}
-          footer={<Button label="Back to the draft" onPress={onClose} />}
-        >
-          <Text tone="second">{refusal.message}</Text>
-        </BottomSheet>
-      );
+      return <NotYetSheet reason={refusal.message} onClose={onClose} />;
   }
 }

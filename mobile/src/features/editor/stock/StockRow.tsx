@@ -2,10 +2,11 @@ import type { DocumentType } from '@vanround/domain';
 import { memo } from 'react';
 
 import type { PricedLine } from '@/data/drafts/types';
+import { InVan } from '@/widgets/documents/InVan';
 
-import { InVan } from '../components/InVan';
 import { ItemRow } from '../components/ItemRow';
-import { LineStepper } from '../components/LineStepper';
+import { RowQuantity } from '../components/RowQuantity';
+import { isShort } from '../lineCaptions';
 import type { LineChanges } from '../useLineChanges';
 
 interface Props {
@@ -18,10 +19,10 @@ export const StockRow = memo(function StockRow({ line, type, changes }: Props) {
   return (
     <ItemRow
       name={line.name}
-      details={<InVan line={line} type={type} />}
+      details={<InVan qty={line.inVan} product={line} isShort={isShort(line, type)} />}
       onPress={() => changes.edit(line.id)}
     >
-      <LineStepper line={line} changes={changes} />
+      <RowQuantity line={line} changes={changes} />
     </ItemRow>
   );
 });

@@ -10,6 +10,7 @@ import { Text } from '@/components/Text';
 import type { SwapKind, SwapSide } from '@/data/packaging/readSwap';
 import { useFormat } from '@/hooks/useFormat';
 import { spacing } from '@/theme/metrics';
+import { InVan } from '@/widgets/documents/InVan';
 
 import { SIDES } from '../sides';
 
@@ -48,11 +49,7 @@ export function KindCard({ kind, onStep, onType }: Props) {
         <View style={styles.names}>
           <Text variant="bodyStrong">{kind.name}</Text>
           <Text variant="caption" tone="third">
-            {money(kind.deposit)} deposit ·{' '}
-            <Text variant={isShort ? 'labelStrong' : 'caption'} tone={isShort ? 'bad' : 'third'}>
-              {isShort && 'only '}
-              {number(kind.inVan)} in van
-            </Text>
+            {money(kind.deposit)} deposit · <InVan qty={kind.inVan} isShort={isShort} />
           </Text>
         </View>
         <Balance kind={kind} />
