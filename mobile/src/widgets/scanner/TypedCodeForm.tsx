@@ -1,8 +1,9 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { TextField } from '@/components/TextField';
-import { useAction } from '@/hooks/useAction';
+import { spacing } from '@/theme/metrics';
 
 interface Props {
   /** Tells whether the code added a product. */
@@ -14,28 +15,42 @@ export function TypedCodeForm({ onSubmit, onDone }: Props) {
   const [typed, setTyped] = useState('');
   // A label prints its digits in groups, and a rep may copy the gaps.
   const code = typed.replace(/\s/g, '');
-  const submit = useAction(async () => {
-    // A refused code stays, so that one wrong digit can be mended.
-    if (code && (await onSubmit(code))) setTyped('');
-  });
+
+  async function submit() {
+    if (!code) return;
+    setTyped('');
+    const wasAdded = await onSubmit(code);
+    // A refused code comes back to have its wrong digit mended, unless the next one is begun.
+    if (!wasAdded) setTyped((next) => next || typed);
+  }
 
   return (
     <>
-      <TextField
-        label="Type a barcode"
-        placeholder="The digits under the bars"
-        keyboardType="number-pad"
-        autoCorrect={false}
-        submitBehavior="submit"
-        value={typed}
-        onChangeText={setTyped}
-        onSubmitEditing={submit.run}
-      />
-      {code ? (
-        <Button label="Add by code" onPress={submit.run} />
-      ) : (
-        <Button label="Done" onPress={onDone} />
-      )}
+      <View style={styles.entry}>
+        <TextField
+          grow
+          label="Type a barcode"
+          placeholder="Digits under the bars"
+          keyboardType="number-pad"
+          autoCorrect={false}
+          submitBehavior="submit"
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={submit}
+        />
+        <Button
+          label="Add"
+          icon="plus"
+          variant={code ? 'primary' : 'secondary'}
+          disabled={!code}
+          onPress={submit}
+        />
+      </View>
+      <Button label="Done" variant={code ? 'secondary' : 'primary'} onPress={onDone} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+});

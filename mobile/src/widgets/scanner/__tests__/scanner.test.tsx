@@ -1,3 +1,4 @@
+import { fireEvent } from '@testing-library/react-native';
 import { aCustomer, aProduct, startDay } from '@vanround/dev/testing';
 import {
   bringToFront,
@@ -85,16 +86,27 @@ describe('a typed code', () => {
     await openScanner();
 
     await typeInto('Type a barcode', '5 901234 123457');
-    await tap('Add by code');
+    await tap('Add');
 
     await see('Added 1 · 1 in all');
+  });
+
+  test('is kept while the one before it is still being added', async () => {
+    await openScanner();
+    await typeInto('Type a barcode', COFFEE);
+
+    fireEvent.press(screen.getByLabelText('Add'));
+    fireEvent.changeText(screen.getByLabelText('Type a barcode'), '590');
+
+    await see('1 item added');
+    expect(screen.getByDisplayValue('590')).toBeOnTheScreen();
   });
 
   test('stays in the field when a digit is wrong', async () => {
     await openScanner();
 
     await typeInto('Type a barcode', '5901234123458');
-    await tap('Add by code');
+    await tap('Add');
 
     await see('Invalid barcode');
     expect(screen.getByDisplayValue('5901234123458')).toBeOnTheScreen();
