@@ -17,7 +17,7 @@ import { outbox } from '@/data/outbox/tables';
 import { isOneOf } from '@/db/bulk';
 import type { Db } from '@/db/database';
 
-import { isItsFailedItem } from './conditions';
+import { isItsFailedItem, isUnsettledRejection } from './conditions';
 import { documents } from './tables';
 
 const RECENT_PURCHASES = 5;
@@ -37,6 +37,11 @@ export async function readDocument(db: Db, id: string): Promise<StoredDocument |
     .leftJoin(outbox, isItsFailedItem)
     .where(eq(documents.id, id));
   return document ?? null;
+}
+
+/** Whether it was rejected, and still waits to be replaced or undone. */
+export async function isUnsettled(db: Db, id: string): Promise<boolean> {
+  return (await db.$count(documents, and(eq(documents.id, id), isUnsettledRejection))) > 0;
 }
 
 /** The rejected document that this one replaces, then the one that that replaced, and so on. */

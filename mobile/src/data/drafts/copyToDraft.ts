@@ -7,11 +7,9 @@ import {
   toQuantity,
   type RegisteredDocument,
 } from '@vanround/domain';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 
-import { isUnsettledRejection } from '@/data/documents/conditions';
-import { readDocument, readLatestVersion, soldLineFor } from '@/data/documents/reads';
-import { documents } from '@/data/documents/tables';
+import { isUnsettled, readDocument, readLatestVersion, soldLineFor } from '@/data/documents/reads';
 import type { Store } from '@/data/store';
 import type { Db } from '@/db/database';
 
@@ -125,10 +123,7 @@ export function copyToDraft(store: Store, documentId: string): Promise<string> {
     const original = await readDocument(tx, documentId);
     if (!original) throw new Error('This document is no longer on the phone');
 
-    const unsettled = await tx.$count(
-      documents,
-      and(eq(documents.id, documentId), isUnsettledRejection),
-    );
-    return unsettled > 0 ? draftReplacement(tx, store, original) : draftRepeat(tx, store, original);
+    const replacesIt = await isUnsettled(tx, documentId);
+    return replacesIt ? draftReplacement(tx, store, original) : draftRepeat(tx, store, original);
   });
 }

@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { BandAction } from '@/components/BandAction';
 import { FloatingButton } from '@/components/FloatingButton';
 import { Screen } from '@/components/Screen';
-import { NewDocumentSheet } from '@/widgets/documents/NewDocumentSheet';
 
+import { AllTypesSheet } from './components/AllTypesSheet';
 import { DocumentList } from './components/DocumentList';
 import { TypeFilterSheet } from './components/TypeFilterSheet';
 import { useDocumentSearch } from './useDocumentSearch';
@@ -40,7 +40,7 @@ export function DocumentsScreen() {
           onClose={closeSheet}
         />
       )}
-      {sheet === 'new' && <NewDocumentSheet title="New document" onClose={closeSheet} />}
+      {sheet === 'new' && <AllTypesSheet onClose={closeSheet} />}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { readLinkedDocuments } from '@/data/documents/lists';
-import { readDocument, readReturnable } from '@/data/documents/reads';
+import { isUnsettled, readDocument, readReturnable } from '@/data/documents/reads';
 import type { Db } from '@/db/database';
 import { useRead } from '@/hooks/useRead';
 
@@ -9,6 +9,7 @@ async function readWithRelations(db: Db, id: string) {
 
   return {
     document,
+    isUnsettled: await isUnsettled(db, id),
     linked: await readLinkedDocuments(db, id),
     returnable: await readReturnable(db, id),
   };

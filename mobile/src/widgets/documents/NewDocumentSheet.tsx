@@ -8,13 +8,13 @@ import { useStartDocument } from './useStartDocument';
 
 interface Props {
   title: string;
-  /** Which types to offer. All of them, if it is left out. */
-  offers?: (rules: DocumentRules) => boolean;
+  /** Picks the few types to offer. */
+  offers: (rules: DocumentRules) => boolean;
   customerId?: string;
   onClose: () => void;
 }
 
-export function NewDocumentSheet({ title, offers = () => true, customerId, onClose }: Props) {
+export function NewDocumentSheet({ title, offers, customerId, onClose }: Props) {
   const start = useStartDocument(startDraft);
   const types = DOCUMENT_TYPE_NAMES.filter((type) => offers(DOCUMENT_TYPES[type]));
 

@@ -19,10 +19,10 @@ export const documentIcons: Record<DocumentType, IconName> = {
 
 export const documentPurposes: Record<DocumentType, string> = {
   order: 'For delivery on another day',
-  invoice: 'Sell from the van to a business',
-  receipt: 'Sell from the van at gross prices',
-  delivery: 'Hand over goods with a note',
-  return: 'Take back goods without their sale',
+  invoice: 'Sell to a business',
+  receipt: 'Sell with VAT in the price',
+  delivery: 'Deliver goods and charge for them',
+  return: 'Take goods back at today’s prices',
   packagingOut: 'Leave crates or kegs with a customer',
   packagingIn: 'Take back empty crates or kegs',
   stockCount: 'Check what is really in the van',

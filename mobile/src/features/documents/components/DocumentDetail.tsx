@@ -25,7 +25,12 @@ import { Rejection, UndoneSheet } from './Rejection';
 import { ReturnSheet } from './ReturnSheet';
 import { VatSummary } from './VatSummary';
 
-export function DocumentDetail({ document, linked, returnable }: DocumentWithRelations) {
+export function DocumentDetail({
+  document,
+  isUnsettled,
+  linked,
+  returnable,
+}: DocumentWithRelations) {
   const copy = useStartDocument(copyToDraft);
   const takeBack = useStartDocument(startReturn);
   const load = useStartDocument(startGoodsReceipt);
@@ -33,11 +38,12 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
   const closeSheet = () => setSheet(null);
   const { lines, stock } = DOCUMENT_TYPES[document.type];
   const asksForGoods = lines === 'moved' && stock === 'none' && isStanding(document);
+  const goodsReceipt = asksForGoods ? linked.find(isStanding) : undefined;
+  const copyIt = () => copy.run(document.id);
+
   function openPreview() {
     router.navigate({ pathname: '/print/document/[id]', params: { id: document.id } });
   }
-
-  const loading = asksForGoods ? linked.find(isStanding) : undefined;
 
   function returnGoods() {
     if (returnable.length > 1) setSheet('return');
@@ -53,7 +59,9 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
     <>
       <ScrollScreen
         scrolledTitle={document.number}
-        actions={<BandAction icon="printer" label="Print preview" onPress={openPreview} />}
+        actions={
+          isUnsettled && <BandAction icon="printer" label="Print preview" onPress={openPreview} />
+        }
         band={<DocumentBand document={document} />}
         edgeCard={<KeyFigures document={document} />}
         footer={
@@ -61,7 +69,7 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
             {returnable.length > 0 && (
               <Button label="Return goods" variant="secondary" grow={1} onPress={returnGoods} />
             )}
-            {asksForGoods && !loading && (
+            {asksForGoods && !goodsReceipt && (
               <Button
                 label="Receive goods"
                 variant="secondary"
@@ -69,12 +77,20 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
                 onPress={() => load.run(document.id)}
               />
             )}
-            <Button label="Copy to new draft" grow={1} onPress={() => copy.run(document.id)} />
+            {isUnsettled ? (
+              <Button label="Copy to new draft" icon="copy" onPress={copyIt} grow={1} />
+            ) : (
+              <Button label="Print preview" icon="printer" grow={1} onPress={openPreview} />
+            )}
           </ButtonRow>
         }
       >
         {document.state === 'rejected' && (
-          <Rejection document={document} linked={linked} onUndone={() => setSheet('undone')} />
+          <Rejection
+            document={document}
+            isUnsettled={isUnsettled}
+            onUndone={() => setSheet('undone')}
+          />
         )}
         {document.sendError ? <NotSentBanner id={document.id} reason={document.sendError} /> : null}
         {awaitsFiscalisation(document) && (
@@ -85,12 +101,12 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
             onPress={openPreview}
           />
         )}
-        {loading && (
+        {goodsReceipt && (
           <Banner
             tone="good"
             icon="circle-check"
-            message={`Received in ${loading.number}`}
-            onPress={() => openDocument(loading)}
+            message={`Received in ${goodsReceipt.number}`}
+            onPress={() => openDocument(goodsReceipt)}
           />
         )}
         <PackagingOffer sale={document} />
@@ -98,6 +114,9 @@ export function DocumentDetail({ document, linked, returnable }: DocumentWithRel
         {hasPrices(document) && <VatSummary document={document} />}
         <LinkedDocuments document={document} linked={linked} />
         <DocumentFacts document={document} />
+        {!isUnsettled && (
+          <Button label="Copy to new draft" icon="copy" onPress={copyIt} variant="secondary" />
+        )}
       </ScrollScreen>
       {sheet === 'return' && (
         <ReturnSheet

@@ -1,4 +1,4 @@
-import { distinct, type Approval, type RegisteredDocument } from '@vanround/domain';
+import { distinct, hasPrices, type Approval, type RegisteredDocument } from '@vanround/domain';
 
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
@@ -22,7 +22,12 @@ export function DocumentFacts({ document }: { document: RegisteredDocument }) {
       <SectionHeading icon="info" tone="neutral" title="Details" />
       <RowGroup>
         <ValueRow label="Issued" value={format.fullDate(issueDate)} />
-        {deliveryDate ? <ValueRow label="Delivery" value={format.longDay(deliveryDate)} /> : null}
+        {deliveryDate ? (
+          <ValueRow
+            label={hasPrices(document) ? 'Delivery' : 'Needed on'}
+            value={format.longDay(deliveryDate)}
+          />
+        ) : null}
         {buyer?.address ? <ValueRow label="Address" value={buyer.address} /> : null}
         {buyer?.taxId ? <ValueRow label="Tax ID" value={buyer.taxId} /> : null}
         {approved.map((label) => (

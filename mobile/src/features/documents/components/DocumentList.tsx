@@ -1,7 +1,6 @@
-import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES } from '@vanround/domain';
+import { DOCUMENT_TYPES } from '@vanround/domain';
 
 import { EmptyState } from '@/components/EmptyState';
-import { FilterChips } from '@/components/FilterChips';
 import { RowList } from '@/components/RowList';
 import { SearchField } from '@/components/SearchField';
 import type { ListSection } from '@/components/SectionedList';
@@ -14,11 +13,9 @@ import { useDaySections } from '@/widgets/useDaySections';
 import { WhenRead } from '@/widgets/WhenRead';
 
 import type { DocumentSearch } from '../useDocumentSearch';
+import { StateChips } from './StateChips';
 
 type Listed = DraftSummary | DocumentSummary;
-
-// A document is queued the moment it is registered, so none rests in that state.
-const STATES = ['draft', 'queued', 'sent', 'rejected'] as const;
 
 function renderRow(item: Listed) {
   if (!('number' in item)) return <DraftRow draft={item} buyerName={item.buyerName} />;
@@ -42,19 +39,6 @@ export function DocumentList({ search }: { search: DocumentSearch }) {
     ...days,
   ];
 
-  const stateOptions = [
-    {
-      value: null,
-      label: 'All',
-      count: counts && Object.values(counts).reduce((sum, count) => sum + count),
-    },
-    ...STATES.map((state) => ({
-      value: state,
-      label: DOCUMENT_STATE_LABELS[state],
-      count: counts?.[state],
-    })),
-  ];
-
   return (
     <RowList
       header={
@@ -65,11 +49,13 @@ export function DocumentList({ search }: { search: DocumentSearch }) {
             value={search.query}
             onChangeText={(query) => search.filter({ query })}
           />
-          <FilterChips
-            options={stateOptions}
-            value={search.state}
-            onChange={(state) => search.filter({ state })}
-          />
+          {counts && (
+            <StateChips
+              counts={counts}
+              value={search.state}
+              onChange={(state) => search.filter({ state })}
+            />
+          )}
         </>
       }
       sections={sections}

@@ -9,7 +9,10 @@ import { openDocument } from '@/widgets/documents/openDocument';
 
 import type { DocumentWithRelations } from '../useDocument';
 
-export function LinkedDocuments({ document, linked }: Omit<DocumentWithRelations, 'returnable'>) {
+export function LinkedDocuments({
+  document,
+  linked,
+}: Pick<DocumentWithRelations, 'document' | 'linked'>) {
   const { correctsDocumentId: saleId, correctsNumber, replacesDocumentId: rejectedId } = document;
   if (!saleId && !rejectedId && linked.length === 0) return null;
 

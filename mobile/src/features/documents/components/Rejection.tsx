@@ -7,7 +7,6 @@ import { Card } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Text } from '@/components/Text';
 import { confirmUndone } from '@/data/documents/confirmUndone';
-import type { DocumentSummary } from '@/data/documents/lists';
 import type { StoredDocument } from '@/data/documents/reads';
 import { useAction } from '@/hooks/useAction';
 import { useStore } from '@/hooks/useStore';
@@ -39,13 +38,12 @@ function wordingFor({ type }: StoredDocument) {
 
 interface RejectionProps {
   document: StoredDocument;
-  linked: DocumentSummary[];
+  isUnsettled: boolean;
   onUndone: () => void;
 }
 
-export function Rejection({ document, linked, onUndone }: RejectionProps) {
+export function Rejection({ document, isUnsettled, onUndone }: RejectionProps) {
   const { advice, action, done } = wordingFor(document);
-  const isReplaced = linked.some((other) => other.type === document.type);
 
   return (
     <>
@@ -56,7 +54,7 @@ export function Rejection({ document, linked, onUndone }: RejectionProps) {
         message={document.rejectReason ?? 'The office gave no reason.'}
       />
       {document.undone && <Banner tone="neutral" icon="check" message={done} />}
-      {!document.undone && !isReplaced && (
+      {isUnsettled && (
         <Card variant="outlined">
           <Text variant="caption" tone="second">
             {whatNoLongerCounts([document])} {advice}
