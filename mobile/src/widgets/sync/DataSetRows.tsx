@@ -9,19 +9,29 @@ import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 import type { SetProgress } from '@/sync/status';
-import { spacing } from '@/theme/metrics';
 
 const marks = {
   waiting: { icon: 'clock', tone: 'neutral' },
   pulling: { icon: 'refresh-cw', tone: 'action' },
   done: { icon: 'check', tone: 'good' },
   failed: { icon: 'x', tone: 'bad' },
-  offline: { icon: 'wifi-off', tone: 'neutral' },
 } as const;
 
 /** How each data set stands, with Retry on those that failed. */
 export function DataSetRows() {
-  const { sets } = useSyncStatus();
+  const { online, sets } = useSyncStatus();
+
+  if (!online) {
+    return (
+      <RowGroup>
+        <Row
+          leading={<Plate icon="wifi-off" tone="neutral" />}
+          title="Waiting for signal"
+          subtitle="Keep working. Syncing starts by itself when the signal is back."
+        />
+      </RowGroup>
+    );
+  }
 
   return (
     <RowGroup>
@@ -38,14 +48,13 @@ export function DataSetRows() {
 
 function FailedRow({ set }: { set: SetProgress }) {
   const sync = useSync();
-  const { online } = useSyncStatus();
 
   return (
     <Row
-      leading={<Plate {...(online ? marks.failed : marks.offline)} size="dot" />}
+      leading={<Plate {...marks.failed} size="dot" />}
       title={set.label}
-      subtitle={online ? set.error : 'Waiting for signal'}
-      subtitleTone={online ? 'bad' : 'third'}
+      subtitle={set.error}
+      subtitleTone="bad"
       action={{ label: 'Retry', onPress: () => sync.retrySet(set.name) }}
     />
   );
@@ -85,5 +94,5 @@ function ProgressRow({ set: { label, state, received, total } }: { set: SetProgr
 }
 
 const styles = StyleSheet.create({
-  progress: { minWidth: 2 * spacing.xxxl, gap: 2 },
+  progress: { minWidth: 80, gap: 2 },
 });

@@ -40,6 +40,17 @@ describe('a data set', () => {
   });
 });
 
+test('having no signal is not shown as a failure', async () => {
+  const { phone } = await open('/sync');
+  phone.network.goOffline();
+
+  await tap('Sync now');
+  await phone.sync.whenIdle();
+
+  await see('Waiting for signal');
+  expect(screen.queryByText('Retry')).toBeNull();
+});
+
 test('a failed check of the sent documents is shown', async () => {
   const { phone, office } = await open('/sync');
   await office.updateSettings({ name: 'Renamed Ltd' });

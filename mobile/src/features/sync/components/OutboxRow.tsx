@@ -15,14 +15,10 @@ export function OutboxRow({ entry, onPress }: { entry: OutboxEntry; onPress: () 
   const { online, retryAt } = useSyncStatus();
   const retry = useAction(() => sync.retryItem(entry.id));
   const { icon } = entities[entry.entity];
+  const isSetBack = entry.failed || (online && entry.lastError !== null);
+  const nextTry = !entry.failed && retryAt && `Next try at ${format.time(retryAt)}`;
 
-  function describeSetback(): (string | null)[] {
-    if (entry.failed) return [entry.lastError];
-    if (!online) return ['Waiting for signal'];
-    return [entry.lastError, retryAt && `Next try at ${format.time(retryAt)}`];
-  }
-
-  if (!entry.lastError) {
+  if (!isSetBack) {
     return (
       <Row
         leading={<Plate icon={icon} tone="neutral" />}
@@ -38,7 +34,7 @@ export function OutboxRow({ entry, onPress }: { entry: OutboxEntry; onPress: () 
     <Row
       leading={<Plate icon={icon} tone={entry.failed ? 'bad' : 'waiting'} />}
       title={entry.title}
-      subtitle={[entry.subtitle, ...describeSetback()].filter(Boolean).join('\n')}
+      subtitle={[entry.subtitle, entry.lastError, nextTry].filter(Boolean).join('\n')}
       subtitleTone={entry.failed ? 'bad' : 'third'}
       action={{ label: 'Retry', onPress: retry.run }}
       onPress={onPress}

@@ -81,7 +81,7 @@ function FromTheOffice() {
       <SectionHeading
         icon="cloud-download"
         title="From the office"
-        detail={`${done.length} of ${sets.length}`}
+        detail={online ? `${done.length} of ${sets.length}` : undefined}
       />
       <DataSetRows />
       {online && sentItems.state === 'failed' && (
