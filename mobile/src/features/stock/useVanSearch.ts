@@ -1,31 +1,57 @@
 import { useState } from 'react';
 
-import { countVanItems, readVanItems, type VanSearch } from '@/data/stock/vanItems';
+import { countVanItems, readVanItems, type VanItem, type VanSearch } from '@/data/stock/vanItems';
+import type { Db } from '@/db/database';
 import { usePaging } from '@/hooks/usePaging';
 import { useRead } from '@/hooks/useRead';
 
-export type Shelf = 'goods' | 'packaging' | 'runOut';
+export type Shelf = 'runOut' | 'goods' | 'packaging';
 
-const SHELVES: Record<Shelf, VanSearch> = {
+type Shelves = Partial<Record<Shelf, VanItem[]>>;
+
+const SEARCHES: Record<Shelf, VanSearch> = {
+  runOut: { runOut: true },
   goods: { kind: 'goods' },
   packaging: { kind: 'packaging' },
-  runOut: { runOut: true },
 };
+
+/** Any more would push what the van does hold off the screen. */
+const RUN_OUT_SHOWN = 3;
+
+async function readShelves(
+  db: Db,
+  query: string,
+  chosen: Shelf | null,
+  limit: number,
+): Promise<Shelves> {
+  const read = (shelf: Shelf, most = limit) =>
+    readVanItems(db, { ...SEARCHES[shelf], query, limit: most });
+  if (chosen) return { [chosen]: await read(chosen) };
+
+  const goods = await read('goods');
+  const isLastPage = goods.length < limit;
+  return {
+    runOut: await read('runOut', RUN_OUT_SHOWN),
+    goods,
+    packaging: isLastPage ? await read('packaging') : [],
+  };
+}
 
 export type VanSearchState = ReturnType<typeof useVanSearch>;
 
+/** With no shelf chosen, it lists all three. */
 export function useVanSearch() {
   const [query, setQuery] = useState('');
-  const [shelf, setShelf] = useState<Shelf>('goods');
+  const [shelf, setShelf] = useState<Shelf | null>(null);
   const { limit, readPast } = usePaging(query, shelf);
-  const search = { query: query.trim(), shelf, limit };
-  const read = useRead(['vanItems', search], async (db) => ({
+  const search = { query: query.trim(), shelf };
+  const read = useRead(['vanItems', search, limit], async (db) => ({
     ...search,
-    items: await readVanItems(db, { ...search, ...SHELVES[shelf] }),
+    shelves: await readShelves(db, search.query, shelf, limit),
     counts: await countVanItems(db, search.query),
   }));
 
-  const showMore = () => readPast(read.data?.items.length);
+  const showMore = () => readPast(read.data?.shelves[shelf ?? 'goods']?.length);
 
   return { query, setQuery, shelf, setShelf, showMore, read };
 }

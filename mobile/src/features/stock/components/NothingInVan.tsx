@@ -10,13 +10,18 @@ interface Props {
 export function NothingInVan({ search, onRefresh }: Props) {
   const { query, shelf } = search.read.data ?? {};
 
+  function showEverything() {
+    search.setQuery('');
+    search.setShelf(null);
+  }
+
   if (query) {
     return (
       <EmptyState
         icon="search-x"
-        title="No match here"
-        message="Check the spelling, or look in the other two lists."
-        action={{ label: 'Show everything', onPress: () => search.setQuery('') }}
+        title="Nothing matches"
+        message="Check the spelling, or try part of the name or SKU."
+        action={{ label: 'Show everything', onPress: showEverything }}
       />
     );
   }

@@ -1,6 +1,7 @@
 import { DOCUMENT_TYPES } from '@vanround/domain';
 
 import { RowGroup } from '@/components/RowGroup';
+import { SectionHeading } from '@/components/SectionHeading';
 import { listDrafts } from '@/data/drafts/listDrafts';
 import { useRead } from '@/hooks/useRead';
 import { DraftRow } from '@/widgets/documents/DraftRow';
@@ -14,10 +15,13 @@ export function StockDrafts() {
   if (drafts.length === 0) return null;
 
   return (
-    <RowGroup>
-      {drafts.map((draft) => (
-        <DraftRow key={draft.id} draft={draft} />
-      ))}
-    </RowGroup>
+    <>
+      <SectionHeading icon="notebook-pen" tone="waiting" title="Drafts" detail={drafts.length} />
+      <RowGroup>
+        {drafts.map((draft) => (
+          <DraftRow key={draft.id} draft={draft} />
+        ))}
+      </RowGroup>
+    </>
   );
 }

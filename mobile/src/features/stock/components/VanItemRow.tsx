@@ -1,13 +1,17 @@
 import { decimal } from '@vanround/domain';
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import type { IconName } from '@/components/icons';
 import { Plate } from '@/components/Plate';
 import { Row } from '@/components/Row';
 import { Text } from '@/components/Text';
 import type { VanItem } from '@/data/stock/vanItems';
 import { useFormat } from '@/hooks/useFormat';
+import type { Tone } from '@/theme/colors';
 
+import { shelfLooks } from '../shelfLooks';
 import { describePrice } from '../stockCaptions';
 
 interface Props {
@@ -15,33 +19,41 @@ interface Props {
   onPress: (item: VanItem) => void;
 }
 
+function plateOf({ qty, isPackaging, weighted }: VanItem): { icon: IconName; tone: Tone } {
+  if (decimal(qty).lt(0)) return { icon: 'triangle-alert', tone: 'waiting' };
+  if (decimal(qty).eq(0)) return shelfLooks.runOut;
+  if (isPackaging) return shelfLooks.packaging;
+  return weighted ? { ...shelfLooks.goods, icon: 'weight' } : shelfLooks.goods;
+}
+
 export const VanItemRow = memo(function VanItemRow({ item, onPress }: Props) {
   const format = useFormat();
+  const { icon, tone } = plateOf(item);
   const qty = decimal(item.qty);
 
   return (
     <Row
-      leading={
-        <Plate
-          icon={item.isPackaging ? 'boxes' : 'package'}
-          tone={qty.gt(0) ? 'action' : 'neutral'}
-        />
-      }
+      leading={<Plate icon={icon} tone={tone} size="card" />}
       title={item.name}
       subtitle={describePrice(item, format)}
       trailing={
         <>
-          <Text variant="amount">{format.quantity(item.qty, item)}</Text>
-          {qty.lt(0) ? (
-            <Badge label="Count it" tone="bad" />
-          ) : (
-            <Text variant="caption" tone="third">
-              {format.money(item.value)}
+          <View style={styles.quantity}>
+            <Text variant="figure" tone={qty.gt(0) ? 'main' : tone}>
+              {format.number(item.qty)}
             </Text>
-          )}
+            <Text variant="overline" tone="third">
+              {item.unit}
+            </Text>
+          </View>
+          {qty.lt(0) && <Badge label="Count it" tone={tone} />}
         </>
       }
       onPress={() => onPress(item)}
     />
   );
+});
+
+const styles = StyleSheet.create({
+  quantity: { alignItems: 'flex-end' },
 });

@@ -54,7 +54,7 @@ export function VanItemSheet({ item, onClose }: { item: VanItem; onClose: () => 
     >
       <Card variant="outlined">
         <Cluster>
-          <Figure label="In the van" value={format.quantity(item.qty, item)} />
+          <Figure label={`In van (${item.unit})`} value={format.number(item.qty)} />
           <Figure
             label={item.isPackaging ? 'Deposit value' : 'Net value'}
             value={format.money(item.value)}

@@ -1,19 +1,17 @@
 import { FilterChips } from '@/components/FilterChips';
 import { RowList } from '@/components/RowList';
 import { SearchField } from '@/components/SearchField';
+import type { ListSection } from '@/components/SectionedList';
 import type { VanItem } from '@/data/stock/vanItems';
 import { WhenRead } from '@/widgets/WhenRead';
 
+import { shelfLooks } from '../shelfLooks';
 import type { Shelf, VanSearchState } from '../useVanSearch';
 import { NothingInVan } from './NothingInVan';
 import { StockDrafts } from './StockDrafts';
 import { VanItemRow } from './VanItemRow';
 
-const SHELF_CHIPS: { value: Shelf; label: string }[] = [
-  { value: 'goods', label: 'Goods' },
-  { value: 'packaging', label: 'Packaging' },
-  { value: 'runOut', label: 'Run out' },
-];
+const SHELVES: Shelf[] = ['runOut', 'goods', 'packaging'];
 
 interface Props {
   search: VanSearchState;
@@ -22,8 +20,24 @@ interface Props {
 }
 
 export function VanList({ search, onPress, onRefresh }: Props) {
-  const counts = search.read.data?.counts;
-  const chips = SHELF_CHIPS.map((chip) => ({ ...chip, count: counts?.[chip.value] }));
+  const { shelves = {}, counts } = search.read.data ?? {};
+  const chips = SHELVES.filter((shelf) => counts?.[shelf] || shelf === search.shelf).map(
+    (shelf) => ({
+      value: shelf,
+      label: shelfLooks[shelf].title,
+      count: counts?.[shelf],
+    }),
+  );
+
+  function sectionOf(shelf: Shelf): ListSection<VanItem> {
+    const data = shelves[shelf] ?? [];
+    const total = counts?.[shelf] ?? 0;
+    const isCutShort = shelf === 'runOut' && search.shelf === null && data.length < total;
+    const ending = isCutShort
+      ? { detail: `See all ${total}`, onPress: () => search.setShelf(shelf) }
+      : { detail: total };
+    return { key: shelf, heading: { ...shelfLooks[shelf], ...ending }, data };
+  }
 
   return (
     <RowList
@@ -35,11 +49,17 @@ export function VanList({ search, onPress, onRefresh }: Props) {
             value={search.query}
             onChangeText={search.setQuery}
           />
-          <FilterChips options={chips} value={search.shelf} onChange={search.setShelf} />
+          {chips.length > 0 && (
+            <FilterChips
+              options={[{ value: null, label: 'All' }, ...chips]}
+              value={search.shelf}
+              onChange={search.setShelf}
+            />
+          )}
           {search.query === '' && <StockDrafts />}
         </>
       }
-      sections={[{ key: 'van', data: search.read.data?.items ?? [] }]}
+      sections={SHELVES.map(sectionOf)}
       keyOf={(item) => item.productId}
       renderItem={(item) => <VanItemRow item={item} onPress={onPress} />}
       empty={
