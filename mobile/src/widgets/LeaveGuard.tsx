@@ -8,10 +8,11 @@ interface Props {
   when: boolean;
   title: string;
   message: string;
+  onDiscard?: () => void;
 }
 
 /** Asks before Back, Android's button or a swipe loses what was typed. Render it after the screen. */
-export function LeaveGuard({ when, title, message }: Props) {
+export function LeaveGuard({ when, title, message, onDiscard }: Props) {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction | null>(null);
 
@@ -27,6 +28,7 @@ export function LeaveGuard({ when, title, message }: Props) {
       destructive
       onConfirm={() => {
         setHeldBack(null);
+        onDiscard?.();
         navigation.dispatch(heldBack);
       }}
       onClose={() => setHeldBack(null)}

@@ -7,7 +7,7 @@ import type { Read } from '@/hooks/useRead';
 interface Props {
   read: Read<unknown>;
   subject: string;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** The loading and error states of a read. Its children are what to show if the read found nothing. */

@@ -19,14 +19,16 @@ export type StepEdit =
   | { kind: 'reword'; key: number; label: string }
   | { kind: 'remove'; key: number };
 
-export const NO_STEPS: TypedSteps = { list: [], error: null };
-
 const stepListSchema = checklistOf(z.unknown());
 
 function typedStep(key: number, label: string): TypedStep {
   // A blank step is no mistake: it is left out of the task.
   const error = label.trim() ? problemWith(stepSchema.shape.label, label.trim()) : null;
   return { key, label, error };
+}
+
+export function stepsFrom(labels: readonly string[]): TypedSteps {
+  return { list: labels.map((label, index) => typedStep(index + 1, label)), error: null };
 }
 
 export function editSteps({ list }: TypedSteps, edit: StepEdit): TypedSteps {

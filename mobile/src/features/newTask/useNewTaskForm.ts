@@ -1,30 +1,35 @@
 import { dateField, taskSchema } from '@vanround/domain';
-import { useReducer, useState } from 'react';
+import { useEffect, useMemo, useReducer, useState } from 'react';
 
 import { readCustomer } from '@/data/customers/reads';
 import { createTask } from '@/data/tasks/createTask';
+import { useAction } from '@/hooks/useAction';
+import { useNotices } from '@/hooks/useNotices';
 import { useRead } from '@/hooks/useRead';
 import { useStore } from '@/hooks/useStore';
 import { useToday } from '@/hooks/useToday';
+import { messageOf } from '@/utils/messageOf';
 import { problemWith } from '@/utils/problemWith';
 
-import { editSteps, NO_STEPS } from './typedSteps';
+import { editSteps, stepsFrom } from './typedSteps';
+import type { UnsavedTask } from './useUnsavedTask';
 
-/** What the screen that the rep came from already knows. */
-export interface Suggested {
-  customerId?: string;
-  dueDate?: string;
+export interface NewTaskFormProps {
+  start: UnsavedTask;
+  /** Gets the form after each change, and `null` once there is nothing to lose. */
+  keep: (task: UnsavedTask | null) => Promise<void>;
 }
 
-export function useNewTaskForm(suggested: Suggested) {
+export function useNewTaskForm({ start, keep }: NewTaskFormProps) {
   const store = useStore();
   const today = useToday();
-  const suggestedDate = dateField.catch(today).parse(suggested.dueDate);
+  const { show } = useNotices();
+  const startDate = dateField.catch(today).parse(start.dueDate);
 
-  const [title, setTitle] = useState('');
-  const [customerId, setCustomerId] = useState(suggested.customerId);
-  const [dueDate, setDueDate] = useState(suggestedDate > today ? suggestedDate : today);
-  const [steps, editStep] = useReducer(editSteps, NO_STEPS);
+  const [title, setTitle] = useState(start.title ?? '');
+  const [customerId, setCustomerId] = useState(start.customerId);
+  const [dueDate, setDueDate] = useState(startDate > today ? startDate : today);
+  const [steps, editStep] = useReducer(editSteps, start.steps ?? [], stepsFrom);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [createdId, setCreatedId] = useState<string | null>(null);
 
@@ -32,7 +37,15 @@ export function useNewTaskForm(suggested: Suggested) {
     customerId ? readCustomer(db, customerId) : null,
   ).data;
   const titleProblem = problemWith(taskSchema.shape.title, title.trim());
-  const labels = steps.list.map((step) => step.label);
+  const labels = useMemo(() => steps.list.map((step) => step.label), [steps]);
+  const hasText = [title, ...labels].some((text) => text.trim());
+  const isUnsaved = hasText && createdId === null;
+  const discard = useAction(() => keep(null));
+
+  useEffect(() => {
+    const task = isUnsaved ? { title, customerId, dueDate, steps: labels } : null;
+    keep(task).catch((error: unknown) => show(messageOf(error), 'error'));
+  }, [keep, show, isUnsaved, title, customerId, dueDate, labels]);
 
   /** Returns the part of the form that stopped it, if any. */
   async function save(): Promise<'title' | 'steps' | null> {
@@ -56,8 +69,9 @@ export function useNewTaskForm(suggested: Suggested) {
     setDueDate,
     steps,
     editStep,
-    hasText: [title, ...labels].some((text) => text.trim()),
+    hasText,
     save,
+    discard: discard.run,
     createdId,
   };
 }

@@ -131,3 +131,36 @@ describe('going back', () => {
     await see('Open balance');
   });
 });
+
+describe('after the app is killed', () => {
+  async function startTyping() {
+    const { phone } = await open('/tasks');
+    await tap('New task');
+    await typeInto('Title', 'Fit a shelf');
+    return phone;
+  }
+
+  test('a half-typed task is back in the form', async () => {
+    const phone = await startTyping();
+    await tap('Add step');
+    await typeInto('Step 1', 'Bring brack');
+
+    await openApp(phone, '/tasks/new');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('Fit a shelf');
+    expect(screen.getByLabelText('Step 1')).toHaveDisplayValue('Bring brack');
+  });
+
+  test.each([
+    ['added', ['Add task'], 'Mark done'],
+    ['discarded', ['Back', 'Discard'], 'No tasks today'],
+  ])('a task that was %s is not', async (_ending, buttons, nextScreen) => {
+    const phone = await startTyping();
+    for (const button of buttons) await tap(button);
+    await see(nextScreen);
+
+    await openApp(phone, '/tasks/new');
+
+    expect(await screen.findByLabelText('Title')).toHaveDisplayValue('');
+  });
+});

@@ -1,7 +1,7 @@
-import { editSteps, NO_STEPS } from '../typedSteps';
+import { editSteps, stepsFrom } from '../typedSteps';
 
 function afterAdding(count) {
-  let steps = NO_STEPS;
+  let steps = stepsFrom([]);
   for (let added = 0; added < count; added += 1) steps = editSteps(steps, { kind: 'add' });
   return steps;
 }

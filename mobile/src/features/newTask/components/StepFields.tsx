@@ -57,7 +57,7 @@ const StepField = memo(function StepField({ step, number, isLast, onEdit }: Step
       value={step.label}
       error={step.error}
       onChangeText={(label) => onEdit({ kind: 'reword', key: step.key, label })}
-      autoFocus
+      autoFocus={step.label === ''}
       submitBehavior={returnAddsStep ? 'submit' : 'blurAndSubmit'}
       onSubmitEditing={returnAddsStep ? () => onEdit({ kind: 'add' }) : undefined}
       trailing={
