@@ -15,7 +15,7 @@ export function signInFailure(error: unknown, online: boolean): SignInFailure {
     return { ok: false, problem: 'offline', message: 'Connection required for first sign-in' };
   }
   if (error instanceof NoAnswerError) {
-    const message = 'The server didn’t answer. Check your connection and try again.';
+    const message = 'The server didn’t answer. Check your connection.';
     return { ok: false, problem: 'unavailable', message };
   }
   return { ok: false, problem: 'unavailable', message: messageOf(error) };

@@ -28,7 +28,7 @@ export function BandPill({ label, icon, tone, onPress }: Props) {
   const pill = (
     <View style={[styles.pill, fill]}>
       {icon && <Icon name={icon} tone={textTone} size={14} />}
-      <Text variant="labelStrong" tone={textTone} style={styles.label}>
+      <Text variant="labelStrong" tone={textTone} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -4,6 +4,7 @@ import { ScrollScreen } from '@/components/ScrollScreen';
 import { SessionProvider } from '@/hooks/SessionProvider';
 import { useAuth } from '@/hooks/useAuth';
 import { spacing } from '@/theme/metrics';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { FirstSync } from './components/FirstSync';
 import { Masthead } from './components/Masthead';
@@ -11,10 +12,11 @@ import { SignInForm } from './components/SignInForm';
 
 export function SignInScreen() {
   const { state } = useAuth();
+  const isShort = useIsShortScreen();
 
   return (
     <ScrollScreen leading={null} band={<Masthead />}>
-      <View style={styles.content}>
+      <View style={isShort ? styles.tight : styles.roomy}>
         {state.status === 'signedOut' && (
           <SignInForm notice={state.notice} lastLogin={state.lastLogin} />
         )}
@@ -29,5 +31,6 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl, padding: spacing.sm },
+  tight: { gap: spacing.lg },
+  roomy: { gap: spacing.xl, padding: spacing.sm },
 });

@@ -10,6 +10,7 @@ import type { TaskSummary } from '@/data/tasks/lists';
 import { useFormat } from '@/hooks/useFormat';
 import { useSync } from '@/hooks/useSync';
 import { useToday } from '@/hooks/useToday';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 import { countOf } from '@/utils/countOf';
 import { openTask } from '@/widgets/tasks/openTask';
 import { TallyCard } from '@/widgets/tasks/TallyCard';
@@ -26,6 +27,7 @@ export function PlanView({ plan, stops }: Props) {
   const today = useToday();
   const format = useFormat();
   const { syncNow } = useSync();
+  const isShort = useIsShortScreen();
   const days = [...new Set(stops.map((stop) => stop.dueDate))];
   const openStops = stops.filter((stop) => stop.state === 'open');
   const nextStop = openStops.find((stop) => !isOverdue(stop, today)) ?? openStops[0];
@@ -45,16 +47,18 @@ export function PlanView({ plan, stops }: Props) {
     };
   }
 
+  const heading = (
+    <BandHeading
+      overline={`Plan · ${countOf(stops.length, 'stop')}`}
+      title={plan.name}
+      titleLines={2}
+      subtitle={dates}
+    />
+  );
+
   return (
     <Screen
-      band={
-        <BandHeading
-          overline={`Plan · ${countOf(stops.length, 'stop')}`}
-          title={plan.name}
-          titleLines={2}
-          subtitle={dates}
-        />
-      }
+      {...(isShort ? { title: plan.name, subtitle: dates } : { band: heading })}
       footer={nextStop && <Button label="Open next stop" onPress={() => openTask(nextStop.id)} />}
     >
       <RowList
