@@ -2,7 +2,6 @@ import type { Clock } from './types';
 
 export const clock: Clock = {
   now: () => new Date(),
-  elapsed: () => performance.now(),
   after(milliseconds, callback) {
     const timer = setTimeout(callback, milliseconds);
     return () => clearTimeout(timer);

@@ -53,8 +53,6 @@ export interface Network {
 
 export interface Clock {
   now(): Date;
-  /** Milliseconds from some earlier moment. Setting the phone's time does not move them. */
-  elapsed(): number;
   /** Returns a function that cancels the call. */
   after(milliseconds: number, callback: () => void): () => void;
 }
