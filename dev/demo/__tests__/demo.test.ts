@@ -9,12 +9,13 @@ import { startBackend } from '../../run/startBackend';
 import { PRODUCTS } from '../catalogue';
 import { HARBOUR_REPS } from '../companies';
 import { CUSTOMER_ON_HOLD } from '../customers';
-import { signInEarlierPhone, uuidFor } from '../past/earlierPhone';
 import { demoErpKey, NEW_COMPANY_REP, NORTH_REP } from '../logins';
+import { signInEarlierPhone, uuidFor } from '../past/earlierPhone';
+import { calendar } from '../past/moments';
 
 const SUNDAY = '2027-01-10';
 const TUESDAY = '2027-01-12';
-const SUNDAY_DAWN = new Date(`${SUNDAY}T05:00:00Z`);
+const FIRST_START = new Date(`${SUNDAY}T00:01:00Z`);
 
 let apiUrl: string;
 let databaseUrl: string;
@@ -24,7 +25,7 @@ beforeAll(async () => {
   const backend = await startBackend({ databaseUrl: database.url });
   apiUrl = backend.url;
   databaseUrl = database.url;
-  await runDemo(SUNDAY_DAWN);
+  await runDemo(FIRST_START);
   return () => backend.stop().then(database.drop);
 });
 
@@ -52,7 +53,7 @@ test('every barcode in the catalogue can be scanned', () => {
   expect(new Set(barcodes.map((code) => readBarcode(code).kind))).toEqual(new Set(['plain']));
 });
 
-describe('first started at dawn on a Sunday', () => {
+describe('first started just after midnight on a Sunday', () => {
   test('today has a round under way', async () => {
     const today = (await pullTasks()).filter((task) => task.dueDate === SUNDAY);
 
@@ -68,7 +69,14 @@ describe('first started at dawn on a Sunday', () => {
   test('nothing was finished in the future', async () => {
     const times = (await pullTasks()).flatMap((task) => task.finishedAt ?? []);
 
-    expect(Math.max(...times.map(Date.parse))).toBeLessThanOrEqual(SUNDAY_DAWN.getTime());
+    expect(Math.max(...times.map(Date.parse))).toBeLessThanOrEqual(FIRST_START.getTime());
+  });
+
+  test("today's steps were ticked today", async () => {
+    const today = (await pullTasks()).filter((task) => task.dueDate === SUNDAY);
+    const ticks = today.flatMap((task) => task.checklist).flatMap((step) => step.doneAt ?? []);
+
+    expect(new Set(ticks.map(calendar.dateOf))).toEqual(new Set([SUNDAY]));
   });
 
   test('the stand-in ERP has accepted the feed', async () => {

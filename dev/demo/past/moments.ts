@@ -15,3 +15,9 @@ export function momentOf(date: CalendarDate, time: string, now: Date): Date {
   const pace = Math.min(1, (now.getTime() - midnight) / sinceMidnight(MID_MORNING));
   return new Date(midnight + sinceMidnight(time) * pace);
 }
+
+/** Goes back no further than midnight. */
+export function earlierThatDay(instant: Date, minutes: number): Date {
+  const midnight = calendar.startOf(calendar.dateOf(instant)).getTime();
+  return new Date(Math.max(midnight, instant.getTime() - minutes * 60_000));
+}

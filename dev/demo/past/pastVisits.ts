@@ -8,12 +8,12 @@ import {
 } from '@vanround/domain';
 
 import { uuidFor } from './earlierPhone';
-import { calendar, momentOf } from './moments';
+import { calendar, earlierThatDay, momentOf } from './moments';
 import type { Schedule } from '../schedule';
 import { inTurn } from '../inTurn';
 import { MISSED_VISIT_REASONS, VISIT_NOTES } from '../visits';
 
-const MINUTE = 60_000;
+const MINUTES_PER_STEP = 3;
 /** By a stop's position. The first is for a job outside any plan. */
 const STOP_TIMES = [
   '07:50',
@@ -81,7 +81,7 @@ export function outcomeOf({ task, finishedAt }: PastVisit): TaskChange {
     checklist: (task.checklist ?? []).map((step, index, all) => ({
       id: step.label,
       done: true,
-      doneAt: new Date(finishedAt.getTime() - (all.length - index) * 3 * MINUTE).toISOString(),
+      doneAt: earlierThatDay(finishedAt, (all.length - index) * MINUTES_PER_STEP).toISOString(),
     })),
   };
 }
