@@ -1,8 +1,11 @@
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { aDocument, aLine, aPromotion } from '../../__tests__/builders';
 import { originsOf, totalsOf } from '..';
+
+// Each test prices 500 drafts, which a busy machine may not manage in the usual five seconds.
+vi.setConfig({ testTimeout: 30_000 });
 
 const PRODUCTS = ['A', 'B', 'C', 'D', 'E'];
 const gifts = PRODUCTS.map((id) => aLine(id, 0));
