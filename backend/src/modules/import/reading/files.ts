@@ -1,4 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
+import { resolve } from 'node:path';
 
 import { unzipSync } from 'fflate';
 
@@ -9,7 +10,7 @@ const MAX_UNPACKED_MEGABYTES = 500;
 
 export async function readBytes(path: string): Promise<Buffer> {
   const file = await stat(path).catch(() => null);
-  if (!file || file.isDirectory()) throw unreadable(`There is no file at ${path}.`);
+  if (!file || file.isDirectory()) throw unreadable(`There is no file at ${resolve(path)}.`);
   if (file.size > MAX_FILE_MEGABYTES * 1e6) {
     throw unreadable(
       `${path} is larger than ${MAX_FILE_MEGABYTES} MB. Split it into several files.`,
