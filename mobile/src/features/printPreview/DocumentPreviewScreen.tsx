@@ -2,7 +2,6 @@ import { awaitsFiscalisation, DOCUMENT_TYPES } from '@vanround/domain';
 import { router } from 'expo-router';
 
 import { BandAction } from '@/components/BandAction';
-import { Button } from '@/components/Button';
 import { readDocument } from '@/data/documents/reads';
 import { goesOnDocument } from '@/data/drafts/counting';
 import { readDraft } from '@/data/drafts/readDraft';
@@ -13,6 +12,7 @@ import { PackagingOffer } from '@/widgets/documents/PackagingOffer';
 import { PrintPreview } from '@/widgets/printing/PrintPreview';
 
 import { FiscalBanner } from './components/FiscalBanner';
+import { FiscalButton } from './components/FiscalButton';
 import { FiscalQuestion } from './components/FiscalQuestion';
 import { useFiscalising } from './useFiscalising';
 
@@ -45,14 +45,7 @@ export function DocumentPreviewScreen({ id }: { id: string }) {
         }
         mainAction={
           registered &&
-          awaitsFiscalisation(registered) && (
-            <Button
-              label="Fiscalise"
-              icon="stamp"
-              busy={fiscalising.busy}
-              onPress={fiscalising.start}
-            />
-          )
+          awaitsFiscalisation(registered) && <FiscalButton fiscalising={fiscalising} />
         }
       >
         {registered && (

@@ -27,7 +27,7 @@ export function useFiscalising(documentId: string) {
     if (answer === 'itPrinted') return markPrinted(store, documentId);
     if (answer === 'itDidNotPrint') await markNotPrinted(store, documentId);
 
-    // A copy that has been to the printer once was agreed to then.
+    // After either answer, the question about fiscalising a copy is not asked again.
     const evenIfCopy = answer !== undefined;
     setOutcome(await fiscaliseReceipt(store, printer, { documentId, pairing, evenIfCopy }));
   });

@@ -138,7 +138,7 @@ describe('a receipt', () => {
       const { printer } = await preview();
       printer.dropNextRequest('confirm');
       await tap('Fiscalise');
-      await see('It may have printed');
+      await see('Not confirmed yet');
       printer.forgetRequests();
       await tap('Retry');
 
@@ -155,6 +155,7 @@ describe('a receipt', () => {
     await tap('Fiscalise');
     await see('Retry');
     await openApp(phone, `/print/document/${sale.id}`);
+    await see('It may have printed');
 
     await tap('Check printer');
 

@@ -11,7 +11,7 @@ interface Props {
 
 export function FiscalBanner({
   isFiscalised,
-  fiscalising: { outcome, needsPairing, mayHavePrinted, start },
+  fiscalising: { outcome, needsPairing, mayHavePrinted },
 }: Props) {
   if (isFiscalised) return <Banner tone="good" icon="stamp" message="Fiscalised" />;
 
@@ -32,9 +32,10 @@ export function FiscalBanner({
       <Banner
         tone="bad"
         icon="triangle-alert"
-        title={mayHavePrinted ? 'It may have printed' : 'Not fiscalised'}
-        message={outcome.message}
-        action={{ label: 'Retry', onPress: start }}
+        title={mayHavePrinted ? 'Not confirmed yet' : 'Not fiscalised'}
+        message={
+          mayHavePrinted ? `${outcome.message} Retry never prints it twice.` : outcome.message
+        }
       />
     );
   }
@@ -45,8 +46,7 @@ export function FiscalBanner({
       tone="waiting"
       icon="printer"
       title="It may have printed"
-      message="Checking prints it only if it hasn’t."
-      action={{ label: 'Check printer', onPress: start }}
+      message="The fiscal printer never confirmed this receipt. Checking prints it only if it hasn’t printed yet."
     />
   );
 }
