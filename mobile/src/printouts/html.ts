@@ -14,5 +14,7 @@ function markupOf(content: Content): string {
 
 /** A template that escapes every value put into it, other than the result of another `html`. */
 export function html(parts: TemplateStringsArray, ...values: Content[]): Html {
-  return { markup: parts.map((part, index) => part + markupOf(values[index])).join('') };
+  let markup = '';
+  for (const [index, part] of parts.entries()) markup += part + markupOf(values[index]);
+  return { markup };
 }

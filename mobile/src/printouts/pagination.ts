@@ -10,8 +10,12 @@ const CHARACTER_WIDTH = 0.5;
 const LINE_HEIGHT = 1.4;
 const ROW_PADDING = 1.2;
 
+type Row = Content[];
+
 /** The length of each line of a cell: its own text, and each detail under it. */
 function lineLengths(cell: Content): number[] {
+  if (typeof cell === 'string') return [cell.length];
+
   const lines = html`${cell}`.markup.split('<small>');
   const asText = (line: string) => line.replace(/<[^>]*>/g, '').replace(/&#\d+;|\s+/g, ' ');
   return lines.map((line) => asText(line).trim().length);
@@ -47,12 +51,11 @@ function rowHeight(cells: number[][], perLine: number): number {
 }
 
 /** Splits a table's rows into runs that each fit on an A4 page, the first under a letterhead. */
-export function paginate<Row>(
-  rows: readonly Row[],
+export function paginate(
   headings: string[],
-  cellsOf: (row: Row) => Content[],
+  rows: Row[],
 ): { pages: Row[][]; columnPercentages: number[] } {
-  const measured = rows.map((row) => ({ row, cells: cellsOf(row).map(lineLengths) }));
+  const measured = rows.map((row) => ({ row, cells: row.map(lineLengths) }));
   const widths = columnWidths([headings.map(lineLengths), ...measured.map(({ cells }) => cells)]);
   const perLine = Math.max(...widths);
 

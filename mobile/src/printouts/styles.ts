@@ -24,6 +24,7 @@ th, td { text-align: left; vertical-align: baseline }
 th { white-space: nowrap }
 .number { text-align: right; white-space: nowrap }
 tr, .totals, .signatures, .passage { break-inside: avoid }
+.passage, .signatures { break-before: avoid }
 .totals div { display: flex; justify-content: space-between; align-items: baseline; gap: 1rem }
 .totals .grand { margin-top: .4rem; padding-top: .5rem; border-top: .15rem solid; font-size: 1.5rem }
 .signatures { display: flex; gap: 10%; padding-top: 4.5rem }

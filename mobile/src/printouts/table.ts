@@ -12,73 +12,75 @@ export interface Column<Row> {
 
 const COLUMNS_ACROSS_ROLL = 4;
 
-function headings<Row>(columns: Column<Row>[]): Html {
-  const cells = columns.map(
+function cellsOf<Row>(columns: Column<Row>[], row: Row): Content[] {
+  return columns.map((column) => column.cell(row));
+}
+
+function head<Row>(columns: Column<Row>[]): Html {
+  const headings = columns.map(
     ({ heading, isNumber }) => html`<th class="${isNumber && 'number'}">${heading}</th>`,
   );
-  return html`<tr>
-    ${cells}
-  </tr>`;
+  return html`<thead>
+    <tr>
+      ${headings}
+    </tr>
+  </thead>`;
 }
 
-function line<Row>(columns: Column<Row>[], row: Row): Html {
-  const cells = columns.map(
-    ({ cell, isNumber }) => html`<td class="${isNumber && 'number'}">${cell(row)}</td>`,
+function line<Row>(columns: Column<Row>[], cells: Content[]): Html {
+  const filled = columns.map(
+    ({ isNumber }, index) => html`<td class="${isNumber && 'number'}">${cells[index]}</td>`,
   );
   return html`<tr>
-    ${cells}
+    ${filled}
   </tr>`;
 }
 
-function plainTable<Row>(columns: Column<Row>[], rows: readonly Row[], widths?: Html[]): Html {
+function plainTable<Row>(columns: Column<Row>[], rows: Content[][], widths?: Html[]): Html {
+  const bodies = rows.map(
+    (cells) =>
+      html`<tbody>
+        ${line(columns, cells)}
+      </tbody>`,
+  );
   return html`<table>
-    ${widths}
-    <thead>
-      ${headings(columns)}
-    </thead>
-    ${rows.map(
-      (row) =>
-        html`<tbody>
-          ${line(columns, row)}
-        </tbody>`,
-    )}
+    ${widths} ${head(columns)} ${bodies}
   </table>`;
 }
 
 function twoLineTable<Row>(lead: Column<Row>, rest: Column<Row>[], rows: readonly Row[]): Html {
-  const entry = (row: Row) =>
-    html`<tbody>
-      <tr>
-        <td class="lead" colspan="${rest.length}">${lead.cell(row)}</td>
-      </tr>
-      ${line(rest, row)}
-    </tbody>`;
+  const bodies = rows.map(
+    (row) =>
+      html`<tbody>
+        <tr>
+          <td class="lead" colspan="${rest.length}">${lead.cell(row)}</td>
+        </tr>
+        ${line(rest, cellsOf(rest, row))}
+      </tbody>`,
+  );
   return html`<table>
-    <thead>
-      ${headings(rest)}
-    </thead>
-    ${rows.map(entry)}
+    ${head(rest)} ${bodies}
   </table>`;
 }
 
 /** Where the columns are too many for the roll, the first one gets a line to itself. */
 export function table<Row>(paper: Paper, columns: Column<Row>[], rows: readonly Row[]): Html {
-  if (paper === 'a4') return plainTable(columns, rows);
-
-  const kept = columns.filter((column) => !column.isA4Only);
+  const kept = columns.filter((column) => paper === 'a4' || !column.isA4Only);
   const [lead, ...rest] = kept;
-  if (lead && kept.length > COLUMNS_ACROSS_ROLL) return twoLineTable(lead, rest, rows);
-  return plainTable(kept, rows);
+  const isTooWide = paper === 'roll' && kept.length > COLUMNS_ACROSS_ROLL;
+  if (lead && isTooWide) return twoLineTable(lead, rest, rows);
+
+  const cells = rows.map((row) => cellsOf(kept, row));
+  return plainTable(kept, cells);
 }
 
 /** For the first table under the letterhead, where it may run over many A4 pages. */
 export function longTable<Row>(paper: Paper, columns: Column<Row>[], rows: readonly Row[]): Html {
-  if (paper !== 'a4') return table(paper, columns, rows);
+  if (paper === 'roll') return table(paper, columns, rows);
 
   const { pages, columnPercentages } = paginate(
-    rows,
     columns.map((column) => column.heading),
-    (row) => columns.map((column) => column.cell(row)),
+    rows.map((row) => cellsOf(columns, row)),
   );
   const widths = columnPercentages.map(
     (share) => html`<col style="width: ${share.toFixed(1)}%" />`,

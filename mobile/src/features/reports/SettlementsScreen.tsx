@@ -25,7 +25,7 @@ export function SettlementsScreen() {
   const [sheet, setSheet] = useState<'period' | 'customer' | null>(null);
 
   const read = useRead(['settlementList', period, customer], async (db) => ({
-    list: await readSettlementList(db, { ...period, customerId: customer?.id ?? null }),
+    ...(await readSettlementList(db, { ...period, customerId: customer?.id ?? null })),
     customerName: customer?.name ?? null,
   }));
 
@@ -54,9 +54,7 @@ export function SettlementsScreen() {
           </Cluster>
         }
         read={read}
-        printoutOf={(context, { list, customerName }) =>
-          settlementsPrintout(context, list, customerName)
-        }
+        printoutOf={settlementsPrintout}
       />
       {sheet === 'period' && (
         <PeriodSheet period={period} onChange={setPeriod} onClose={() => setSheet(null)} />

@@ -33,8 +33,7 @@ function columnsIn({ dayAndMonth, money, time }: Format): Column<SettlementLine>
 
 export function settlementsPrintout(
   context: PrintContext,
-  list: SettlementList,
-  customerName: string | null,
+  { customerName, ...list }: SettlementList & { customerName: string | null },
 ): Printout {
   const { format, paper } = context;
   const { from, to, lines } = list;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/Button';
@@ -41,8 +41,13 @@ export function PrintPreview<Data>({
   const { PageView } = useDevices();
   // A van that prints on a roll still sends its PDFs as A4.
   const [paper, setPaper] = useState(useSettings().paper);
+  const { data } = read;
+  const printout = useMemo(
+    () => (data ? printoutOf({ account, format, paper }, data) : null),
+    [printoutOf, account, format, paper, data],
+  );
 
-  if (!read.data) {
+  if (!printout) {
     return (
       <Screen {...screen}>
         <WhenRead read={read} subject="The page">
@@ -55,8 +60,6 @@ export function PrintPreview<Data>({
       </Screen>
     );
   }
-
-  const printout = printoutOf({ account, format, paper }, read.data);
 
   return (
     <Screen {...screen} footer={<Actions printout={printout} mainAction={mainAction} />}>

@@ -15,8 +15,8 @@ export function DayCash({ cash }: { cash: SettlementList }) {
       <SectionHeading icon="wallet" title="Cash" />
       <RowGroup>
         <ValueRow label="Opening cash" value={money(cash.openingCash)} />
-        <ValueRow label="In" value={`+${money(cash.cashIn)}`} />
-        <ValueRow label="Out" value={`−${money(cash.cashOut)}`} />
+        <ValueRow label="Taken in" value={money(cash.cashIn)} />
+        <ValueRow label="Paid out" value={money(cash.cashOut)} />
         <TotalRow label="Closing cash" amount={cash.closingCash} />
       </RowGroup>
     </>
