@@ -13,8 +13,6 @@ const TRIES_BEFORE_LOCK = 5;
 const FIRST_LOCK_MS = 60_000;
 const LONGEST_LOCK_MS = 24 * 60 * 60_000;
 
-const wrongTriesSchema = z.object({ count: z.int(), lastAt: z.number() });
-
 export type PinCheck =
   | { kind: 'accepted' }
   | { kind: 'wrong'; triesLeft: number }
@@ -24,9 +22,9 @@ export type PinCheck =
 export type AdminPin = ReturnType<typeof createAdminPin>;
 
 /** The lock doubles with each wrong try after the fifth. */
-function lockEnd({ count, lastAt }: z.infer<typeof wrongTriesSchema>): Date {
-  const length = count < TRIES_BEFORE_LOCK ? 0 : FIRST_LOCK_MS * 2 ** (count - TRIES_BEFORE_LOCK);
-  return new Date(lastAt + Math.min(length, LONGEST_LOCK_MS));
+function lockLength(wrongTries: number): number {
+  if (wrongTries < TRIES_BEFORE_LOCK) return 0;
+  return Math.min(FIRST_LOCK_MS * 2 ** (wrongTries - TRIES_BEFORE_LOCK), LONGEST_LOCK_MS);
 }
 
 async function hashOf(pin: string, { salt, iterations }: Omit<PinHash, 'hash'>): Promise<string> {
@@ -38,7 +36,9 @@ export function createAdminPin({ secureStore, clock, newId }: EngineDevices, com
   const company = nameFrom(companyCode);
   const officeHash = storedValue(secureStore, `pin-hash-${company}`, pinHashSchema);
   const ownHash = storedValue(secureStore, `own-pin-hash-${company}`, pinHashSchema);
-  const wrongTries = storedValue(secureStore, `pin-tries-${company}`, wrongTriesSchema);
+  const wrongTries = storedValue(secureStore, `pin-tries-${company}`, z.int());
+  // Not the time of day, which a rep can set. So a lock starts over when the app does.
+  let lockedSince = performance.now();
 
   /** A new PIN from the office replaces this phone's own, and lifts the lock. */
   async function takeFromOffice(latest: PinHash | null): Promise<void> {
@@ -48,34 +48,29 @@ export function createAdminPin({ secureStore, clock, newId }: EngineDevices, com
     await officeHash.write(latest);
   }
 
-  async function readWrongTries(now: number) {
-    const tries = (await wrongTries.read()) ?? { count: 0, lastAt: now };
-    if (tries.lastAt <= now) return tries;
-
-    // The clock was put back, which must not stretch the lock by that much.
-    const fromNow = { ...tries, lastAt: now };
-    await wrongTries.write(fromNow);
-    return fromNow;
+  function lockedFor(milliseconds: number): PinCheck {
+    return { kind: 'locked', until: new Date(clock.now().getTime() + milliseconds) };
   }
 
   async function check(pin: string): Promise<PinCheck> {
     const expected = (await ownHash.read()) ?? (await officeHash.read());
     if (!expected) return { kind: 'notSet' };
 
-    const now = clock.now().getTime();
-    const earlier = await readWrongTries(now);
-    if (lockEnd(earlier).getTime() > now) return { kind: 'locked', until: lockEnd(earlier) };
+    const earlierTries = (await wrongTries.read()) ?? 0;
+    const lockLeft = lockLength(earlierTries) - (performance.now() - lockedSince);
+    if (lockLeft > 0) return lockedFor(lockLeft);
 
     // Counted as wrong until proved right, so that killing the app gives no free try.
-    const tries = { count: earlier.count + 1, lastAt: now };
+    const tries = earlierTries + 1;
+    lockedSince = performance.now();
     await wrongTries.write(tries);
     if ((await hashOf(pin, expected)) === expected.hash) {
       await wrongTries.write(null);
       return { kind: 'accepted' };
     }
 
-    const triesLeft = TRIES_BEFORE_LOCK - tries.count;
-    return triesLeft > 0 ? { kind: 'wrong', triesLeft } : { kind: 'locked', until: lockEnd(tries) };
+    const triesLeft = TRIES_BEFORE_LOCK - tries;
+    return triesLeft > 0 ? { kind: 'wrong', triesLeft } : lockedFor(lockLength(tries));
   }
 
   /** Changes the PIN on this phone. Check the current one first. */

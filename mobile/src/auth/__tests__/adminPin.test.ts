@@ -6,6 +6,14 @@ import { readInstallation } from '@/data/account/reads';
 const MINUTE = 60_000;
 const WRONG_PIN = '000000';
 
+let runningFor;
+beforeEach(() => {
+  runningFor = jest.spyOn(performance, 'now').mockReturnValue(0);
+});
+afterEach(() => runningFor.mockRestore());
+
+const wait = (milliseconds) => runningFor.mockReturnValue(performance.now() + milliseconds);
+
 async function startWithPin() {
   const day = await startDay({ settings: { adminPin: ADMIN_PIN } });
   const check = (pin) => day.phone.session.adminPin.check(pin);
@@ -61,12 +69,21 @@ describe('after five wrong tries', () => {
   });
 
   test('each further one doubles the lock', async () => {
-    const { phone, guess, minutesUntil } = await startWithPin();
+    const { guess, minutesUntil } = await startWithPin();
     expect(minutesUntil(await guess(5))).toBe(1);
 
-    phone.clock.advance(MINUTE);
+    wait(MINUTE);
 
     expect(minutesUntil(await guess(1))).toBe(2);
+  });
+
+  test('a clock that is put forward does not shorten the lock', async () => {
+    const { phone, check, guess } = await startWithPin();
+    await guess(5);
+
+    phone.clock.set('2028-01-07T09:00:00Z');
+
+    expect(await check(ADMIN_PIN)).toMatchObject({ kind: 'locked' });
   });
 
   test('a clock that is put back does not stretch the lock', async () => {
@@ -75,7 +92,7 @@ describe('after five wrong tries', () => {
 
     phone.clock.set('2026-01-07T09:00:00Z');
     await check(ADMIN_PIN);
-    phone.clock.advance(MINUTE);
+    wait(MINUTE);
 
     expect(await check(ADMIN_PIN)).toEqual({ kind: 'accepted' });
   });
