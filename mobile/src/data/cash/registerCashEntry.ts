@@ -122,8 +122,9 @@ export function registerCashEntry(
     if (amountProblem) return refuse('amount', amountProblem);
 
     const customer = input.customerId ? await readCustomer(tx, input.customerId) : null;
-    if (input.customerId && !customer)
+    if (input.customerId && !customer) {
       return refuse('customerId', 'This customer is no longer on your list');
+    }
 
     const now = store.clock.now();
     const entry = await entryFrom(tx, input, customer, now);

@@ -1,6 +1,6 @@
 export const entryWording = {
   in: {
-    noun: 'receipt',
+    noun: 'cash receipt',
     verb: 'Receive',
     done: 'Received',
     party: 'Received from',
@@ -9,7 +9,7 @@ export const entryWording = {
     oneOffExample: 'Name, and address if you need it',
   },
   out: {
-    noun: 'payout',
+    noun: 'cash payout',
     verb: 'Pay out',
     done: 'Paid out',
     party: 'Paid to',

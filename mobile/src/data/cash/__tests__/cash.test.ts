@@ -10,6 +10,7 @@ import {
 
 import { readCashOnHand } from '@/data/account/reads';
 import { readCustomer } from '@/data/customers/reads';
+import { startReturn } from '@/data/drafts/startReturn';
 
 import { countCashBook, readCashBook, readCashTotals } from '../cashBook';
 import { readCashEntry } from '../reads';
@@ -202,7 +203,27 @@ describe('the cash book', () => {
       { source: 'document', direction: 'in', amount: '12.30', name: shop.name },
       { source: 'cash', direction: 'in', amount: '25.00', name: 'Market stall' },
     ]);
+  });
+
+  test('counts its lines in each direction', async () => {
+    const db = await workTwoDays();
+
     expect(await countCashBook(db)).toEqual({ in: 2, out: 1 });
+  });
+
+  test('has a cash refund among the money that went out', async () => {
+    const { phone } = await startWithFloat();
+    const sale = await issue(phone, {
+      customerId: 'shop',
+      paymentMethod: 'cash',
+      lines: { coffee: '1' },
+    });
+
+    await issue(phone, await startReturn(phone.store, sale.id));
+
+    expect(await readCashBook(phone.db, { direction: 'out' })).toMatchObject([
+      { source: 'document', direction: 'out', amount: '12.30' },
+    ]);
   });
 
   test("adds up one day's in and out", async () => {

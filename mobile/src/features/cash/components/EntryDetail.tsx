@@ -1,4 +1,4 @@
-import { leftOnAccount } from '@vanround/domain';
+import { decimal, leftOnAccount } from '@vanround/domain';
 import { router } from 'expo-router';
 
 import { Banner } from '@/components/Banner';
@@ -24,7 +24,8 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
   const { user } = useAccount();
   const { money, fullDate } = useFormat();
   const { id, direction, amount, customerId, settlements, note, sendError } = entry;
-  const { done } = entryWording[direction];
+  const { done, party } = entryWording[direction];
+  const onAccount = leftOnAccount(entry);
 
   return (
     <ScrollScreen
@@ -41,12 +42,8 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
         <Card>
           <Cluster>
             <Figure label={done} value={money(amount)} note="In cash" />
-            {customerId ? (
-              <Figure
-                label="On account"
-                value={money(leftOnAccount(entry))}
-                note="Against no document"
-              />
+            {customerId && decimal(onAccount).gt(0) ? (
+              <Figure label="On account" value={money(onAccount)} note="Against no document" />
             ) : null}
           </Cluster>
         </Card>
@@ -82,6 +79,7 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
       )}
       <SectionHeading icon="info" tone="neutral" title="Details" />
       <RowGroup>
+        <ValueRow label={party} value={entry.customerName ?? entry.payerText ?? ''} />
         <ValueRow label="Date" value={fullDate(entry.issueDate)} />
         <ValueRow label={`${done} by`} value={user.name} />
         {note ? <Row title="Note" subtitle={note} subtitleTone="second" /> : null}
