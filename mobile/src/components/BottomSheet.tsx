@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { use, useEffect, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -6,6 +6,7 @@ import { AboveKeyboard } from '@/components/AboveKeyboard';
 import { FormScrollView } from '@/components/FormScrollView';
 import { Overlay } from '@/components/Overlay';
 import { Text } from '@/components/Text';
+import { DismissToastContext } from '@/components/Toast';
 import { makeStyles } from '@/theme/makeStyles';
 import { radius, spacing } from '@/theme/metrics';
 
@@ -22,6 +23,10 @@ interface Props {
 export function BottomSheet({ title, subtitle, onClose, footer, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const dismissToast = use(DismissToastContext);
+
+  // A toast that is still up would lie over the sheet's answers.
+  useEffect(dismissToast, [dismissToast]);
 
   return (
     <Overlay onClose={onClose}>

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AboveKeyboard } from '@/components/AboveKeyboard';
@@ -11,22 +11,25 @@ import { radius, shadow, spacing } from '@/theme/metrics';
 
 const toneIcons = { good: 'check', bad: 'triangle-alert' } as const;
 
+export const DismissToastContext = createContext(() => {});
+
 interface Props {
   /** Stay mounted with `null`: only a mounted layer learns where the keyboard is. */
   message: string | null;
   tone: keyof typeof toneIcons;
+  onDismiss: () => void;
   children: ReactNode;
 }
 
 /** Floats above the footer of the screen in front, and lets every touch through. */
-export function Toast({ message, tone, children }: Props) {
+export function Toast({ message, tone, onDismiss, children }: Props) {
   const styles = useStyles();
   const [clearance, setClearance] = useState(0);
   useAnnouncement(message);
 
   return (
     <ToastClearanceContext value={setClearance}>
-      {children}
+      <DismissToastContext value={onDismiss}>{children}</DismissToastContext>
       <View style={styles.layer}>
         <AboveKeyboard>
           {message !== null && (

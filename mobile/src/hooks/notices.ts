@@ -26,5 +26,5 @@ export function createNotices(clock: Clock) {
     current.set({ text, tone });
   }
 
-  return { current, show };
+  return { current, show, dismiss };
 }

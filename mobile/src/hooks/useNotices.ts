@@ -2,6 +2,6 @@ import { useApp } from './AppProvider';
 import { useObservable } from './useObservable';
 
 export function useNotices() {
-  const { current, show } = useApp().notices;
-  return { notice: useObservable(current), show };
+  const { current, show, dismiss } = useApp().notices;
+  return { notice: useObservable(current), show, dismiss };
 }

@@ -127,6 +127,15 @@ describe('a new PIN', () => {
     expect(await phone.session.adminPin.check('975310')).toEqual({ kind: 'accepted' });
   });
 
+  test('is confirmed by a toast that gives way to the next sheet', async () => {
+    await save('975310', '975310');
+    await see('Admin PIN changed');
+
+    await tap('Margin');
+
+    await seeNo('Admin PIN changed');
+  });
+
   test('must be typed the same twice', async () => {
     await save('975310', '975311');
 
