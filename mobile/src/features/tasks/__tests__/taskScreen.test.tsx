@@ -83,12 +83,14 @@ describe('notes', () => {
     await tap('Take an order');
     await phone.sync.whenIdle();
     await phone.db.run('pragma query_only = on');
+    const logged = jest.spyOn(console, 'error').mockImplementation();
 
     await typeInto('Notes', 'Door seal is loose');
     await see('Not saved');
     await pressBack();
 
     expect(await see('Leave without your latest notes?')).toBeVisible();
+    logged.mockRestore();
   });
 });
 
