@@ -65,3 +65,8 @@ export function parties(named: Party[]): Html {
 export function signatures(first: string, second: string): Html {
   return html`<div class="signatures"><small>${first}</small> <small>${second}</small></div>`;
 }
+
+/** Keeps its parts on one A4 page, so that nobody signs a sheet with nothing else on it. */
+export function together(parts: Content[]): Html {
+  return html`<div class="together">${parts}</div>`;
+}

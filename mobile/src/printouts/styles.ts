@@ -24,7 +24,6 @@ th, td { text-align: left; vertical-align: baseline }
 th { white-space: nowrap }
 .number { text-align: right; white-space: nowrap }
 tr, .totals, .signatures, .passage { break-inside: avoid }
-.passage, .signatures { break-before: avoid }
 .totals div { display: flex; justify-content: space-between; align-items: baseline; gap: 1rem }
 .totals .grand { margin-top: .4rem; padding-top: .5rem; border-top: .15rem solid; font-size: 1.5rem }
 .signatures { display: flex; gap: 10%; padding-top: 4.5rem }
@@ -57,7 +56,8 @@ th:first-child, td:first-child { padding-left: 0; overflow-wrap: anywhere }
 th { border-bottom: .12rem solid var(--ink) }
 .totals { width: 42%; margin-left: auto; font-size: 1.1rem; line-height: 1.7 }
 .sku { display: inline-block; margin-left: .3rem }
-.summary { display: flex; align-items: flex-start; break-inside: avoid }
+.together { break-inside: avoid }
+.summary { display: flex; align-items: flex-start }
 .summary section { width: 48% }
 @media screen { main { aspect-ratio: ${PAPERS.a4.width} / ${PAPERS.a4.height} } }
 `;

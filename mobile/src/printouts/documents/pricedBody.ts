@@ -10,7 +10,7 @@ import {
 
 import { html, type Content } from '../html';
 import type { PrintContext } from '../page';
-import { facts, parties, passage, section, signatures, totals } from '../parts';
+import { facts, parties, passage, section, signatures, together, totals } from '../parts';
 import { longTable, table, type Column } from '../table';
 import { PRODUCT_COLUMN, quantityColumn } from './columns';
 import { paymentTerms } from './paymentTerms';
@@ -84,9 +84,11 @@ export function pricedBody(context: PrintContext, document: PrintableDocument): 
       ['Issued by', context.account.user.name],
     ]),
     section(null, linesTable(context, document)),
-    html`<div class="summary">${section(null, vatTable(context, document.lines))} ${sums}</div>`,
-    paymentTerms(context, document),
-    passage('Note', document.note),
-    ending(document),
+    together([
+      html`<div class="summary">${section(null, vatTable(context, document.lines))} ${sums}</div>`,
+      paymentTerms(context, document),
+      passage('Note', document.note),
+      ending(document),
+    ]),
   ];
 }

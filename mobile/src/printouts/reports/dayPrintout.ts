@@ -17,7 +17,7 @@ import {
 
 import type { Content } from '../html';
 import { page, type PrintContext, type Printout } from '../page';
-import { facts, section, signatures, totals, withDetail } from '../parts';
+import { facts, section, signatures, together, totals, withDetail } from '../parts';
 import { table, type Column } from '../table';
 import { cashTotals, nothing, repAndVan } from './reportParts';
 
@@ -95,8 +95,10 @@ export function dayPrintout(
       section('Documents', documentTotals(context, documents)),
       rejected.length > 0 && section('Rejected, and not counted', listed(context, rejected)),
       section('Receipts not yet fiscalised', listed(context, notFiscalised)),
-      section('Cash', cashTotals(context.format, cash)),
-      signatures('Rep', 'Checked by'),
+      together([
+        section('Cash', cashTotals(context.format, cash)),
+        signatures('Rep', 'Checked by'),
+      ]),
     ],
   });
 }

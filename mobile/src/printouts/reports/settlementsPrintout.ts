@@ -1,7 +1,7 @@
 import type { Format, SettlementLine, SettlementList } from '@vanround/domain';
 
 import { page, type PrintContext, type Printout } from '../page';
-import { facts, section, signatures, withDetail } from '../parts';
+import { facts, section, signatures, together, withDetail } from '../parts';
 import { longTable, type Column } from '../table';
 import { cashTotals, nothing, repAndVan } from './reportParts';
 
@@ -54,8 +54,7 @@ export function settlementsPrintout(
           ? longTable(paper, columnsIn(format), lines)
           : nothing('No cash changed hands.'),
       ),
-      cashTotals(format, list),
-      signatures('Rep', 'Checked by'),
+      together([cashTotals(format, list), signatures('Rep', 'Checked by')]),
     ],
   });
 }
