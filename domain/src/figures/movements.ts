@@ -1,3 +1,4 @@
+import { intoPouch } from '../cash';
 import type { CashEntry, DocumentLine, OpenItem, RegisteredDocument } from '../contracts';
 import { DOCUMENT_TYPES, uncountedQuantity } from '../documents';
 import { groupBy } from '../lists';
@@ -94,13 +95,13 @@ export function cashMovementsOf(
   userId: string,
 ): Movement[] {
   const { customerId, settlements } = entry;
-  const intoPouch = entry.direction === 'in' ? decimal(entry.amount) : decimal(entry.amount).neg();
-  const ofCash = move('cash', userId, '', intoPouch);
+  const received = intoPouch(entry);
+  const ofCash = move('cash', userId, '', received);
   if (customerId === null) return [ofCash];
 
   return [
     ofCash,
-    move('balance', customerId, '', intoPouch.neg()),
+    move('balance', customerId, '', received.neg()),
     ...settlements.map(({ documentId, amount }) =>
       move('openItem', customerId, documentId, decimal(amount).neg()),
     ),

@@ -51,6 +51,8 @@ export function createFormat({
     }),
     /** 1,240 */
     number,
+    /** 1.250 */
+    weight,
     /** 12, or 1.250 kg for a weighted product */
     quantity: (qty: Decimal, { weighted, unit }: { weighted: boolean; unit: string }) =>
       weighted ? `${weight(qty)} ${unit}` : number(qty),
