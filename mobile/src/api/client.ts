@@ -48,7 +48,8 @@ export function createClient(options: ClientOptions): ApiClient {
     try {
       return await exchangeJson(options.devices, options.apiUrl + path, request, controller);
     } catch (cause) {
-      throw new NoAnswerError(controller.signal.aborted ? 'No answer' : 'No connection', { cause });
+      const reason = controller.signal.aborted ? 'No answer' : 'No connection to the office';
+      throw new NoAnswerError(reason, { cause });
     } finally {
       underWay.delete(controller);
     }

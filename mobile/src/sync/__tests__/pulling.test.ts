@@ -108,7 +108,7 @@ describe('a set that fails', () => {
     expect(await customerIds(phone)).toEqual(['old']);
     expect(progressOf(phone, 'customers')).toMatchObject({
       state: 'failed',
-      error: 'No connection',
+      error: 'No connection to the office',
     });
   });
 
