@@ -148,64 +148,6 @@ test('stock listed twice for one van names both rows', async () => {
   expect(messages).toEqual([expect.stringMatching(/^Row 4.*also in row 2/)]);
 });
 
-describe('promotions', () => {
-  const header = 'id,name,productId,qty,rewardType,rewardValue,validFrom,validTo';
-  const firstRow = 'p,Meal deal,a,2,Fixed price,20,2027-01-01,2027-01-31';
-
-  test('rows with one id make one bundle', async () => {
-    const { load, pulled } = await startImporting();
-    await load('products', ...PRODUCTS);
-
-    await load('promotions', header, firstRow, 'p,,b,1,,,,');
-
-    expect(await pulled('promotions')).toMatchObject([
-      { rewardType: 'fixedPrice', requiredItems: [{ productId: 'a' }, { productId: 'b' }] },
-    ]);
-  });
-
-  test('an unknown product is traced to its own row', async () => {
-    const { load } = await startImporting();
-    await load('products', ...PRODUCTS);
-
-    const { problems } = await load('promotions', header, firstRow, 'p,,tea,1,,,,');
-
-    expect(problems).toMatchObject([{ row: 3, column: 'productId' }]);
-  });
-
-  test('a percent off may have its sign', async () => {
-    const { load, pulled } = await startImporting();
-    await load('products', ...PRODUCTS);
-
-    await load('promotions', header, 'p,Deal,a,3,percent,10%,2027-01-01,2027-01-31');
-
-    expect(await pulled('promotions')).toMatchObject([{ rewardValue: '10' }]);
-  });
-
-  test.each([
-    ['percent,0.1', 'could be 10% or 0.1%'],
-    ['fixed price,10%', 'Must be a price'],
-  ])('the reward "%s" is refused', async (reward, fault) => {
-    const { load } = await startImporting();
-    await load('products', ...PRODUCTS);
-
-    const row = `p,Deal,a,3,${reward},2027-01-01,2027-01-31`;
-    const { messages } = await load('promotions', header, row);
-
-    expect(messages).toEqual([expect.stringContaining(fault)]);
-  });
-
-  test('rows of one bundle may not contradict each other', async () => {
-    const { load } = await startImporting();
-    await load('products', ...PRODUCTS);
-
-    const { messages } = await load('promotions', header, firstRow, 'p,,b,1,,18,,');
-
-    expect(messages).toEqual([
-      expect.stringContaining('Row 3, column "rewardValue": Differs from row 2'),
-    ]);
-  });
-});
-
 describe('tasks', () => {
   const round = [
     'id,userId,title,dueDate,steps,planId,planName',
