@@ -45,7 +45,7 @@ export function AdminPinSheet({
         return `Wrong PIN. ${countOf(result.triesLeft, 'attempt')} left.`;
       case 'locked': {
         const wholeMinute = new Date(Math.ceil(result.until.getTime() / MINUTE) * MINUTE);
-        return `Too many wrong PINs. Try again at ${format.time(wholeMinute)}.`;
+        return `Too many wrong PINs. Try again at ${format.time(wholeMinute)}, and keep the app open until then.`;
       }
       case 'notSet':
         return 'The office hasn’t set an admin PIN. Ask them to, then sync.';
@@ -72,13 +72,7 @@ export function AdminPinSheet({
       footer={
         <ButtonRow>
           <Button label="Cancel" variant="secondary" grow={1} onPress={close} />
-          <Button
-            label={confirmLabel}
-            icon="lock-keyhole"
-            grow={2}
-            busy={submit.busy}
-            onPress={submit.run}
-          />
+          <Button label={confirmLabel} grow={2} busy={submit.busy} onPress={submit.run} />
         </ButtonRow>
       }
     >

@@ -1,8 +1,8 @@
 import {
   decimal,
+  distinct,
   DOCUMENT_TYPE_NAMES,
   DOCUMENT_TYPES,
-  groupBy,
   idsOf,
   isStanding,
   originsOf,
@@ -103,11 +103,8 @@ export async function readReturnable(db: Db, saleId: string): Promise<LineOrigin
   return origins.filter((origin) => decimal(quantityLeft(origin)).gt(0));
 }
 
-/** What is on the customer's last few sales and orders, with each product's latest quantity. */
-export async function readBoughtLast(
-  db: Db,
-  customerId: string,
-): Promise<Pick<DocumentLine, 'productId' | 'qty'>[]> {
+/** The ids of the products on the customer's last few sales and orders, the latest first. */
+export async function readBoughtLast(db: Db, customerId: string): Promise<string[]> {
   const sellingTypes = DOCUMENT_TYPE_NAMES.filter((type) => DOCUMENT_TYPES[type].lines === 'sold');
   const purchases = await db
     .select({ lines: documents.lines })
@@ -117,6 +114,5 @@ export async function readBoughtLast(
     .limit(RECENT_PURCHASES);
 
   const paidLines = purchases.flatMap(({ lines }) => lines).filter((line) => !line.isFree);
-  const byProduct = groupBy(paidLines, (line) => line.productId);
-  return [...byProduct].map(([productId, [latest]]) => ({ productId, qty: latest.qty }));
+  return distinct(paidLines.map((line) => line.productId));
 }

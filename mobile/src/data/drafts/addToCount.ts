@@ -8,6 +8,12 @@ import { uncountedLine } from './counting';
 import { readQuotesFor } from './quotes';
 import { insertLines, readHeader, readStoredLines } from './stored';
 
+interface Listing {
+  added: number;
+  /** How many products didn't fit, and are left for a second count. */
+  leftOut: number;
+}
+
 /** Lists the products that aren't on the count yet, as far as there is room. */
 async function listForCounting(tx: Db, store: Store, draftId: string, productIds: string[]) {
   const header = await readHeader(tx, draftId);
@@ -18,21 +24,16 @@ async function listForCounting(tx: Db, store: Store, draftId: string, productIds
   const quotes = await readQuotesFor(tx, header, fitting, store.clock.now());
   const lines = fitting.flatMap((id) => quotes.get(id) ?? []).map(uncountedLine);
   await insertLines(tx, draftId, lines, store.newId);
-  return { leftOut: unlisted.length - fitting.length };
+  return { added: lines.length, leftOut: unlisted.length - fitting.length };
 }
 
-/** `leftOut` is how many products didn't fit, and are left for a second count. */
-export function addWholeVan(store: Store, draftId: string): Promise<{ leftOut: number }> {
+export function addWholeVan(store: Store, draftId: string): Promise<Listing> {
   return store.write(async (tx) => {
     const productIds = (await readVanItems(tx)).map((item) => item.productId);
     return listForCounting(tx, store, draftId, productIds);
   });
 }
 
-export function addUncounted(
-  store: Store,
-  draftId: string,
-  productId: string,
-): Promise<{ leftOut: number }> {
+export function addUncounted(store: Store, draftId: string, productId: string): Promise<Listing> {
   return store.write((tx) => listForCounting(tx, store, draftId, [productId]));
 }

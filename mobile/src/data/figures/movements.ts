@@ -32,7 +32,7 @@ function parseStockChanges(json: string): Pick<Movement, 'change' | 'isCount'>[]
 export async function readStockMovements(
   db: Db,
   warehouseId: string,
-  productIds?: readonly string[],
+  productIds: readonly string[],
 ) {
   const inOrder = sql`json_group_array(
     json_array(${movements.change}, ${movements.isCount}) order by ${movements.sequence} nulls last
@@ -45,10 +45,18 @@ export async function readStockMovements(
       and(
         eq(movements.figure, 'stock'),
         eq(movements.ownerId, warehouseId),
-        productIds && isOneOf(movements.itemId, productIds),
+        isOneOf(movements.itemId, productIds),
       ),
     )
     .groupBy(movements.itemId);
+}
+
+export async function readMovedProductIds(db: Db, warehouseId: string): Promise<string[]> {
+  const moved = await db
+    .selectDistinct({ id: movements.itemId })
+    .from(movements)
+    .where(and(eq(movements.figure, 'stock'), eq(movements.ownerId, warehouseId)));
+  return moved.map(({ id }) => id);
 }
 
 export async function carriesCount(db: Db, sourceId: string): Promise<boolean> {

@@ -7,7 +7,7 @@ import type { Db } from '@/db/database';
 import { containsWords } from '@/db/search';
 
 import { readAccount } from '../account/reads';
-import { readStockMovements } from '../figures/movements';
+import { readMovedProductIds } from '../figures/movements';
 import { isOfKind, type ProductKind } from '../products/reads';
 import { products } from '../products/tables';
 import { readVanStock } from './reads';
@@ -29,7 +29,7 @@ export interface VanItem {
 /** The van's quantities with this phone's movements applied, as a table to select from. */
 async function currentLevels(tx: Db) {
   const { warehouseId } = (await readAccount(tx)).user;
-  const movedIds = (await readStockMovements(tx, warehouseId)).map((moved) => moved.productId);
+  const movedIds = await readMovedProductIds(tx, warehouseId);
   const moved = JSON.stringify([...(await readVanStock(tx, movedIds))]);
 
   const levels = tx

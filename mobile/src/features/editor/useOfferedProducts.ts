@@ -10,7 +10,7 @@ import { usePaging } from '@/hooks/usePaging';
 import { useRead } from '@/hooks/useRead';
 
 async function readUsualProducts(db: Db, customerId: string): Promise<OfferedProduct[]> {
-  const ids = (await readBoughtLast(db, customerId)).map((bought) => bought.productId);
+  const ids = await readBoughtLast(db, customerId);
   const products = await readProducts(db, ids, customerId);
   return ids.flatMap((id) => products.get(id) ?? []);
 }

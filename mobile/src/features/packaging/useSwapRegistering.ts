@@ -36,7 +36,7 @@ export function useSwapRegistering(customerId: string) {
     }
 
     show(second ? 'Both packaging notes registered' : 'Packaging note registered');
-    // The rep may have left while the stock was being checked.
+    // The session may have ended while the stock was being checked.
     if (!navigation.isFocused()) return;
     if (second) router.dismissTo({ pathname: '/customers/[id]', params: { id: customerId } });
     else router.replace({ pathname: '/documents/[id]', params: { id: first } });

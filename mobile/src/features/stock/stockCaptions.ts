@@ -11,6 +11,11 @@ export function describePrice(
   return [`${format.money(unitNet)} / ${unit}`, sku].filter(Boolean).join(' · ');
 }
 
+/** The quantity without its unit, which stands beside it as a label. */
+export function bareQuantity({ qty, weighted }: VanItem, format: Format): string {
+  return weighted ? format.weight(qty) : format.number(qty);
+}
+
 export function describeChange(
   { change, isCount }: ProductMovement,
   item: VanItem,

@@ -1,28 +1,18 @@
-import { aProduct, inVan, issue, signedInPhone, startDay } from '@vanround/dev/testing';
+import { issue, signedInPhone } from '@vanround/dev/testing';
 
 import { startReturn } from '@/data/drafts/startReturn';
 import { readOutbox } from '@/data/outbox/reads';
 
+import { rejectAtOffice, startSelling } from '../../drafts/__tests__/shop';
 import { confirmUndone } from '../confirmUndone';
 import { readUnsettledRejections } from '../lists';
 
 const twoCoffees = { type: 'receipt', lines: { coffee: '2' } };
 
-function startSelling() {
-  return startDay({ products: [aProduct({ id: 'coffee' })], stock: inVan({ coffee: '10' }) });
-}
-
-async function rejectFirstItem({ phone, office }) {
-  await phone.sync.whenIdle();
-  const [item] = await office.readFeed();
-  await office.reject(item.id, 'On hold');
-  await phone.syncNow();
-}
-
 test('a new phone is not reminded of a sale that was undone', async () => {
   const day = await startSelling();
   const sale = await issue(day.phone, twoCoffees);
-  await rejectFirstItem(day);
+  await rejectAtOffice(day, sale);
 
   await confirmUndone(day.phone.store, sale.id);
   await day.phone.sync.whenIdle();
@@ -47,7 +37,7 @@ test('a sale cannot be undone while a return from it still counts', async () => 
   const day = await startSelling();
   const sale = await issue(day.phone, twoCoffees);
   const returned = await issue(day.phone, await startReturn(day.phone.store, sale.id));
-  await rejectFirstItem(day);
+  await rejectAtOffice(day, sale);
 
   const result = await confirmUndone(day.phone.store, sale.id);
 

@@ -1,12 +1,15 @@
 import { aPackaging, draftOf, inVan, issue, register } from '@vanround/dev/testing';
 import { differenceOf } from '@vanround/domain';
 
+import { readDocument } from '@/data/documents/reads';
 import { readVanStock } from '@/data/stock/reads';
 
 import { addProduct } from '../addProduct';
-import { addWholeVan } from '../addToCount';
+import { addUncounted, addWholeVan } from '../addToCount';
 import { changeLine, stepLine } from '../changeLine';
 import { copyToDraft } from '../copyToDraft';
+import { deleteDraftIfEmpty } from '../deleteDraft';
+import { listDrafts } from '../listDrafts';
 import { coffees, firstLineId, priced, startSelling } from './shop';
 
 const countOf = (lines) => ({ type: 'stockCount', lines });
@@ -85,12 +88,10 @@ test('the office is told the difference', async () => {
   expect(body.lines.map(differenceOf)).toEqual(['-2']);
 });
 
-describe('with nothing counted', () => {
-  test('it is not registered', async () => {
-    const { phone } = await startSelling();
+test('a count with nothing counted is not registered', async () => {
+  const { phone } = await startSelling();
 
-    expect(await register(phone, await countWholeVan(phone))).toMatchObject({ refusal: 'noLines' });
-  });
+  expect(await register(phone, await countWholeVan(phone))).toMatchObject({ refusal: 'noLines' });
 });
 
 describe('a product that was counted', () => {
@@ -145,4 +146,26 @@ test('a count waits for a sale that has failed to send', async () => {
   const result = await register(phone, await draftOf(phone, countOf({ coffee: '8' })));
 
   expect(result).toMatchObject({ refusal: 'failedItem' });
+});
+
+test('any refusal rejects a count, so that it never wipes out later sales', async () => {
+  const { phone } = await startSelling();
+  phone.network.answerWith('POST /documents', { status: 403, body: { code: 'no', reason: 'No' } });
+  const count = await issue(phone, { type: 'stockCount', lines: { coffee: '9' } });
+
+  await issue(phone, { type: 'receipt', lines: { coffee: '4' } });
+  await phone.syncNow();
+
+  expect(await readDocument(phone.db, count.id)).toMatchObject({ state: 'rejected' });
+  expect((await readVanStock(phone.db, ['coffee'])).get('coffee')).toBe('6');
+});
+
+test('a list of products still to count is kept when the rep leaves it', async () => {
+  const { phone } = await startSelling();
+  const draftId = await draftOf(phone, { type: 'stockCount' });
+  await addUncounted(phone.store, draftId, 'coffee');
+
+  await deleteDraftIfEmpty(phone.store, draftId);
+
+  expect(await listDrafts(phone.db)).toMatchObject([{ id: draftId }]);
 });

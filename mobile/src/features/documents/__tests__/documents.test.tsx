@@ -66,6 +66,13 @@ describe('the list', () => {
     await see('Receipt');
   });
 
+  test('has no chip for a state that no document is in', async () => {
+    await openList();
+
+    await see('Draft 1');
+    await seeNo(/^Rejected/);
+  });
+
   test('opens a draft in the editor', async () => {
     await openList();
 
@@ -146,7 +153,7 @@ test('a requirement starts a goods receipt with its lines', async () => {
   const requirement = await issue(phone, { type: 'requirement', lines: { coffee: '8' } });
   await openApp(phone, `/documents/${requirement.id}`);
 
-  await tap('Receive goods');
+  await tap('Load goods');
 
   await see('Goods receipt');
   await see('Ground coffee');

@@ -71,7 +71,7 @@ export function DocumentDetail({
             )}
             {asksForGoods && !goodsReceipt && (
               <Button
-                label="Receive goods"
+                label="Load goods"
                 variant="secondary"
                 grow={1}
                 onPress={() => load.run(document.id)}

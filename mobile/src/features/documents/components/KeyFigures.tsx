@@ -80,7 +80,7 @@ function PackagingFigures({ document: { type, lines, totalNet } }: Props) {
         value={format.number(pieces)}
         note={isIssued ? 'Left with them' : 'Taken back'}
       />
-      <Figure label="Deposit value" value={format.money(totalNet)} note="No money moves" />
+      <Figure label="Deposit value" value={format.money(totalNet)} note="Not charged" />
     </>
   );
 }

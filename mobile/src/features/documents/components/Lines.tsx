@@ -1,10 +1,10 @@
-import { hasPrices, type RegisteredDocument } from '@vanround/domain';
+import { hasPrices, isPackagingNote, type RegisteredDocument } from '@vanround/domain';
 
 import { FullScreenSheet } from '@/components/FullScreenSheet';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { RowList } from '@/components/RowList';
-import { SectionHeading } from '@/components/SectionHeading';
+import { SectionHeading, type SectionHeadingProps } from '@/components/SectionHeading';
 import { countOf } from '@/utils/countOf';
 
 import { LineRow } from './LineRow';
@@ -16,6 +16,12 @@ interface Props {
   document: RegisteredDocument;
 }
 
+function headingOf(document: RegisteredDocument): SectionHeadingProps {
+  return isPackagingNote(document)
+    ? { icon: 'boxes', title: 'Packaging' }
+    : { icon: 'package', title: 'Goods' };
+}
+
 export function Lines({ document, onShowAll }: Props & { onShowAll: () => void }) {
   const { lines, priceMode } = document;
   const count = countOf(lines.length, 'line');
@@ -23,8 +29,7 @@ export function Lines({ document, onShowAll }: Props & { onShowAll: () => void }
   return (
     <>
       <SectionHeading
-        icon="package"
-        title="Goods"
+        {...headingOf(document)}
         detail={hasPrices(document) ? `${count}, ${priceMode} prices` : count}
       />
       <RowGroup>
@@ -43,7 +48,11 @@ export function AllLinesSheet({ document, onClose }: Props & { onClose: () => vo
   const { lines } = document;
 
   return (
-    <FullScreenSheet title="Goods" subtitle={countOf(lines.length, 'line')} onClose={onClose}>
+    <FullScreenSheet
+      title={headingOf(document).title}
+      subtitle={countOf(lines.length, 'line')}
+      onClose={onClose}
+    >
       <RowList
         sections={[{ key: 'lines', data: lines }]}
         keyOf={(line) => line.id}

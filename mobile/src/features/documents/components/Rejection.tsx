@@ -24,8 +24,8 @@ const UNDOING = {
 const DROPPING = {
   advice: 'Register a copy, or drop it if it isn’t needed any more.',
   action: 'Drop it',
-  question: 'Drop it?',
-  warning: 'The office will do nothing about it.',
+  question: 'Drop this document?',
+  warning: 'The office won’t act on it.',
   confirm: 'Drop it',
   done: 'You dropped it.',
 };

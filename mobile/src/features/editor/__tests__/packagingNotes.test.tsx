@@ -1,5 +1,5 @@
 import { aCustomer, aPackaging, inVan, issue } from '@vanround/dev/testing';
-import { see, seeNo, tap } from '@vanround/dev/testing/screens';
+import { openApp, see, seeNo, tap } from '@vanround/dev/testing/screens';
 
 import { openDraft, openShop } from './openDraft';
 
@@ -11,6 +11,16 @@ describe('a packaging note', () => {
       stock: inVan({ crate: '10', coffee: '10' }),
     });
   }
+
+  test('is started from Documents', async () => {
+    const { phone } = await openShopWithCrates();
+    await openApp(phone, '/documents');
+
+    await tap('New document');
+    await tap('Packaging accepted');
+
+    await see('Add packaging');
+  });
 
   test('offers packaging, and not what the customer bought last', async () => {
     const shop = await openShopWithCrates();

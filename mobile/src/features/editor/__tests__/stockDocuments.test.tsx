@@ -80,6 +80,14 @@ describe('a count of the whole van', () => {
     expect(await see('Review the count')).toBeVisible();
   });
 
+  test('says so when the van is empty', async () => {
+    await openEmpty('stockCount', await openShop({ stock: [] }));
+
+    await tap('Count the whole van');
+
+    expect(await see('The van holds nothing more to list')).toBeVisible();
+  });
+
   test('with nothing counted says so', async () => {
     await openCount();
 
@@ -188,5 +196,5 @@ test('a requirement that has been received says where, and cannot be received ag
   await openApp(phone, `/documents/${requirement.id}`);
 
   await see(`Received in ${receipt.number}`);
-  await seeNo('Receive goods');
+  await seeNo('Load goods');
 });

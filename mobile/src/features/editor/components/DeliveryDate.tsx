@@ -20,7 +20,7 @@ export function DeliveryDate({ draft }: { draft: Draft }) {
   const routeDate = draft.customer?.routeDay && nextRouteDate(today, draft.customer.routeDay);
   const shortcuts = [{ value: tomorrow, label: 'Tomorrow' }];
   if (routeDate && routeDate !== tomorrow) {
-    shortcuts.push({ value: routeDate, label: `Route day, ${format.dayAndMonth(routeDate)}` });
+    shortcuts.push({ value: routeDate, label: `Route, ${format.dayAndMonth(routeDate)}` });
   }
 
   return (

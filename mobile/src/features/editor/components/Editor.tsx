@@ -40,13 +40,14 @@ export function Editor({ draft }: { draft: Draft }) {
   const changes = useLineChanges(draft, setEditedLineId);
   const { register, busy, refusal, dismissRefusal } = useRegistering(draft);
   const editedLine = draft.lines.find((line) => line.id === editedLineId);
+  const subtitle = draft.correctsNumber ? `From ${draft.correctsNumber}` : 'Draft · saved';
   const { Band, Lines, Totals } = partsFor(draft);
 
   return (
     <>
       <Screen
         title={DOCUMENT_TYPES[draft.type].label}
-        subtitle={busy ? 'Registering…' : 'Draft · saved'}
+        subtitle={busy ? 'Registering…' : subtitle}
         actions={<BandAction icon="ellipsis" label="More" onPress={() => setSheet('menu')} />}
         band={Band && <Band draft={draft} onOpen={setSheet} />}
         footer={

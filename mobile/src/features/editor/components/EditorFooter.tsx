@@ -63,5 +63,5 @@ export function EditorFooter({ draft, totals, refusal, busy, onRegister, onOpen 
 const styles = StyleSheet.create({
   closing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   totals: { flexGrow: 100 },
-  register: { flexGrow: 1, minWidth: '38%' },
+  register: { flexGrow: 1, minWidth: '34%' },
 });

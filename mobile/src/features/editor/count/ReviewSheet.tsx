@@ -55,7 +55,7 @@ export function ReviewSheet({ draft, onRegister, onClose }: Props) {
               tone="waiting"
               icon="info"
               title={`${countOf(leftOut, 'product')} not counted`}
-              message="Stock that you didn’t count stays as it is."
+              message="Uncounted stock stays as it is."
             />
           )
         }

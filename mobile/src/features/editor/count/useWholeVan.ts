@@ -9,9 +9,11 @@ export function useWholeVan(draftId: string) {
   const { show } = useNotices();
 
   return useAction(async () => {
-    const { leftOut } = await addWholeVan(store, draftId);
+    const { added, leftOut } = await addWholeVan(store, draftId);
     if (leftOut > 0) {
       show(`This count is full. Take the other ${leftOut} in a second one.`, 'error');
+    } else if (added === 0) {
+      show('The van holds nothing more to list');
     }
   });
 }

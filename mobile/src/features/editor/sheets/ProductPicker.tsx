@@ -1,3 +1,5 @@
+import { isPackagingNote } from '@vanround/domain';
+
 import { EmptyState } from '@/components/EmptyState';
 import { RowList } from '@/components/RowList';
 import { SearchField } from '@/components/SearchField';
@@ -29,8 +31,8 @@ export function ProductPicker({ draft, changes, onClose }: Props) {
   ) : (
     <EmptyState
       icon="package"
-      title="No products yet"
-      message="They come from the office when you sync."
+      title={isPackagingNote(draft) ? 'No packaging yet' : 'No products yet'}
+      message="The list comes from the office when you sync."
       action={{ label: 'Sync now', icon: 'refresh-cw', onPress: syncNow }}
     />
   );
@@ -41,7 +43,7 @@ export function ProductPicker({ draft, changes, onClose }: Props) {
         header={
           <SearchField
             label="Search products"
-            placeholder="Name, SKU or barcode"
+            placeholder={isPackagingNote(draft) ? 'Name' : 'Name, SKU or barcode'}
             value={typed}
             onChangeText={setTyped}
           />

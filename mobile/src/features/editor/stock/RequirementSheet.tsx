@@ -32,7 +32,7 @@ export function RequirementSheet({ onClose }: { onClose: () => void }) {
   return (
     <BottomSheet
       title="Which requirement?"
-      subtitle="You can then change the lines to what was loaded."
+      subtitle={requirements.length > 0 ? 'You can change its lines afterwards.' : undefined}
       onClose={onClose}
       footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
     >

@@ -73,6 +73,17 @@ test('issuing more than the van has registers neither side', async () => {
   expect(await listDrafts(phone.db)).toHaveLength(2);
 });
 
+test('the quantities are out of reach while the stock is being checked', async () => {
+  const { phone } = await openPackaging();
+  await tap('One more Crate issued');
+  const stockCheck = phone.network.hold('GET /stock');
+
+  await tap('Register');
+  await stockCheck.reached;
+
+  expect(screen.queryByLabelText(/^Quantity of Crate issued/)).toBeNull();
+});
+
 test('half a crate gets a message at the field', async () => {
   await openPackaging();
 

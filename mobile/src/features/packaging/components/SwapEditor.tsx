@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
 import { BandFigure } from '@/components/BandFigure';
+import { BusyCover } from '@/components/BusyCover';
 import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { Cluster } from '@/components/Cluster';
@@ -33,7 +34,6 @@ export function SwapEditor({ swap }: { swap: Swap }) {
 
   // Not `useAction`, which would ignore quick taps.
   function step({ packagingId }: SwapKind, side: SwapSide, by: 1 | -1) {
-    if (busy) return;
     dismissRefusal();
     stepSwapQuantity(store, { customerId, side, packagingId }, by).catch((error: unknown) =>
       show(messageOf(error), 'error'),
@@ -88,6 +88,7 @@ export function SwapEditor({ swap }: { swap: Swap }) {
           onClose={dismissRefusal}
         />
       )}
+      {busy && <BusyCover label="Registering" />}
     </>
   );
 }

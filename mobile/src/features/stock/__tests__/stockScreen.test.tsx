@@ -79,7 +79,7 @@ test('"Synchronise stock" says so when there is no connection', async () => {
 
   await tap('Synchronise stock');
 
-  expect(await see('Stock was not refreshed. No connection')).toBeVisible();
+  expect(await see('Stock was not refreshed. No connection to the office')).toBeVisible();
 });
 
 test('a product opens on its movements today', async () => {

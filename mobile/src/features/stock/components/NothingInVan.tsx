@@ -41,7 +41,7 @@ export function NothingInVan({ search, onRefresh }: Props) {
     <EmptyState
       icon="truck"
       title={shelf === 'packaging' ? 'No packaging in the van' : 'No goods in the van'}
-      message="Load the van with a goods receipt, or synchronise if the office has booked the load."
+      message="Load it with a goods receipt, or synchronise if the office has done so."
       action={{ label: 'Synchronise now', icon: 'refresh-cw', onPress: onRefresh }}
     />
   );

@@ -10,9 +10,10 @@ import { Text } from '@/components/Text';
 import type { VanItem } from '@/data/stock/vanItems';
 import { useFormat } from '@/hooks/useFormat';
 import type { Tone } from '@/theme/colors';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
 
 import { shelfLooks } from '../shelfLooks';
-import { describePrice } from '../stockCaptions';
+import { bareQuantity, describePrice } from '../stockCaptions';
 
 interface Props {
   item: VanItem;
@@ -28,19 +29,20 @@ function plateOf({ qty, isPackaging, weighted }: VanItem): { icon: IconName; ton
 
 export const VanItemRow = memo(function VanItemRow({ item, onPress }: Props) {
   const format = useFormat();
+  const isSmallPhone = useIsShortScreen();
   const { icon, tone } = plateOf(item);
   const qty = decimal(item.qty);
 
   return (
     <Row
-      leading={<Plate icon={icon} tone={tone} size="card" />}
+      leading={<Plate icon={icon} tone={tone} size={isSmallPhone ? 'row' : 'card'} />}
       title={item.name}
       subtitle={describePrice(item, format)}
       trailing={
         <>
           <View style={styles.quantity}>
             <Text variant="figure" tone={qty.gt(0) ? 'main' : tone}>
-              {format.number(item.qty)}
+              {bareQuantity(item, format)}
             </Text>
             <Text variant="overline" tone="third">
               {item.unit}

@@ -19,7 +19,7 @@ import { documentIcons } from '@/widgets/documents/documentLooks';
 import { openDocument } from '@/widgets/documents/openDocument';
 import { WhenRead } from '@/widgets/WhenRead';
 
-import { describeChange, describePrice } from '../stockCaptions';
+import { bareQuantity, describeChange, describePrice } from '../stockCaptions';
 
 export function VanItemSheet({ item, onClose }: { item: VanItem; onClose: () => void }) {
   const format = useFormat();
@@ -54,7 +54,7 @@ export function VanItemSheet({ item, onClose }: { item: VanItem; onClose: () => 
     >
       <Card variant="outlined">
         <Cluster>
-          <Figure label={`In van (${item.unit})`} value={format.number(item.qty)} />
+          <Figure label={`In van (${item.unit})`} value={bareQuantity(item, format)} />
           <Figure
             label={item.isPackaging ? 'Deposit value' : 'Net value'}
             value={format.money(item.value)}
