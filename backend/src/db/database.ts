@@ -36,7 +36,9 @@ export function openDatabase(url: string, options: DatabaseOptions = {}): Databa
   const pool = new pg.Pool({ ...connectionSettings(url), max: poolSize });
 
   // An error event that nobody hears ends the process, and the pool hears only idle connections.
-  pool.on('error', onConnectionLost);
+  pool.on('error', (error) => {
+    if (!pool.ending) onConnectionLost(error);
+  });
   pool.on('acquire', (client) => client.on('error', onConnectionLost));
   pool.on('release', (_error, client) => client.off('error', onConnectionLost));
 
