@@ -44,6 +44,6 @@ export async function openCompany({ settings, cashOnHand, ...data }: CompanyData
 
 async function askDeskForCompany(): Promise<NewCompany> {
   const deskUrl = process.env.COMPANY_DESK_URL;
-  if (!deskUrl) throw new Error("There is no test backend: Jest's global set-up starts it");
+  if (!deskUrl) throw new Error("There is no test backend: the runner's global set-up starts it");
   return newCompanySchema.parse(await callerFor(deskUrl)('POST', '/companies'));
 }

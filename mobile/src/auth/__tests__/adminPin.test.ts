@@ -8,7 +8,7 @@ const WRONG_PIN = '000000';
 
 let runningFor;
 beforeEach(() => {
-  runningFor = jest.spyOn(performance, 'now').mockReturnValue(0);
+  runningFor = vi.spyOn(performance, 'now').mockReturnValue(0);
 });
 afterEach(() => runningFor.mockRestore());
 

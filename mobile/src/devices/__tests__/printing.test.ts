@@ -4,14 +4,14 @@ import { shareAsync } from 'expo-sharing';
 import { printer } from '../printer';
 import { sharePdf } from '../sharePdf';
 
-jest.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
-jest.mock('expo-print', () => ({
-  printAsync: jest.fn(),
-  printToFileAsync: jest.fn(),
-  selectPrinterAsync: jest.fn(),
+vi.mock('react-native', () => ({ Platform: { OS: 'ios' } }));
+vi.mock('expo-print', () => ({
+  printAsync: vi.fn(),
+  printToFileAsync: vi.fn(),
+  selectPrinterAsync: vi.fn(),
 }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
+vi.mock('expo-sharing', () => ({ shareAsync: vi.fn() }));
+vi.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
   File: function (...parts) {
     return { uri: parts.join('/'), move: async () => {} };

@@ -14,7 +14,7 @@ test('a sync with nothing changed makes one request', async () => {
 test('sets without news cost no commits of their own', async () => {
   const { phone, office } = await startDay();
   await office.updateSettings({ name: 'Renamed Ltd' });
-  const onCommit = jest.fn();
+  const onCommit = vi.fn();
   phone.store.onCommit(onCommit);
 
   await phone.syncNow();

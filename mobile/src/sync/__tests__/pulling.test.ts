@@ -79,14 +79,10 @@ test('a sync asked for while one is running is not lost', async () => {
 test("the office's change arrives by itself while the socket is up", async () => {
   const company = await openCompany();
   const phone = await signedInPhone(company, { live: true });
-  const arrived = new Promise((resolve) => {
-    phone.sync.status.subscribe(() => progressOf(phone, 'customers').received > 0 && resolve());
-  });
 
   await company.office.push('customers', [aCustomer({ id: 'new' })]);
-  await arrived;
 
-  expect(await customerIds(phone)).toEqual(['new']);
+  await expect.poll(() => customerIds(phone)).toEqual(['new']);
 });
 
 describe('a set that fails', () => {

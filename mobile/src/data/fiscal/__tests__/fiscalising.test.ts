@@ -13,7 +13,7 @@ import { copyToDraft } from '@/data/drafts/copyToDraft';
 import { readOutbox } from '@/data/outbox/reads';
 
 import { markPrinted } from '../records';
-import { failedWith, FISCALISED, printer, startWithPrinter, startWithReceipt } from './withPrinter';
+import { failedWith, FISCALISED, startWithPrinter, startWithReceipt } from './withPrinter';
 
 test('the office hears of it although the receipt was sent earlier', async () => {
   const { phone, office, receipt, fiscalise } = await startWithReceipt();
@@ -27,7 +27,7 @@ test('the office hears of it although the receipt was sent earlier', async () =>
 test.each(['gross', 'net'])(
   'the fiscal total is the gross total to the cent in %s mode',
   async (priceMode) => {
-    const { sell, fiscalise } = await startWithPrinter({
+    const { printer, sell, fiscalise } = await startWithPrinter({
       customers: [aCustomer({ id: 'shop', rebateGroupId: 'shops', taxId: '526-10-40-828' })],
       products: [
         aProduct({ id: 'rebated', netPrice: '0.99' }),
@@ -64,7 +64,7 @@ test('a pull does not clear a fiscalisation that the server has yet to hear of',
 });
 
 test('a VAT rate without a letter is named', async () => {
-  const { receipt, fiscalise } = await startWithReceipt();
+  const { printer, receipt, fiscalise } = await startWithReceipt();
 
   const outcome = await fiscalise(receipt, { pairing: { address: printer.url, vatLetters: {} } });
 

@@ -1,9 +1,9 @@
 import { markNotPrinted, markPrinted } from '../records';
-import { failedWith, FISCALISED, printer, startWithReceipt } from './withPrinter';
+import { failedWith, FISCALISED, startWithReceipt } from './withPrinter';
 
 describe('a receipt prints once', () => {
   test('when it is fiscalised twice at once, and again later', async () => {
-    const { receipt, fiscalise } = await startWithReceipt();
+    const { printer, receipt, fiscalise } = await startWithReceipt();
 
     await Promise.all([fiscalise(receipt), fiscalise(receipt)]);
     await fiscalise(receipt);
@@ -15,7 +15,7 @@ describe('a receipt prints once', () => {
     ['switched off', 'switchOff', 'switchOn', 'Check that it is switched on'],
     ['out of paper', 'runOutOfPaper', 'loadPaper', 'No paper'],
   ])('on Retry after the printer was %s', async (_, spoil, mend, advice) => {
-    const { receipt, fiscalise, isFiscalised } = await startWithReceipt();
+    const { printer, receipt, fiscalise, isFiscalised } = await startWithReceipt();
     printer[spoil]();
     expect(await fiscalise(receipt)).toEqual(failedWith(advice));
     expect(await isFiscalised(receipt)).toBe(false);
@@ -27,7 +27,7 @@ describe('a receipt prints once', () => {
   });
 
   test('when the paper ends as it is confirmed, and it later prints by itself', async () => {
-    const { phone, receipt, fiscalise } = await startWithReceipt();
+    const { phone, printer, receipt, fiscalise } = await startWithReceipt();
     const confirmation = phone.network.hold('PUT /api/v1/receipt');
     const attempt = fiscalise(receipt);
     await confirmation.reached;
@@ -44,7 +44,7 @@ describe('a receipt prints once', () => {
   test.each(['token', 'send', 'check', 'confirm'])(
     'on Retry after the reply to "%s" was lost',
     async (step) => {
-      const { receipt, fiscalise } = await startWithReceipt();
+      const { printer, receipt, fiscalise } = await startWithReceipt();
       printer.loseNextReply(step);
       expect(await fiscalise(receipt)).toEqual(failedWith('No answer'));
 
@@ -58,7 +58,7 @@ describe('a receipt prints once', () => {
     ['confirming it', ['PUT']],
     ['hearing that it printed', ['PUT', 'GET']],
   ])('when the app is killed just before %s', async (_, methods) => {
-    const { phone, receipt, fiscalise, launchApp } = await startWithReceipt();
+    const { phone, printer, receipt, fiscalise, launchApp } = await startWithReceipt();
     void fiscalise(receipt);
     let held;
     for (const method of methods) {
@@ -77,14 +77,14 @@ describe('a receipt prints once', () => {
 describe('when the printer has forgotten the request', () => {
   async function loseTheOutcome() {
     const day = await startWithReceipt();
-    printer.dropNextRequest('confirm');
+    day.printer.dropNextRequest('confirm');
     await day.fiscalise(day.receipt);
-    printer.forgetRequests();
+    day.printer.forgetRequests();
     return day;
   }
 
   test('nothing is printed until the rep has been asked', async () => {
-    const { receipt, fiscalise } = await loseTheOutcome();
+    const { printer, receipt, fiscalise } = await loseTheOutcome();
 
     expect(await fiscalise(receipt)).toEqual({ kind: 'unknown' });
     expect(printer.receipts).toEqual([]);

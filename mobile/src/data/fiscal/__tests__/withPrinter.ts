@@ -1,5 +1,4 @@
-import { startNovitusSimulator } from '@vanround/dev/novitus/simulator';
-import { aProduct, inVan, issue, startDay } from '@vanround/dev/testing';
+import { aProduct, inVan, issue, startDay, startFiscalPrinter } from '@vanround/dev/testing';
 
 import { readDocument } from '@/data/documents/reads';
 import { createNovitusPrinter } from '@/devices/novitus/novitusPrinter';
@@ -9,18 +8,13 @@ import { fiscaliseReceipt } from '../fiscaliseReceipt';
 export const FISCALISED = { kind: 'fiscalised' };
 export const failedWith = (text) => ({ kind: 'failed', message: expect.stringContaining(text) });
 
-export let printer;
-beforeEach(async () => {
-  printer = await startNovitusSimulator();
-});
-afterEach(() => printer.stop());
-
 export async function startWithPrinter(data) {
   const { phone, office } = await startDay({
     products: [aProduct({ id: 'coffee' })],
     stock: inVan({ coffee: '10' }),
     ...data,
   });
+  const printer = await startFiscalPrinter(phone);
   const pairing = { address: printer.url, vatLetters: { 23: 'A', 8: 'B' } };
   let driver;
 
@@ -34,6 +28,7 @@ export async function startWithPrinter(data) {
   return {
     phone,
     office,
+    printer,
     launchApp,
     sell: (outline) => issue(phone, { type: 'receipt', lines: { coffee: '1' }, ...outline }),
     fiscalise: ({ id }, options) =>

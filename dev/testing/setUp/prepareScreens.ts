@@ -1,5 +1,7 @@
-import { beforeEach } from '@jest/globals';
+import { afterEach, beforeEach } from '@jest/globals';
 import { configure } from '@testing-library/react-native';
+
+import { killEveryApp } from '../phone/appProcess';
 
 // Screens wait for a real backend, on machines that may be busy.
 configure({ asyncUtilTimeout: 15_000 });
@@ -8,3 +10,5 @@ configure({ asyncUtilTimeout: 15_000 });
 beforeEach(() => {
   Error.stackTraceLimit = 10;
 });
+
+afterEach(killEveryApp);

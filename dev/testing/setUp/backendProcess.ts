@@ -2,7 +2,7 @@ import { createScratchDatabase } from '../../postgres/databases';
 import { startBackend } from '../../run/startBackend';
 import { openCompanyDesk } from '../companyDesk';
 
-// Jest disconnects when it ends, even by a crash, so no database is left behind.
+// The test runner disconnects when it ends, even by a crash, so no database is left behind.
 const runEnded = new Promise((resolve) => process.on('disconnect', resolve).on('SIGINT', resolve));
 
 const database = await createScratchDatabase();
