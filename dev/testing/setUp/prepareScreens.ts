@@ -6,9 +6,12 @@ import { killEveryApp } from '../phone/appProcess';
 // Screens wait for a real backend, on machines that may be busy.
 configure({ asyncUtilTimeout: 15_000 });
 
+// The preset's mock of this would record each of the millions of calls that React makes.
+performance.now = Date.now;
+
 // In development React takes a stack trace for every element, and Jest makes each 100 frames deep.
 beforeEach(() => {
-  Error.stackTraceLimit = 10;
+  Error.stackTraceLimit = 5;
 });
 
 afterEach(killEveryApp);
