@@ -10,8 +10,9 @@ configure({ asyncUtilTimeout: 15_000 });
 performance.now = Date.now;
 
 // In development React takes a stack trace for every element, and Jest makes each 100 frames deep.
+// jest-expo finds its mocks through the stack, so it must keep some.
 beforeEach(() => {
-  Error.stackTraceLimit = 5;
+  Error.stackTraceLimit = 10;
 });
 
 afterEach(killEveryApp);
