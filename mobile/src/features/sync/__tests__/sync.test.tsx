@@ -82,6 +82,16 @@ describe('an outbox item', () => {
     await see('Everything is sent');
   });
 
+  test('that was refused does not count as sent', async () => {
+    const { phone } = await open('/sync');
+    phone.network.answerWith('PATCH /tasks', REFUSAL);
+
+    await markDone(phone.store, 'chiller');
+
+    await see('Needs your attention');
+    await seeNo('Everything is sent');
+  });
+
   test('is counted on Home', async () => {
     const { phone } = await open('/');
     phone.network.goOffline();

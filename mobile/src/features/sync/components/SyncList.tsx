@@ -22,12 +22,13 @@ async function readUnfinished(db: Db) {
   return {
     stuck: [...failed, ...(await readUnsettledRejections(db))],
     waiting: entries.filter((entry) => !entry.failed),
+    hasUnsent: entries.length > 0,
   };
 }
 
 export function SyncList({ onPressEntry }: { onPressEntry: (entry: OutboxEntry) => void }) {
   const read = useRead(['unfinished'], readUnfinished);
-  const { stuck = [], waiting = [] } = read.data ?? {};
+  const { stuck = [], waiting = [], hasUnsent } = read.data ?? {};
 
   const sections: ListSection<OutboxEntry | DocumentSummary>[] = [
     {
@@ -61,7 +62,7 @@ export function SyncList({ onPressEntry }: { onPressEntry: (entry: OutboxEntry) 
       }
       empty={null}
       footer={
-        waiting.length === 0 && (
+        !hasUnsent && (
           <WhenRead read={read} subject="The outbox">
             <EmptyOutbox />
           </WhenRead>
