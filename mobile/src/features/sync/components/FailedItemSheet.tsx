@@ -11,6 +11,16 @@ import { AdminPinSheet } from '@/widgets/AdminPinSheet';
 
 import { openEntry } from '../entities';
 
+const EFFECT_OF_DISCARDING: Partial<Record<OutboxEntry['entity'], string>> = {
+  cash: 'It will no longer count in your cash on hand or in any balance.',
+  document: 'It will no longer count in any stock, cash or balance.',
+};
+
+function describeDiscarding({ title, entity }: OutboxEntry): string {
+  const sentences = [`The office will never get “${title}”.`, EFFECT_OF_DISCARDING[entity]];
+  return sentences.filter(Boolean).join(' ');
+}
+
 export function FailedItemSheet({ entry, onClose }: { entry: OutboxEntry; onClose: () => void }) {
   const sync = useSync();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -29,7 +39,7 @@ export function FailedItemSheet({ entry, onClose }: { entry: OutboxEntry; onClos
     return (
       <AdminPinSheet
         title="Discard for good?"
-        message={`The office will never get “${entry.title}”.`}
+        message={describeDiscarding(entry)}
         confirmLabel="Discard"
         onApproved={discard}
         onClose={onClose}

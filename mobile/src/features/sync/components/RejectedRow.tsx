@@ -8,11 +8,17 @@ import { openDocument } from '@/widgets/documents/openDocument';
 import { whatNoLongerCounts } from '@/widgets/documents/rejectionCaptions';
 
 export function RejectedRow({ document }: { document: DocumentSummary }) {
+  const details = [
+    document.buyerName,
+    `Rejected: ${document.rejectReason}`,
+    whatNoLongerCounts([document]),
+  ];
+
   return (
     <Row
       leading={<Plate icon={documentIcons[document.type]} tone="bad" />}
       title={`${DOCUMENT_TYPES[document.type].label} ${document.number}`}
-      subtitle={`Rejected: ${document.rejectReason}\n${whatNoLongerCounts([document])}`}
+      subtitle={details.filter(Boolean).join('\n')}
       onPress={() => openDocument(document)}
     />
   );
