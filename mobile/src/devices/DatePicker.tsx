@@ -14,7 +14,7 @@ import type { DatePickerProps } from './types';
 export const DatePicker = Platform.OS === 'android' ? AndroidDialog : IosSheet;
 
 /** The library's component would reset the rep's choice whenever the screen behind it redraws. */
-function AndroidDialog({ value, minimum, onPick, onCancel }: DatePickerProps) {
+function AndroidDialog({ value, minimum, maximum, onPick, onCancel }: DatePickerProps) {
   const pick = useEffectEvent(onPick);
   const cancel = useEffectEvent(onCancel);
 
@@ -23,17 +23,18 @@ function AndroidDialog({ value, minimum, onPick, onCancel }: DatePickerProps) {
       mode: 'date',
       value: toLocalDate(value),
       minimumDate: minimum ? toLocalDate(minimum) : undefined,
+      maximumDate: maximum ? toLocalDate(maximum) : undefined,
       onValueChange: (_event, date) => pick(fromLocalDate(date)),
       onDismiss: () => cancel(),
     });
     return () => void DateTimePickerAndroid.dismiss('date');
-  }, [value, minimum]);
+  }, [value, minimum, maximum]);
 
   return null;
 }
 
 /** The iOS calendar is a bare view that also reports turns of its month wheel, so it needs Done. */
-function IosSheet({ value, minimum, onPick, onCancel }: DatePickerProps) {
+function IosSheet({ value, minimum, maximum, onPick, onCancel }: DatePickerProps) {
   const styles = useStyles();
   const colors = useColors();
   const insets = useSafeAreaInsets();
@@ -53,6 +54,7 @@ function IosSheet({ value, minimum, onPick, onCancel }: DatePickerProps) {
             display="inline"
             value={toLocalDate(chosen)}
             minimumDate={minimum ? toLocalDate(minimum) : undefined}
+            maximumDate={maximum ? toLocalDate(maximum) : undefined}
             accentColor={colors.action}
             onValueChange={(_event, date) => setChosen(fromLocalDate(date))}
             style={styles.calendar}

@@ -60,6 +60,7 @@ export interface Clock {
 export interface DatePickerProps {
   value: CalendarDate;
   minimum?: CalendarDate;
+  maximum?: CalendarDate;
   onPick(date: CalendarDate): void;
   onCancel(): void;
 }

@@ -17,10 +17,12 @@ interface Props {
   day: CalendarDate;
   /** The days that still have open tasks. */
   busyDays?: readonly CalendarDate[];
+  /** Later days can't be tapped. */
+  lastDay?: CalendarDate;
   onShowDay: (day: CalendarDate) => void;
 }
 
-export function WeekStrip({ day, busyDays = [], onShowDay }: Props) {
+export function WeekStrip({ day, busyDays = [], lastDay, onShowDay }: Props) {
   const styles = useStyles();
 
   return (
@@ -32,6 +34,7 @@ export function WeekStrip({ day, busyDays = [], onShowDay }: Props) {
             date={date}
             isSelected={date === day}
             isBusy={busyDays.includes(date)}
+            disabled={lastDay !== undefined && date > lastDay}
             onPress={() => onShowDay(date)}
           />
         ))}
@@ -44,6 +47,7 @@ interface DayButtonProps {
   date: CalendarDate;
   isSelected: boolean;
   isBusy: boolean;
+  disabled: boolean;
   onPress: () => void;
 }
 
@@ -53,7 +57,7 @@ function dayTones(isSelected: boolean, isToday: boolean): { name: TextTone; numb
   return { name: 'onBandMuted', number: 'onBand' };
 }
 
-function DayButton({ date, isSelected, isBusy, onPress }: DayButtonProps) {
+function DayButton({ date, isSelected, isBusy, disabled, onPress }: DayButtonProps) {
   const styles = useStyles();
   const format = useFormat();
   const isToday = date === useToday();
@@ -64,6 +68,7 @@ function DayButton({ date, isSelected, isBusy, onPress }: DayButtonProps) {
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
       aria-selected={isSelected}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.day, isSelected && styles.selected]}
     >

@@ -17,7 +17,7 @@ import { DayFigures } from './components/DayFigures';
 import { DayTasks } from './components/DayTasks';
 import { NotFiscalised } from './components/NotFiscalised';
 import { Rejected } from './components/Rejected';
-import { firstReportableDay } from './periods';
+import { firstReportableDay, nearestReportableDay } from './periods';
 import { useDayReport } from './useDayReport';
 
 export function DayReportScreen() {
@@ -28,11 +28,10 @@ export function DayReportScreen() {
   const [isPicking, setIsPicking] = useState(false);
   const read = useDayReport(day);
   const report = read.data;
-  const firstDay = firstReportableDay(today);
 
   function showDay(date: CalendarDate) {
     setIsPicking(false);
-    setDay(date < firstDay ? firstDay : date);
+    setDay(nearestReportableDay(date, today));
   }
 
   return (
@@ -45,7 +44,7 @@ export function DayReportScreen() {
         }
         band={
           <>
-            <WeekStrip day={day} onShowDay={showDay} />
+            <WeekStrip day={day} lastDay={today} onShowDay={showDay} />
             {report && <DayFigures report={report} />}
           </>
         }
@@ -72,7 +71,8 @@ export function DayReportScreen() {
       {isPicking && (
         <DatePicker
           value={day}
-          minimum={firstDay}
+          minimum={firstReportableDay(today)}
+          maximum={today}
           onPick={showDay}
           onCancel={() => setIsPicking(false)}
         />

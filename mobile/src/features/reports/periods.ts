@@ -7,6 +7,12 @@ export function firstReportableDay(today: CalendarDate): CalendarDate {
   return plusDays(today, 1 - DAYS_OF_HISTORY);
 }
 
+export function nearestReportableDay(date: CalendarDate, today: CalendarDate): CalendarDate {
+  const first = firstReportableDay(today);
+  if (date < first) return first;
+  return date > today ? today : date;
+}
+
 export function usualPeriods(today: CalendarDate): { label: string; value: Period }[] {
   const yesterday = plusDays(today, -1);
   const monday = plusDays(today, 1 - weekdayOf(today));

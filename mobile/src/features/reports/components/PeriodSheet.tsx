@@ -53,6 +53,7 @@ export function PeriodSheet({ period, onChange, onClose }: Props) {
         <DatePicker
           value={period[picking]}
           minimum={firstReportableDay(today)}
+          maximum={today}
           onPick={(date) => {
             setPicking(null);
             onChange(withEnd(period, picking, date));
