@@ -2,7 +2,7 @@ import type { CalendarDate } from '../calendar';
 import type { PaymentMethod, RegisteredDocument, Task } from '../contracts';
 import { DOCUMENT_TYPE_NAMES, DOCUMENT_TYPES, isStanding, type DocumentType } from '../documents';
 import { groupBy } from '../lists';
-import { sum, toAmount, type Decimal } from '../money';
+import { decimal, sum, toAmount, type Decimal } from '../money';
 import { describeReason } from '../tasks';
 import type { SettlementList } from './settlementList';
 
@@ -70,10 +70,15 @@ export function groupDocuments(documents: readonly ReportedDocument[]): Document
   });
 }
 
+export function isSaleOrReturn({ type }: DocumentGroup): boolean {
+  return DOCUMENT_TYPES[type].money !== 'none';
+}
+
+/** Negative for returns. */
+export function signedGross({ type, totalGross }: DocumentGroup): Decimal {
+  return DOCUMENT_TYPES[type].money === 'refund' ? toAmount(decimal(totalGross).neg()) : totalGross;
+}
+
 export function salesLessReturns(groups: readonly DocumentGroup[]): Decimal {
-  function totalOf(money: 'charge' | 'refund') {
-    const matching = groups.filter((group) => DOCUMENT_TYPES[group.type].money === money);
-    return sum(matching.map((group) => group.totalGross));
-  }
-  return toAmount(totalOf('charge').minus(totalOf('refund')));
+  return toAmount(sum(groups.filter(isSaleOrReturn).map(signedGross)));
 }

@@ -4,9 +4,11 @@ import {
   DOCUMENT_TYPES,
   groupDocuments,
   hasPrices,
+  isSaleOrReturn,
   isStanding,
   PAYMENT_METHOD_LABELS,
   salesLessReturns,
+  signedGross,
   tallyTasks,
   TASK_STATE_LABELS,
   type DayReport,
@@ -37,26 +39,30 @@ function taskOutcomes({ format, paper }: PrintContext, tasks: ReportedTask[]): C
   return table(paper, columns, tasks);
 }
 
-function documentTotals({ format, paper }: PrintContext, documents: ReportedDocument[]): Content {
-  const groups = groupDocuments(documents);
-  if (groups.length === 0) return nothing('No documents were registered.');
+function nameOf({ type, paymentMethod }: DocumentGroup): string {
+  const { label } = DOCUMENT_TYPES[type];
+  return paymentMethod ? `${label} · ${PAYMENT_METHOD_LABELS[paymentMethod]}` : label;
+}
 
+function grouped({ format, paper }: PrintContext, groups: DocumentGroup[]): Content {
   const columns: Column<DocumentGroup>[] = [
-    { heading: 'Type', cell: (group) => DOCUMENT_TYPES[group.type].label },
-    {
-      heading: 'Payment',
-      cell: (group) => group.paymentMethod && PAYMENT_METHOD_LABELS[group.paymentMethod],
-    },
+    { heading: 'Type', cell: nameOf },
     { heading: 'Count', isNumber: true, cell: (group) => format.number(group.count) },
     {
       heading: 'Gross',
       isNumber: true,
-      cell: (group) => hasPrices(group) && format.money(group.totalGross),
+      cell: (group) => hasPrices(group) && format.money(signedGross(group)),
     },
   ];
+  return table(paper, columns, groups);
+}
+
+function salesTotals(context: PrintContext, groups: DocumentGroup[]): Content {
+  if (groups.length === 0) return nothing('Nothing was sold.');
+
   return [
-    table(paper, columns, groups),
-    totals([], ['Sales less returns', format.money(salesLessReturns(groups))]),
+    grouped(context, groups),
+    totals([], ['Sales less returns', context.format.money(salesLessReturns(groups))]),
   ];
 }
 
@@ -80,6 +86,8 @@ export function dayPrintout(
   { day, tasks, documents, notFiscalised, cash }: DayReport,
 ): Printout {
   const tally = tallyTasks(tasks);
+  const groups = groupDocuments(documents);
+  const others = groups.filter((group) => !isSaleOrReturn(group));
   const rejected = documents.filter((document) => !isStanding(document));
 
   return page(context, {
@@ -92,7 +100,8 @@ export function dayPrintout(
         ['Not done', String(tally.notDone)],
       ]),
       section('Tasks', taskOutcomes(context, tasks)),
-      section('Documents', documentTotals(context, documents)),
+      section('Sales', salesTotals(context, groups.filter(isSaleOrReturn))),
+      others.length > 0 && section('Other documents', grouped(context, others)),
       rejected.length > 0 && section('Rejected, and not counted', listed(context, rejected)),
       section('Receipts not yet fiscalised', listed(context, notFiscalised)),
       together([

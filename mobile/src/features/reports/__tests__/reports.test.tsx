@@ -78,6 +78,12 @@ describe('the day report', () => {
     expect(screen.getByLabelText('Closing cash: €124.60')).toBeOnTheScreen();
   });
 
+  test('offers no day that is still to come', async () => {
+    await openApp((await startDay()).phone, '/reports/day');
+
+    expect(await screen.findByRole('button', { name: 'Friday 8 January' })).toBeDisabled();
+  });
+
   test('leads to a receipt that is not yet fiscalised', async () => {
     const { phone, receipt } = await sellTwoCoffees();
     await openApp(phone, '/reports/day');
@@ -103,7 +109,9 @@ describe('the printed day report', () => {
   test('totals the documents by type and payment', async () => {
     await openApp((await sellTwoCoffees()).phone, '/print/day/2027-01-07');
 
-    await expectPageToSay('Invoice Cash 1 €12.30 Receipt Cash 1 €12.30 Sales less returns €24.60');
+    await expectPageToSay(
+      'Invoice · Cash 1 €12.30 Receipt · Cash 1 €12.30 Sales less returns €24.60',
+    );
   });
 
   test('shows a task that was finished on a later day as still open', async () => {

@@ -2,6 +2,7 @@ import {
   DOCUMENT_TYPES,
   groupDocuments,
   hasPrices,
+  isSaleOrReturn,
   PAYMENT_METHOD_LABELS,
   salesLessReturns,
   type DocumentGroup,
@@ -22,8 +23,8 @@ import { TotalRow } from './TotalRow';
 
 export function DayDocuments({ documents }: { documents: ReportedDocument[] }) {
   const groups = groupDocuments(documents);
-  const salesAndReturns = groups.filter((group) => group.paymentMethod !== null);
-  const others = groups.filter((group) => group.paymentMethod === null);
+  const salesAndReturns = groups.filter(isSaleOrReturn);
+  const others = groups.filter((group) => !isSaleOrReturn(group));
 
   return (
     <>
