@@ -13,7 +13,7 @@ import { stateLooks } from '@/widgets/documents/documentLooks';
 export function EntryBand({ entry }: { entry: StoredCashEntry }) {
   const format = useFormat();
   const today = useToday();
-  const { state, number, customerId, customerName, payerText, issueDate, createdAt } = entry;
+  const { number, customerId, customerName, payerText, issueDate, createdAt } = entry;
   const { label } = CASH_DIRECTIONS[entry.direction];
 
   return (
@@ -24,11 +24,7 @@ export function EntryBand({ entry }: { entry: StoredCashEntry }) {
         subtitle={payerText ?? undefined}
       />
       <Cluster>
-        {state === 'discarded' ? (
-          <BandPill label="Discarded" {...stateLooks.rejected} />
-        ) : (
-          <BandPill label={DOCUMENT_STATE_LABELS[state]} {...stateLooks[state]} />
-        )}
+        <StatePill entry={entry} />
         <BandPill label={`${format.relativeDay(issueDate, today)}, ${format.time(createdAt)}`} />
       </Cluster>
       {customerId && customerName ? (
@@ -43,4 +39,10 @@ export function EntryBand({ entry }: { entry: StoredCashEntry }) {
       ) : null}
     </>
   );
+}
+
+function StatePill({ entry: { state, sendError } }: { entry: StoredCashEntry }) {
+  if (state === 'discarded') return <BandPill label="Discarded" {...stateLooks.rejected} />;
+  if (sendError) return <BandPill label="Not sent" icon="triangle-alert" tone="bad" />;
+  return <BandPill label={DOCUMENT_STATE_LABELS[state]} {...stateLooks[state]} />;
 }

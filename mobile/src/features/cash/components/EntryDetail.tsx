@@ -26,6 +26,7 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
   const { id, direction, amount, customerId, settlements, note, sendError } = entry;
   const { done, party } = entryWording[direction];
   const onAccount = leftOnAccount(entry);
+  const isDiscarded = entry.state === 'discarded';
 
   return (
     <ScrollScreen
@@ -42,14 +43,14 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
         <Card>
           <Cluster>
             <Figure label={done} value={money(amount)} note="In cash" />
-            {customerId && decimal(onAccount).gt(0) ? (
+            {!isDiscarded && customerId && decimal(onAccount).gt(0) ? (
               <Figure label="On account" value={money(onAccount)} note="Against no document" />
             ) : null}
           </Cluster>
         </Card>
       }
     >
-      {entry.state === 'discarded' && (
+      {isDiscarded && (
         <Banner
           tone="bad"
           icon="circle-x"
@@ -57,7 +58,7 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
         />
       )}
       {sendError ? <NotSentBanner id={id} reason={sendError} /> : null}
-      {settlements.length > 0 && (
+      {!isDiscarded && settlements.length > 0 && (
         <>
           <SectionHeading
             icon="circle-check"
