@@ -28,3 +28,11 @@ export function exceedsCashOnHand(
 ): boolean {
   return entry.direction === 'out' && decimal(entry.amount).gt(cashOnHand);
 }
+
+export function findCashProblem(
+  entry: { direction: CashDirection; amount: Decimal },
+  cashOnHand: Decimal,
+  money: (amount: Decimal) => string,
+): string | null {
+  return exceedsCashOnHand(entry, cashOnHand) ? `You have only ${money(cashOnHand)} in cash` : null;
+}

@@ -3,7 +3,7 @@ import {
   cashEntrySchema,
   cashMovementsOf,
   createFormat,
-  exceedsCashOnHand,
+  findCashProblem,
   findPayerProblem,
   settle,
   toAmount,
@@ -81,10 +81,9 @@ async function findRefusal(tx: Db, entry: CashEntry): Promise<CashRefusal | null
     if (problem) return refuse(field, problem);
   }
 
-  const cashOnHand = await readCashOnHand(tx);
-  if (!exceedsCashOnHand(entry, cashOnHand)) return null;
   const { money } = createFormat((await readAccount(tx)).company);
-  return refuse('amount', `You have only ${money(cashOnHand)} in cash`);
+  const cashProblem = findCashProblem(entry, await readCashOnHand(tx), money);
+  return cashProblem ? refuse('amount', cashProblem) : null;
 }
 
 async function numberAndQueue(tx: Db, unnumbered: CashEntry, now: Date): Promise<void> {

@@ -126,11 +126,21 @@ describe('a receipt', () => {
 });
 
 test('a payout of more than the cash on hand is refused', async () => {
-  await open('/cash/payout');
+  const { phone, office } = await open('/cash/payout');
   await typeInto('Amount', '40.01');
   await typeInto('Payee’s name', 'Northquay Fuels');
 
   await tap('Pay out €40.01');
+  await phone.syncNow();
+
+  await see('You have only €40.00 in cash');
+  expect(await office.readFeed()).toEqual([]);
+});
+
+test('a payout of more than the cash on hand is pointed out as it is typed', async () => {
+  await open('/cash/payout');
+
+  await typeInto('Amount', '40.01');
 
   await see('You have only €40.00 in cash');
 });

@@ -1,4 +1,4 @@
-import { exceedsCashOnHand, intoPouch, toAmount } from '@vanround/domain';
+import { findCashProblem, intoPouch, toAmount } from '@vanround/domain';
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 
@@ -18,13 +18,17 @@ interface Props {
 export function AmountCard({ form, autoFocus, ref }: Props) {
   const { company } = useAccount();
   const { money } = useFormat();
+  const { direction, amount, cashOnHand } = form;
+
+  function findShortfall(): string | null {
+    // Once it is saved, the cash on hand no longer includes this payout.
+    if (!amount || !cashOnHand || form.isSaved) return null;
+    return findCashProblem({ direction, amount }, cashOnHand, money);
+  }
 
   function describeCashOnHand(): string | undefined {
-    const { direction, amount, cashOnHand } = form;
     if (!cashOnHand) return undefined;
-    if (!amount || exceedsCashOnHand({ direction, amount }, cashOnHand)) {
-      return `You have ${money(cashOnHand)} on hand`;
-    }
+    if (!amount) return `You have ${money(cashOnHand)} on hand`;
     const after = toAmount(intoPouch({ direction, amount }).plus(cashOnHand));
     return `You will have ${money(after)} on hand`;
   }
@@ -41,7 +45,7 @@ export function AmountCard({ form, autoFocus, ref }: Props) {
         autoFocus={autoFocus}
         value={form.amountText}
         hint={describeCashOnHand()}
-        error={form.errors.amount}
+        error={form.errors.amount ?? findShortfall()}
         onChangeText={(text) => form.set('amount', text)}
       />
     </Card>
