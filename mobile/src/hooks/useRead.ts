@@ -1,4 +1,4 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 
 import type { Db } from '@/db/database';
@@ -10,6 +10,7 @@ export interface Read<Data> {
   /** Undefined until the first read ends. When the key changes, the old data stays meanwhile. */
   data: Data | undefined;
   error: string | null;
+  /** Reads the whole screen again, since what spoilt one read will have spoilt the others. */
   retry(): void;
 }
 
@@ -22,7 +23,8 @@ export function useRead<Data extends NonNullable<unknown> | null>(
   read: (db: Db) => Promise<Data>,
 ): Read<Data> {
   const { db } = useStore();
-  const { data, error, refetch } = useQuery({
+  const queryClient = useQueryClient();
+  const { data, error } = useQuery({
     queryKey: key,
     queryFn: async () => read(db),
     subscribed: useIsFocused(),
@@ -33,5 +35,9 @@ export function useRead<Data extends NonNullable<unknown> | null>(
     gcTime: 0,
   });
 
-  return { data, error: error && messageOf(error), retry: () => void refetch() };
+  return {
+    data,
+    error: error && messageOf(error),
+    retry: () => void queryClient.invalidateQueries(),
+  };
 }

@@ -53,11 +53,11 @@ export function useEntryForm({ direction, ...start }: EntryStart) {
   const { party, payerText, settlements: openItemIds, note } = values;
   const customerId = party === 'customer' ? values.customerId : null;
 
-  const known = useRead(['cashEntryForm', values.customerId], async (db) => ({
+  const read = useRead(['cashEntryForm', values.customerId], async (db) => ({
     cashOnHand: await readCashOnHand(db),
     customer: values.customerId ? await readCustomer(db, values.customerId) : null,
-  })).data;
-  const customer = party === 'customer' ? known?.customer : null;
+  }));
+  const customer = party === 'customer' ? read.data?.customer : null;
   const chosenItems = customer?.openItems.filter((item) => openItemIds.includes(item.id)) ?? [];
   const owedOnChosen =
     chosenItems.length > 0 ? toAmount(sum(chosenItems.map((item) => item.amount))) : '';
@@ -105,7 +105,8 @@ export function useEntryForm({ direction, ...start }: EntryStart) {
   return {
     id,
     direction,
-    cashOnHand: known?.cashOnHand,
+    read,
+    cashOnHand: read.data?.cashOnHand,
     amountText,
     /** Null while the text is not an amount. */
     amount: typed.ok ? typed.value : null,

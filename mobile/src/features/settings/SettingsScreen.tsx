@@ -10,6 +10,7 @@ import { readOutboxCounts } from '@/data/outbox/reads';
 import { useRead } from '@/hooks/useRead';
 import { countOf } from '@/utils/countOf';
 import { AdminPinSheet } from '@/widgets/AdminPinSheet';
+import { ReadFailure } from '@/widgets/ReadFailure';
 
 import { AccountSection } from './components/AccountSection';
 import { AdminSection } from './components/AdminSection';
@@ -29,7 +30,8 @@ const sheets = {
 };
 
 export function SettingsScreen() {
-  const unsent = useRead(['outboxCounts'], readOutboxCounts).data?.unsent;
+  const outbox = useRead(['outboxCounts'], readOutboxCounts);
+  const unsent = outbox.data?.unsent;
   const [isSigningOut, setIsSigningOut] = useState(false);
   const gate = useAdminGate();
   const Sheet = gate.opened && !gate.opened.needsPin && sheets[gate.opened.setting];
@@ -39,6 +41,7 @@ export function SettingsScreen() {
       <ScrollScreen title="Settings">
         <AccountSection />
         <AdminSection isUnlocked={gate.isUnlocked} onOpen={gate.open} />
+        {outbox.error ? <ReadFailure read={outbox} subject="The outbox" /> : null}
         {unsent ? (
           <Banner
             tone="waiting"

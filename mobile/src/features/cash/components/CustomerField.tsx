@@ -10,6 +10,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { useFormat } from '@/hooks/useFormat';
 import { CARD_PADDING } from '@/theme/metrics';
 import { initialsOf } from '@/utils/initialsOf';
+import { ReadFailure } from '@/widgets/ReadFailure';
 
 import type { EntryForm } from '../useEntryForm';
 
@@ -19,7 +20,9 @@ interface Props {
 }
 
 /** The chosen customer, and what the amount as it now stands would do to their balance. */
-export function CustomerField({ form: { customer, direction, amount, errors }, onPress }: Props) {
+export function CustomerField({ form, onPress }: Props) {
+  const { read, customer, direction, amount, errors } = form;
+  if (read.error) return <ReadFailure read={read} subject="Customers" />;
   if (customer === undefined) return null;
 
   if (customer === null) {
