@@ -66,7 +66,7 @@ export const darkColors: Colors = {
   border: '#2A2A34',
   borderStrong: '#6E6E77',
   scrim: 'rgba(0, 0, 0, 0.65)',
-  toast: '#2A2A34',
+  toast: '#3D3D4A',
   tint: {
     action: '#1A2748',
     good: '#0F2A1C',

@@ -19,10 +19,12 @@ const TILES = [
 const WIDE_ROWS = [TILES.slice(0, 4), TILES.slice(4)];
 const NARROW_ROWS = [TILES.slice(0, 2), TILES.slice(2, 4), TILES.slice(4, 6), TILES.slice(6)];
 const WIDTH_FOR_FOUR = 360;
+const WIDTH_FOR_LABELS_BESIDE_ICONS = 270;
 
 export function HomeTiles({ unsent }: { unsent?: number }) {
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < WIDTH_FOR_FOUR;
+  const room = width / fontScale;
+  const isNarrow = room < WIDTH_FOR_FOUR;
   const rows = isNarrow ? NARROW_ROWS : WIDE_ROWS;
 
   return rows.map((row, index) => (
@@ -32,7 +34,7 @@ export function HomeTiles({ unsent }: { unsent?: number }) {
           key={route}
           icon={icon}
           label={label}
-          low={isNarrow}
+          low={isNarrow && room >= WIDTH_FOR_LABELS_BESIDE_ICONS}
           count={route === '/sync' ? unsent : 0}
           onPress={() => router.navigate(route)}
         />
