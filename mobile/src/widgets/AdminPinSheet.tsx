@@ -15,6 +15,7 @@ interface Props {
   title: string;
   message: string;
   confirmLabel?: string;
+  destructive?: boolean;
   onApproved: () => unknown;
   onClose: () => void;
   /** What the administrator is asked to approve. */
@@ -25,6 +26,7 @@ export function AdminPinSheet({
   title,
   message,
   confirmLabel = 'Approve',
+  destructive,
   onApproved,
   onClose,
   children,
@@ -72,7 +74,13 @@ export function AdminPinSheet({
       footer={
         <ButtonRow>
           <Button label="Cancel" variant="secondary" grow={1} onPress={close} />
-          <Button label={confirmLabel} grow={2} busy={submit.busy} onPress={submit.run} />
+          <Button
+            label={confirmLabel}
+            variant={destructive ? 'destructive' : 'primary'}
+            grow={2}
+            busy={submit.busy}
+            onPress={submit.run}
+          />
         </ButtonRow>
       }
     >
