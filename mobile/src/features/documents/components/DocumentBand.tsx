@@ -1,15 +1,16 @@
-import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES, type RegisteredDocument } from '@vanround/domain';
+import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES } from '@vanround/domain';
 
 import { BandButton } from '@/components/BandButton';
 import { BandHeading } from '@/components/BandHeading';
 import { BandPill } from '@/components/BandPill';
 import { Cluster } from '@/components/Cluster';
+import type { StoredDocument } from '@/data/documents/reads';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { openCustomer } from '@/widgets/customers/openCustomer';
 import { stateLooks } from '@/widgets/documents/documentLooks';
 
-export function DocumentBand({ document }: { document: RegisteredDocument }) {
+export function DocumentBand({ document }: { document: StoredDocument }) {
   const format = useFormat();
   const today = useToday();
   const { type, state, number, customerId, buyer, issueDate, createdAt } = document;
@@ -22,7 +23,11 @@ export function DocumentBand({ document }: { document: RegisteredDocument }) {
         subtitle={customerId ? undefined : buyer?.name}
       />
       <Cluster>
-        <BandPill label={DOCUMENT_STATE_LABELS[state]} {...stateLooks[state]} />
+        {document.sendError ? (
+          <BandPill label="Not sent" icon="triangle-alert" tone="bad" />
+        ) : (
+          <BandPill label={DOCUMENT_STATE_LABELS[state]} {...stateLooks[state]} />
+        )}
         <BandPill label={`${format.relativeDay(issueDate, today)}, ${format.time(createdAt)}`} />
         {document.fiscalised && <BandPill icon="stamp" label="Fiscalised" />}
         {document.stockUnverified && <BandPill icon="wifi-off" label="Stock unverified" />}
