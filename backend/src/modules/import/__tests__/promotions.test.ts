@@ -46,6 +46,15 @@ test('a percent off may have its sign', async () => {
   expect(pulled).toMatchObject([{ rewardValue: '10' }]);
 });
 
+test('a bundle price of 1.200 is in doubt where another has a decimal comma', async () => {
+  const { messages } = await importPromotions(
+    twoColasFor('fixed price,1.200'),
+    'q,Snack,crisps,2,fixed price,"12,50",2027-01-01,2027-01-31',
+  );
+
+  expect(messages).toEqual([expect.stringContaining('could be 1.2 or 1200')]);
+});
+
 test.each([
   ['percent,0.1', 'could be 10% or 0.1%'],
   ['fixed price,10%', 'Must be a price'],

@@ -11,6 +11,7 @@ import { createRowReader } from './rowReader';
 import {
   textOf,
   type Cell,
+  type FieldKind,
   type Fields,
   type FileRecord,
   type Notation,
@@ -19,6 +20,7 @@ import {
 import { readWorkbook } from './workbook';
 
 const ROWS_BETWEEN_REPORTS = 10_000;
+const NUMERIC_KINDS: FieldKind[] = ['number', 'percent', 'numberOrPercent'];
 
 export interface ReadOptions extends Pick<Notation, 'decimalMark' | 'dateOrder'> {
   mapPath?: string;
@@ -82,7 +84,7 @@ function splitAtHeader(
 }
 
 function* numberCells(columns: Column[], data: DataRow[]): Iterable<Cell> {
-  const numeric = columns.filter(({ kind }) => kind === 'number' || kind === 'percent');
+  const numeric = columns.filter(({ kind }) => NUMERIC_KINDS.includes(kind));
   for (const column of numeric) {
     for (const { cells } of data) yield column.cellIn(cells);
   }
