@@ -62,5 +62,6 @@ export function readCell(cell: Cell, kind: FieldKind, notation: Notation = {}): 
   if (isBlank(text)) return kind === 'idList' || kind === 'textList' ? [] : null;
   if (SPREADSHEET_ERROR.test(text))
     return new BadCell(text, "is a spreadsheet's error. Correct the cell");
+  if (text.includes('\uFFFD')) return new BadCell(text, 'has lost a letter. Correct the cell');
   return READERS[kind](typeof cell === 'string' ? text : cell, notation);
 }

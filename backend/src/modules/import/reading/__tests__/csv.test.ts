@@ -22,10 +22,10 @@ describe('a file reads the same as a clean one', () => {
     });
   });
 
-  it('in the encoding that is named', async () => {
+  it.each(['windows-1252', 'latin1', 'ISO-8859-1'])('when named as %s', async (encoding) => {
     const bytes = Buffer.from('id,name\n1,Caf\xe9 \x80', 'latin1');
 
-    expect((await read(bytes, { encoding: 'windows-1252' })).values[0].name).toBe('Café €');
+    expect((await read(bytes, { encoding })).values[0].name).toBe('Café €');
   });
 });
 
@@ -37,6 +37,10 @@ it('columns that are none of ours are named', async () => {
   expect((await read('id,Colour\n1,red')).ignoredColumns).toEqual(['Colour']);
 });
 
+it('a lost letter does no harm in a column that is none of ours', async () => {
+  expect((await read('id,Memo\n1,Caf\uFFFD')).values).toEqual([{ id: '1' }]);
+});
+
 describe('a bad row is named with its column and the way out', () => {
   it.each([
     ['id\n1\n\n1', 'Row 4, column "id": "1" is also in row 2'],
@@ -44,6 +48,7 @@ describe('a bad row is named with its column and the way out', () => {
     ['id,netPrice,name\n1,12,50,', 'Row 2: Has 4 cells under 3 headings'],
     ['id;netPrice\n1;12,50\n2;1.234', 'Row 3, column "netPrice": "1.234" could be 1.234 or 1234'],
     ['id;netPrice\n1;1.234', '--decimal-mark'],
+    ['id,name\n1,Caf\uFFFD', 'Row 2, column "name": "Caf\uFFFD" has lost a letter'],
   ])('%j gives: %s', async (content, message) => {
     expect((await read(content)).messages).toEqual([expect.stringContaining(message)]);
   });
