@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { icons, type IconName } from '@/components/icons';
@@ -11,7 +12,7 @@ interface Props {
 }
 
 /** Decoration only: the control or text beside an icon is what a screen reader says. */
-export function Icon({ name, tone = 'main', size = 20 }: Props) {
+export const Icon = memo(function Icon({ name, tone = 'main', size = 20 }: Props) {
   const colors = useColors();
   const Glyph = icons[name];
 
@@ -20,4 +21,4 @@ export function Icon({ name, tone = 'main', size = 20 }: Props) {
       <Glyph size={size} color={colors.text[tone]} />
     </View>
   );
-}
+});
