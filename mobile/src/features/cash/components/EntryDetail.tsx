@@ -44,7 +44,7 @@ export function EntryDetail({ entry }: { entry: StoredCashEntry }) {
           <Cluster>
             <Figure label={done} value={money(amount)} note="In cash" />
             {!isDiscarded && customerId && decimal(onAccount).gt(0) ? (
-              <Figure label="On account" value={money(onAccount)} note="Against no document" />
+              <Figure label="On account" value={money(onAccount)} note="For no invoice" />
             ) : null}
           </Cluster>
         </Card>

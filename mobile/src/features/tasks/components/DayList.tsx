@@ -80,7 +80,7 @@ export function DayList({ day, tasks, onShowDay }: Props) {
       <EmptyState
         icon="list-checks"
         title={NO_MATCH_TITLES[filter]}
-        message="This day’s tasks are all in another state."
+        message="Show all to see the rest of this day’s tasks."
         action={{ label: 'Show all', onPress: () => setFilter('all') }}
       />
     );

@@ -8,7 +8,7 @@ const PILLS: Record<Delivery | 'untouched', ComponentProps<typeof BandPill>> = {
   untouched: { label: 'Up to date', icon: 'cloud-check' },
   waiting: { label: 'Waiting to send', icon: 'cloud-upload' },
   sent: { label: 'Sent', icon: 'cloud-check' },
-  failed: { label: 'Failed to send', icon: 'triangle-alert', tone: 'bad' },
+  failed: { label: 'Not sent', icon: 'triangle-alert', tone: 'bad' },
 };
 
 // Every pill takes the room of the widest. Otherwise a tick could wrap the line of pills, and move

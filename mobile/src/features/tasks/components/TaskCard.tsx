@@ -19,7 +19,7 @@ import { TaskBadge, type MarkedTask } from './TaskBadge';
 const DELIVERY_MARKS = {
   waiting: { label: 'Waiting', icon: 'cloud-upload', tone: 'waiting' },
   sent: { label: 'Sent', icon: 'cloud-check', tone: 'third' },
-  failed: { label: 'Failed to send', icon: 'triangle-alert', tone: 'bad' },
+  failed: { label: 'Not sent', icon: 'triangle-alert', tone: 'bad' },
 } as const;
 
 export function TaskCard({ task, mark }: MarkedTask) {
