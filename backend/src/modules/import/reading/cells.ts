@@ -57,11 +57,19 @@ const READERS: Record<FieldKind, (cell: Cell, notation: Notation) => Value | Bad
   weekday: (cell) => readWeekday(textOf(cell)),
 };
 
+/** A wrong encoding leaves the replacement mark, or a control character where € or ’ stood. */
+export function findLostLetter(text: string): BadCell | null {
+  if (!/[\uFFFD\u0080-\u009F]/.test(text)) return null;
+  return new BadCell(
+    text,
+    "has lost a letter. Correct it, or name the file's encoding, such as --encoding windows-1252",
+  );
+}
+
 export function readCell(cell: Cell, kind: FieldKind, notation: Notation = {}): Value | BadCell {
   const text = textOf(cell);
   if (isBlank(text)) return kind === 'idList' || kind === 'textList' ? [] : null;
   if (SPREADSHEET_ERROR.test(text))
     return new BadCell(text, "is a spreadsheet's error. Correct the cell");
-  if (text.includes('\uFFFD')) return new BadCell(text, 'has lost a letter. Correct the cell');
-  return READERS[kind](typeof cell === 'string' ? text : cell, notation);
+  return findLostLetter(text) ?? READERS[kind](typeof cell === 'string' ? text : cell, notation);
 }

@@ -1,5 +1,3 @@
-import { isUtf8 } from 'node:buffer';
-
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
@@ -9,12 +7,6 @@ import type { Cell, Table } from './types';
 const DELIMITERS = [',', ';', '\t', '|'];
 const CHARACTERS_TO_FIND_HEADER = 200_000;
 
-/** A NUL, or the mark that stands for a byte which the encoding doesn't have. */
-const NOT_TEXT = /[\0\uFFFD]/;
-
-/** Read as windows-1252, as browsers do: most files so named are, and would lose € and ’. */
-const LATIN_1 = /^(latin-?1|iso[-_]?8859-?1)$/i;
-
 /** Papa keeps the quotes of a cell that was typed after a space, as in `1, "Tea"`. */
 const QUOTED_AFTER_SPACE = /^ +"([^"]*)" *$/;
 
@@ -23,15 +15,13 @@ function decode(bytes: Buffer, encoding: string): string {
     throw unreadable(`"${encoding}" is not an encoding. Try windows-1252, windows-1250 or utf-16.`);
   }
 
-  const text = iconv.decode(bytes, LATIN_1.test(encoding) ? 'windows-1252' : encoding);
-  // Sound UTF-8 may hold the mark itself, which matters only in a cell that is read.
-  const faultAt = isUtf8(bytes) ? text.indexOf('\0') : text.search(NOT_TEXT);
-  if (faultAt < 0) return text;
-
-  const line = text.slice(0, faultAt).split('\n').length;
-  throw unreadable(
-    `Line ${line} is not ${encoding} text. Save the file as CSV UTF-8 or XLSX, or name its encoding, such as --encoding windows-1252, or --encoding utf-16 for "Unicode text".`,
-  );
+  const text = iconv.decode(bytes, encoding);
+  if (text.includes('\0')) {
+    throw unreadable(
+      `The file is not ${encoding} text. For "Unicode text" give --encoding utf-16. Otherwise save it as CSV UTF-8 or XLSX.`,
+    );
+  }
+  return text;
 }
 
 function parse(text: string, delimiter: string) {

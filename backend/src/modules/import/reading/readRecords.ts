@@ -1,6 +1,6 @@
 import { extname } from 'node:path';
 
-import { isBlank } from './cells';
+import { findLostLetter, isBlank } from './cells';
 import { readCsv } from './csv';
 import { readBytes } from './files';
 import { findHeader, matchColumns, type Column } from './header';
@@ -71,6 +71,11 @@ function splitAtHeader(
     throw unreadable(
       `The file has no header row with any of these columns: ${wanted.join(', ')}. Add one, or give a --map that names the file's own.`,
     );
+  }
+
+  for (const heading of header) {
+    const fault = findLostLetter(textOf(heading));
+    if (fault) throw unreadable(`The heading ${fault.message}.`);
   }
 
   // A report of several pages repeats its header.
