@@ -41,6 +41,7 @@ export function FailedItemSheet({ entry, onClose }: { entry: OutboxEntry; onClos
         title="Discard for good?"
         message={describeDiscarding(entry)}
         confirmLabel="Discard"
+        destructive
         onApproved={discard}
         onClose={onClose}
       />
