@@ -63,3 +63,11 @@ test.each([
 
   expect(messages).toEqual([expect.stringContaining(fault)]);
 });
+
+test('a reward without its type is refused, since 0.15 could mean three things', async () => {
+  const lines = ['id,rewardValue', 'p,0.15'];
+
+  const { messages } = await importLines(await addCompany(), 'promotions', lines);
+
+  expect(messages).toContainEqual(expect.stringContaining('Add a rewardType column'));
+});

@@ -36,6 +36,11 @@ function promotionFrom(rows: [Row, ...Row[]]) {
     }
   }
 
+  if (values.rewardValue && !('rewardType' in rows[0].values)) {
+    const message = 'Could be a percent, a price or a quantity. Add a rewardType column';
+    problems.push({ row: rows[0].row, field: 'rewardValue', message });
+  }
+
   const requiredItems = rows.map(({ values: { productId, qty } }) => ({ productId, qty }));
   const listsProducts = 'productId' in rows[0].values || 'qty' in rows[0].values;
 
