@@ -5,8 +5,9 @@ import {
   searchTextOf,
   toAmount,
   type CalendarDate,
-  type OpenItem,
   type ErpCustomer,
+  type OpenItem,
+  type SentDocument,
 } from '@vanround/domain';
 import { z } from 'zod';
 
@@ -35,19 +36,32 @@ export const LATE_PAYER = 'C1012';
 
 const LARGE_BALANCE = '400';
 
-export function customersWithDebts(today: CalendarDate): ErpCustomer[] {
-  return CUSTOMERS.map((customer) => ({ ...customer, openItems: openItemsOf(customer, today) }));
+/** Only these customers bought on account in the made-up past. The others paid cash. */
+export function buysOnAccount({ balance = '0' }: ErpCustomer): boolean {
+  return decimal(balance).gt(LARGE_BALANCE);
 }
 
-/** The office's invoices that make up the balance: one, or two for a large balance. */
-function openItemsOf({ id, balance = '0' }: ErpCustomer, today: CalendarDate): OpenItem[] {
-  const owed = decimal(balance);
-  const older = toAmount(owed.gt(LARGE_BALANCE) ? owed.times('0.37') : owed);
-  const amounts = [older, toAmount(owed.minus(older))].filter((amount) => decimal(amount).gt(0));
-  const firstDue = plusDays(today, [CUSTOMER_ON_HOLD, LATE_PAYER].includes(id) ? -19 : 4);
+export function customersWithDebts(today: CalendarDate, documents: SentDocument[]): ErpCustomer[] {
+  return CUSTOMERS.map((customer) => ({
+    ...customer,
+    openItems: openItemsOf(customer, today, documents),
+  }));
+}
 
-  return amounts.map((amount, index) => {
-    const number = `SI-${2 + index}${id.slice(1)}`;
-    return { id: number, number, amount, dueDate: plusDays(firstDue, index * 7) };
-  });
+/** A balance is made up of the latest sale on account and an older invoice of the office's. */
+function openItemsOf(
+  customer: ErpCustomer,
+  today: CalendarDate,
+  documents: SentDocument[],
+): OpenItem[] {
+  const sales = documents.flatMap(({ id, number, customerId, totalGross, dueDate }) =>
+    customerId === customer.id && dueDate ? { id, number, amount: totalGross, dueDate } : [],
+  );
+  const latestSale = sales.slice(-1);
+  const rest = decimal(customer.balance ?? '0').minus(latestSale[0]?.amount ?? '0');
+  if (rest.lte(0)) return latestSale;
+
+  const number = `SI-2${customer.id.slice(1)}`;
+  const dueDate = plusDays(today, [CUSTOMER_ON_HOLD, LATE_PAYER].includes(customer.id) ? -19 : 4);
+  return [{ id: number, number, amount: toAmount(rest), dueDate }, ...latestSale];
 }

@@ -1,4 +1,9 @@
-import type { CalendarDate, FeedItem } from '@vanround/domain';
+import {
+  sentDocumentSchema,
+  type CalendarDate,
+  type FeedItem,
+  type SentDocument,
+} from '@vanround/domain';
 
 import { bookFeed, keepBooking } from '../erp/bookFeed';
 import { connectOffice, type ErpData, type Office } from '../erp/office';
@@ -51,7 +56,7 @@ export async function loadDemo({ apiUrl, databaseUrl, now = new Date() }: DemoOp
   }
   await bookFeed(harbour, findObjection);
   // The vans have been refilled since those sales, and the older invoices paid.
-  if (isFirstStart) await harbour.pushAll(figuresOn(today));
+  if (isFirstStart) await harbour.pushAll(figuresOn(today, await readDocuments(harbour)));
 
   const connectors = [harbour, newCompany].map((office) => keepBooking(office, findObjection));
   return { stop: () => Promise.all(connectors.map((connector) => connector.stop())) };
@@ -63,9 +68,14 @@ function findObjection({ kind, body }: FeedItem): string | null {
   return isHeld ? 'The account is on hold until its overdue invoices are paid.' : null;
 }
 
-function figuresOn(today: CalendarDate, vanLoads = 1): ErpData {
+async function readDocuments(office: Office): Promise<SentDocument[]> {
+  const items = (await office.readFeed()).filter((item) => item.kind === 'document');
+  return items.map((item) => sentDocumentSchema.parse(item.body));
+}
+
+function figuresOn(today: CalendarDate, documents: SentDocument[], vanLoads = 1): ErpData {
   return {
-    customers: customersWithDebts(today),
+    customers: customersWithDebts(today, documents),
     stock: HARBOUR_REPS.flatMap((rep) => vanStock(rep.van.id, vanLoads)),
   };
 }
@@ -73,7 +83,7 @@ function figuresOn(today: CalendarDate, vanLoads = 1): ErpData {
 async function openForBusiness(office: Office, today: CalendarDate) {
   await office.updateSettings(HARBOUR_SETTINGS);
   await office.pushAll({
-    ...figuresOn(today, LOADS_FOR_PAST_SALES),
+    ...figuresOn(today, [], LOADS_FOR_PAST_SALES),
     warehouses: [DEPOT, ...HARBOUR_REPS.map((rep) => rep.van)],
     users: HARBOUR_REPS.map((rep) => ({ ...userOf(rep), cashOnHand: CASH_FLOAT })),
     packagings: PACKAGINGS,

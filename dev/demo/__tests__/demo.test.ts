@@ -1,4 +1,4 @@
-import { readBarcode, syncPageSchema, taskSchema } from '@vanround/domain';
+import { readBarcode, sum, syncPageSchema, taskSchema } from '@vanround/domain';
 import { beforeAll, describe, expect, test } from 'vitest';
 
 import { loadDemo } from '..';
@@ -89,6 +89,16 @@ describe('first started just after midnight on a Sunday', () => {
     const feed = await readFeed();
 
     expect(feed.flatMap((item) => item.flags)).toEqual([]);
+  });
+
+  test("each customer's open items add up to their balance", async () => {
+    const { items: customers } = await pull('customers');
+
+    const owed = customers.map(({ openItems }) =>
+      sum(openItems.map((item) => item.amount)).toFixed(2),
+    );
+
+    expect(owed).toEqual(customers.map((customer) => customer.balance));
   });
 
   test('the second company has no customers', async () => {

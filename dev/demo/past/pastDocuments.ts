@@ -1,7 +1,7 @@
 import { plusDays, type CalendarDate, type ErpCustomer } from '@vanround/domain';
 
 import { DEPOT, type DemoRep } from '../companies';
-import { CUSTOMER_ON_HOLD, CUSTOMERS } from '../customers';
+import { buysOnAccount, CUSTOMER_ON_HOLD, CUSTOMERS } from '../customers';
 import { calendar, momentOf } from './moments';
 import { outcomeOf, type PastVisit } from './pastVisits';
 import { inTurn } from '../inTurn';
@@ -42,7 +42,7 @@ function dealAt(visit: PastVisit, customer: ErpCustomer): Deal | undefined {
   if (outcomeOf(visit).state !== 'done') return undefined;
   if (customer.id === CUSTOMER_ON_HOLD) return undefined;
   const deal = DEALS[visit.task.title];
-  return deal && customer.paymentDays === 0 ? { ...deal, paymentMethod: 'cash' } : deal;
+  return deal && !buysOnAccount(customer) ? { ...deal, paymentMethod: 'cash' } : deal;
 }
 
 /** Last night's empties, spot count and requirement, and this morning's loading. */
