@@ -20,7 +20,7 @@ import { radius, TOUCH_SIZE } from '@/theme/metrics';
 const MOST_WEEKS_IN_A_MONTH = 6;
 
 /** The system date picker has no web build, so the preview draws a month of its own. */
-export function BrowserDatePicker({ value, minimum, onPick, onCancel }: DatePickerProps) {
+export function BrowserDatePicker({ value, minimum, maximum, onPick, onCancel }: DatePickerProps) {
   const styles = useStyles();
   const format = useFormat();
   const [month, setMonth] = useState(startOfMonth(toLocalDate(value)));
@@ -32,7 +32,9 @@ export function BrowserDatePicker({ value, minimum, onPick, onCancel }: DatePick
       <Touchable
         key={date}
         aria-label={format.longDay(date)}
-        disabled={minimum !== undefined && date < minimum}
+        disabled={
+          (minimum !== undefined && date < minimum) || (maximum !== undefined && date > maximum)
+        }
         onPress={() => onPick(date)}
         style={[styles.day, date === value && styles.chosen]}
       >

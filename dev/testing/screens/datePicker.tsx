@@ -6,9 +6,10 @@ import type { DatePickerProps } from '@/devices/types';
 
 const TEST_ID = 'date-picker';
 
-export function DatePicker({ value, minimum, onPick }: DatePickerProps) {
+export function DatePicker({ value, minimum, maximum, onPick }: DatePickerProps) {
   function pick(date: CalendarDate) {
     if (minimum && date < minimum) throw new Error(`The picker offers no date before ${minimum}`);
+    if (maximum && date > maximum) throw new Error(`The picker offers no date after ${maximum}`);
     onPick(date);
   }
 
