@@ -55,7 +55,7 @@ export async function startSwitchboard(
   });
 
   const url = await app.listen({ host, port });
-  return { url, port, stop: () => app.close() };
+  return { url, port: Number(new URL(url).port), stop: () => app.close() };
 }
 
 function eventsOf(isOn: Observable<boolean>): PassThrough {
