@@ -19,7 +19,11 @@ export function StockScreen() {
   const refresh = useStockRefresh();
   const search = useVanSearch();
   const [isChoosingType, setChoosingType] = useState(false);
-  const [openItem, setOpenItem] = useState<VanItem | null>(null);
+  const [tapped, setTapped] = useState<VanItem | null>(null);
+
+  // The quantity may change while its sheet is open.
+  const listed = Object.values(search.read.data?.shelves ?? {}).flat();
+  const openItem = listed.find((item) => item.productId === tapped?.productId) ?? tapped;
 
   return (
     <>
@@ -48,7 +52,7 @@ export function StockScreen() {
           )
         }
       >
-        <VanList search={search} onPress={setOpenItem} onRefresh={refresh.run} />
+        <VanList search={search} onPress={setTapped} onRefresh={refresh.run} />
       </Screen>
       {isChoosingType && (
         <NewDocumentSheet
@@ -57,7 +61,7 @@ export function StockScreen() {
           onClose={() => setChoosingType(false)}
         />
       )}
-      {openItem && <VanItemSheet item={openItem} onClose={() => setOpenItem(null)} />}
+      {openItem && <VanItemSheet item={openItem} onClose={() => setTapped(null)} />}
     </>
   );
 }

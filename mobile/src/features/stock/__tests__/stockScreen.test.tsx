@@ -92,6 +92,15 @@ test('a product opens on its movements today', async () => {
   expect(await see('−3')).toBeVisible();
 });
 
+test('an open product follows a change in its stock', async () => {
+  const { phone } = await openStock();
+  await tap('Coffee');
+
+  await issue(phone, { type: 'receipt', lines: { coffee: '3' } });
+
+  expect(await see('€70.00')).toBeVisible();
+});
+
 test('a stock document is started from here', async () => {
   await openStock();
 
