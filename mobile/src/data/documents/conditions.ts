@@ -7,6 +7,7 @@ import { isOneOf } from '@/db/bulk';
 import { documents } from './tables';
 
 const copies = alias(documents, 'copies');
+const receipts = alias(documents, 'receipts');
 
 /** Rejected, and neither replaced by a registered copy nor confirmed as undone. */
 export const isUnsettledRejection = and(
@@ -27,3 +28,16 @@ export function isMadeFrom(ids: readonly string[]) {
     where made.sourceDocumentIds is not null and ${isOneOf(sql`source.value`, ids)}
   )`;
 }
+
+/**
+ * A requirement whose warehouse has loaded the van since the day it was needed, on a goods receipt
+ * that names no requirement: one written by hand, or downloaded from an earlier phone.
+ */
+export const isLoadedWithoutLink = sql`exists (
+  select 1 from ${documents} ${receipts}
+  where ${receipts.type} = 'goodsReceipt' and ${receipts.state} != 'rejected'
+    and ${receipts.sourceDocumentIds} is null
+    and ${receipts.otherWarehouseId} is ${documents.otherWarehouseId}
+    and ${receipts.issueDate} >= ${documents.deliveryDate}
+    and ${receipts.createdAt} > ${documents.createdAt}
+)`;

@@ -13,7 +13,12 @@ import { outbox } from '@/data/outbox/tables';
 import type { Db } from '@/db/database';
 import { containsWords } from '@/db/search';
 
-import { isItsFailedItem, isMadeFrom, isUnsettledRejection } from './conditions';
+import {
+  isItsFailedItem,
+  isLoadedWithoutLink,
+  isMadeFrom,
+  isUnsettledRejection,
+} from './conditions';
 import { documents } from './tables';
 
 type State = RegisteredDocument['state'];
@@ -107,7 +112,8 @@ export async function readOpenRequirements(db: Db, limit: number): Promise<Docum
     .from(documents)
     .where(isMadeFrom(idsOf(latest)));
   const loaded = receipts.filter(isStanding).flatMap(({ sources }) => sources ?? []);
-  return latest.filter(({ id }) => !loaded.includes(id));
+  const unlinked = idsOf(latest).filter((id) => !loaded.includes(id));
+  return selectNewestFirst(db, and(inArray(documents.id, unlinked), not(isLoadedWithoutLink)));
 }
 
 export async function readNotFiscalisedUpTo(db: Db, day: CalendarDate): Promise<DocumentSummary[]> {

@@ -62,6 +62,17 @@ describe('a requirement', () => {
     expect(await readOpenRequirements(phone.db, 10)).toMatchObject([{ id: waiting.id }]);
   });
 
+  test('is no longer offered once the van is loaded by hand on its day', async () => {
+    const phone = await startWithDepots('depot');
+    await issue(phone, { ...REQUIREMENT, deliveryDate: '2027-01-07' });
+    const forTomorrow = await issue(phone, REQUIREMENT);
+    phone.clock.advance(60_000);
+
+    await issue(phone, { type: 'goodsReceipt', lines: { coffee: '24' } });
+
+    expect(await readOpenRequirements(phone.db, 10)).toMatchObject([{ id: forTomorrow.id }]);
+  });
+
   test('fills in a goods receipt', async () => {
     const phone = await startWithDepots('depot');
     const requirement = await issue(phone, REQUIREMENT);
