@@ -31,7 +31,8 @@ type Verdict = RegisterRefusal | null;
 const REFUND_PROBLEMS = {
   saleUnpaid:
     'The sale is not paid yet, so this return lowers the debt. Choose Transfer or Credit.',
-  notEnoughCash: 'The refund is more than your cash on hand',
+  notEnoughCash:
+    'The refund is more than your cash on hand. A listed customer can take Transfer or Credit instead.',
 };
 
 function checkHeader(draft: Draft, today: CalendarDate): Verdict {

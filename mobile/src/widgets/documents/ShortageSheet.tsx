@@ -11,10 +11,12 @@ import { useFormat } from '@/hooks/useFormat';
 interface Props {
   shortages: Shortage[];
   stockUnverified: boolean;
+  /** Some of what is short is a promotion's gift, whose line the rep can't change. */
+  lacksFreeGoods?: boolean;
   onClose: () => void;
 }
 
-export function ShortageSheet({ shortages, stockUnverified, onClose }: Props) {
+export function ShortageSheet({ shortages, stockUnverified, lacksFreeGoods, onClose }: Props) {
   const { quantity } = useFormat();
 
   return (
@@ -34,6 +36,13 @@ export function ShortageSheet({ shortages, stockUnverified, onClose }: Props) {
           />
         ))}
       </RowGroup>
+      {lacksFreeGoods && (
+        <Banner
+          tone="info"
+          icon="tag"
+          message="Free goods need stock too. To drop them, lower the line that earns them."
+        />
+      )}
       {stockUnverified && (
         <Banner
           tone="waiting"

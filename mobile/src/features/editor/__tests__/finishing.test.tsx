@@ -1,7 +1,8 @@
 import { act } from '@testing-library/react-native';
-import { ADMIN_PIN, TODAY } from '@vanround/dev/testing';
+import { ADMIN_PIN, inVan, TODAY } from '@vanround/dev/testing';
 import { screen, see, seeNo, tap, typeInto, waitFor } from '@vanround/dev/testing/screens';
 
+import { freeWithThreeCoffees } from '@/data/drafts/__tests__/shop';
 import { readDraft } from '@/data/drafts/readDraft';
 
 import { coffee, openDraft, openShop, typeOnLine } from './openDraft';
@@ -53,6 +54,18 @@ describe('registering', () => {
     await tap('Register');
 
     expect(await see(/^Choose a customer, or enter a one-off buyer/)).toBeVisible();
+  });
+
+  test('with free goods that have run out says how to drop them', async () => {
+    const shop = await openShop({
+      promotions: [freeWithThreeCoffees('tea')],
+      stock: inVan({ coffee: '10', tea: '0' }),
+    });
+    await openDraft({ lines: { coffee: '3' } }, shop);
+
+    await tap('Register');
+
+    expect(await see(/lower the line that earns them/)).toBeVisible();
   });
 
   test('below the minimum price asks for the PIN and names the price', async () => {

@@ -1,4 +1,4 @@
-import type { RegisterRefusal } from '@/data/drafts/types';
+import type { Draft, RegisterRefusal } from '@/data/drafts/types';
 import { ShortageSheet } from '@/widgets/documents/ShortageSheet';
 
 import { ApprovalSheet } from '../sale/ApprovalSheet';
@@ -11,6 +11,10 @@ interface Props extends DraftSheetProps {
   onRegister: () => void;
 }
 
+function isGivenFree(draft: Draft, productId: string): boolean {
+  return draft.lines.some((line) => line.isFree && line.productId === productId);
+}
+
 /** Why Register stopped. That there are no lines is told in the footer instead. */
 export function RefusalSheet({ refusal, draft, onRegister, onClose }: Props) {
   switch (refusal.refusal) {
@@ -21,6 +25,7 @@ export function RefusalSheet({ refusal, draft, onRegister, onClose }: Props) {
         <ShortageSheet
           shortages={refusal.shortages}
           stockUnverified={refusal.stockUnverified}
+          lacksFreeGoods={refusal.shortages.some(({ productId }) => isGivenFree(draft, productId))}
           onClose={onClose}
         />
       );
