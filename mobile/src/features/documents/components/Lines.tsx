@@ -1,4 +1,10 @@
-import { hasPrices, isPackagingNote, type RegisteredDocument } from '@vanround/domain';
+import {
+  differenceOf,
+  hasPrices,
+  isCount,
+  isPackagingNote,
+  type RegisteredDocument,
+} from '@vanround/domain';
 
 import { FullScreenSheet } from '@/components/FullScreenSheet';
 import { Row } from '@/components/Row';
@@ -22,15 +28,24 @@ function headingOf(document: RegisteredDocument): SectionHeadingProps {
     : { icon: 'package', title: 'Goods' };
 }
 
+/** A count leads with its differences, which would be lost among a whole van's lines. */
+function linesOf(document: RegisteredDocument) {
+  if (!isCount(document)) return document.lines;
+  const differing = document.lines.filter((line) => differenceOf(line) !== '0');
+  const matching = document.lines.filter((line) => differenceOf(line) === '0');
+  return [...differing, ...matching];
+}
+
 export function Lines({ document, onShowAll }: Props & { onShowAll: () => void }) {
-  const { lines, priceMode } = document;
+  const { priceMode } = document;
+  const lines = linesOf(document);
   const count = countOf(lines.length, 'line');
 
   return (
     <>
       <SectionHeading
         {...headingOf(document)}
-        detail={hasPrices(document) ? `${count}, ${priceMode} prices` : count}
+        detail={hasPrices(document) ? `${count}, ${priceMode} unit prices` : count}
       />
       <RowGroup>
         {lines.slice(0, LINES_SHOWN).map((line) => (
@@ -45,7 +60,7 @@ export function Lines({ document, onShowAll }: Props & { onShowAll: () => void }
 }
 
 export function AllLinesSheet({ document, onClose }: Props & { onClose: () => void }) {
-  const { lines } = document;
+  const lines = linesOf(document);
 
   return (
     <FullScreenSheet
