@@ -3,10 +3,7 @@ import { router } from 'expo-router';
 
 import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import { goesOnDocument } from '@/data/drafts/counting';
-import { readStockRefreshedAt } from '@/data/stock/reads';
-import { useFormat } from '@/hooks/useFormat';
-import { useRead } from '@/hooks/useRead';
-import { useStockRefresh } from '@/hooks/useStockRefresh';
+import { useStockMenuItem } from '@/widgets/documents/useStockMenuItem';
 
 import { useWholeVan } from '../count/useWholeVan';
 import type { DraftSheetProps } from '../types';
@@ -17,10 +14,8 @@ interface Props extends DraftSheetProps {
 }
 
 export function DraftMenu({ draft, onNote, onDelete, onClose }: Props) {
-  const { shortDay, dateOf, time } = useFormat();
-  const refresh = useStockRefresh();
+  const synchroniseStock = useStockMenuItem();
   const wholeVan = useWholeVan(draft.id);
-  const { data: refreshedAt } = useRead(['stockRefreshedAt'], readStockRefreshedAt);
 
   const items: MenuItem[] = [
     { icon: 'notebook-pen', label: draft.note ? 'Change the note' : 'Add a note', onPress: onNote },
@@ -37,16 +32,7 @@ export function DraftMenu({ draft, onNote, onDelete, onClose }: Props) {
   if (isCount(draft)) {
     items.unshift({ icon: 'truck', label: 'Count the whole van', onPress: wholeVan.run });
   }
-  if (isStockRelated(draft)) {
-    items.unshift({
-      icon: 'refresh-cw',
-      label: 'Synchronise stock',
-      description: refreshedAt
-        ? `Refreshed ${shortDay(dateOf(refreshedAt))} at ${time(refreshedAt)}`
-        : 'Get the van’s figures from the office',
-      onPress: refresh.run,
-    });
-  }
+  if (isStockRelated(draft)) items.unshift(synchroniseStock);
 
   return (
     <MenuSheet

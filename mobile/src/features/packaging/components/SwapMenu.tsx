@@ -2,20 +2,18 @@ import { MenuSheet, type MenuItem } from '@/components/MenuSheet';
 import { deleteDraft } from '@/data/drafts/deleteDraft';
 import { findSwapDraftIds, type Swap } from '@/data/packaging/readSwap';
 import { useAction } from '@/hooks/useAction';
-import { useStockRefresh } from '@/hooks/useStockRefresh';
 import { useStore } from '@/hooks/useStore';
+import { useStockMenuItem } from '@/widgets/documents/useStockMenuItem';
 
 export function SwapMenu({ swap, onClose }: { swap: Swap; onClose: () => void }) {
   const store = useStore();
-  const refresh = useStockRefresh();
+  const synchroniseStock = useStockMenuItem();
   const clear = useAction(async () => {
     for (const id of await findSwapDraftIds(store.db, swap.customerId))
       await deleteDraft(store, id);
   });
 
-  const items: MenuItem[] = [
-    { icon: 'refresh-cw', label: 'Synchronise stock', onPress: refresh.run },
-  ];
+  const items: MenuItem[] = [synchroniseStock];
   if (swap.isBegun) {
     items.push({
       icon: 'trash',
