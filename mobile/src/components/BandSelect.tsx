@@ -1,10 +1,13 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { makeStyles } from '@/theme/makeStyles';
 import { radius, spacing } from '@/theme/metrics';
+import { useIsShortScreen } from '@/theme/useIsShortScreen';
+
+const NARROWEST_WIDE_SELECT = 100;
 
 interface Props {
   label: string;
@@ -17,6 +20,8 @@ interface Props {
 
 export function BandSelect({ label, value, wide, onPress }: Props) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const isShort = useIsShortScreen();
   const Box = onPress ? Touchable : View;
 
   return (
@@ -24,7 +29,11 @@ export function BandSelect({ label, value, wide, onPress }: Props) {
       accessible
       aria-label={`${label}: ${value}`}
       onPress={onPress}
-      style={[styles.select, wide && styles.wide]}
+      style={[
+        styles.select,
+        isShort && styles.tight,
+        wide && { flexGrow: 100, flexBasis: NARROWEST_WIDE_SELECT * fontScale },
+      ]}
     >
       <Text variant="overline" tone="onBandMuted" numberOfLines={1}>
         {label}
@@ -47,7 +56,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: radius.smallCard,
     backgroundColor: colors.bandRaised,
   },
-  wide: { flexGrow: 100, flexBasis: 108 },
+  tight: { paddingHorizontal: spacing.sm },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   value: { flexShrink: 1 },
 }));

@@ -27,8 +27,11 @@ export function DocumentsScreen() {
             onPress={() => setSheet('filter')}
           />
         }
+        // Above the keyboard, it would cover the few matches that a small phone shows.
         floating={
-          <FloatingButton icon="plus" label="New document" onPress={() => setSheet('new')} />
+          search.query === '' && (
+            <FloatingButton icon="plus" label="New document" onPress={() => setSheet('new')} />
+          )
         }
       >
         <DocumentList search={search} />

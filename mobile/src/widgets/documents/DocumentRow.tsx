@@ -11,6 +11,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { documentIcons } from './documentLooks';
 import { openDocument } from './openDocument';
 import { StateBadge } from './StateBadge';
+import { useIsCramped } from './useIsCramped';
 
 interface Props {
   document: DocumentSummary;
@@ -20,12 +21,18 @@ interface Props {
 
 export const DocumentRow = memo(function DocumentRow({ document, title, subtitle }: Props) {
   const format = useFormat();
+  const isCramped = useIsCramped();
   const { type, state, totalGross, sendError } = document;
   const sign = DOCUMENT_TYPES[type].money === 'refund' ? '−' : '';
 
   return (
     <Row
-      leading={<Plate icon={documentIcons[type]} tone={state === 'rejected' ? 'bad' : 'action'} />}
+      // The plate gives way before the document's number has to break.
+      leading={
+        !isCramped && (
+          <Plate icon={documentIcons[type]} tone={state === 'rejected' ? 'bad' : 'action'} />
+        )
+      }
       title={title}
       subtitle={subtitle}
       trailing={

@@ -14,7 +14,7 @@ export function ScanBanner({ outcome, onSearch }: { outcome: ScanOutcome; onSear
           tone="bad"
           icon="search-x"
           title="Product not found"
-          message={`No product has the code ${outcome.code}`}
+          message={`Code ${outcome.code}`}
           action={{ label: 'Search', onPress: onSearch }}
         />
       );

@@ -28,7 +28,7 @@ export function Scanner({ onScan, onSearch, onClose }: Props) {
       subtitle={
         scanning.addedCount > 0
           ? `${countOf(scanning.addedCount, 'item')} added`
-          : 'Each scan adds an item'
+          : 'Each scan adds one'
       }
       onClose={onClose}
       actions={

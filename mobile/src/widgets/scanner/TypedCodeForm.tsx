@@ -40,7 +40,6 @@ export function TypedCodeForm({ onSubmit, onDone }: Props) {
         />
         <Button
           label="Add"
-          icon="plus"
           variant={code ? 'primary' : 'secondary'}
           disabled={!code}
           onPress={submit}

@@ -23,7 +23,7 @@ const GROUP_TITLES = {
 const GROUPS = groupBy(DOCUMENT_TYPE_NAMES, (type) => GROUP_TITLES[DOCUMENT_TYPES[type].lines]);
 
 /** Two share a line of the narrowest phone, until the text is set larger. */
-const NARROWEST_TILE = 136;
+const NARROWEST_TILE = 134;
 
 /** Starts a document of any type. All eleven are in sight at once, even on a small phone. */
 export function AllTypesSheet({ onClose }: { onClose: () => void }) {
