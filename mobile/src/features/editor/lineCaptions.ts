@@ -37,5 +37,5 @@ export function isShort(line: PricedLine, type: DocumentType): boolean {
 /** What on a line stands in the way of registering. */
 export function obstacleOn(line: PricedLine, format: Format): string | null {
   if (line.isDiscontinued) return 'No longer sold';
-  return line.minimumPrice && `Below the minimum of ${format.money(line.minimumPrice)} net`;
+  return line.minimumPrice && `Minimum is ${format.money(line.minimumPrice)} net / ${line.unit}`;
 }

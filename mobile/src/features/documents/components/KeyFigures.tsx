@@ -62,7 +62,7 @@ function MoneyFigures({ document }: Props) {
       <Figure
         label="Payment"
         value={PAYMENT_METHOD_LABELS[document.paymentMethod]}
-        note={describePayment(document, format)}
+        note={document.state === 'rejected' ? undefined : describePayment(document, format)}
       />
     </>
   );

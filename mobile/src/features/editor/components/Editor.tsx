@@ -34,20 +34,24 @@ function partsFor(draft: Draft) {
   return { Band: StockBand, Lines: StockLines, Totals: StockTotals };
 }
 
+function subtitleOf({ correctsNumber, replacesDocumentId }: Draft): string {
+  if (correctsNumber) return `From ${correctsNumber}`;
+  return replacesDocumentId ? 'Replaces a rejected one' : 'Draft · saved';
+}
+
 export function Editor({ draft }: { draft: Draft }) {
   const [sheet, setSheet] = useState<SheetName | null>(null);
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const changes = useLineChanges(draft, setEditedLineId);
   const { register, busy, refusal, dismissRefusal } = useRegistering(draft);
   const editedLine = draft.lines.find((line) => line.id === editedLineId);
-  const subtitle = draft.correctsNumber ? `From ${draft.correctsNumber}` : 'Draft · saved';
   const { Band, Lines, Totals } = partsFor(draft);
 
   return (
     <>
       <Screen
         title={DOCUMENT_TYPES[draft.type].label}
-        subtitle={busy ? 'Registering…' : subtitle}
+        subtitle={busy ? 'Registering…' : subtitleOf(draft)}
         actions={<BandAction icon="ellipsis" label="More" onPress={() => setSheet('menu')} />}
         band={Band && <Band draft={draft} onOpen={setSheet} />}
         footer={

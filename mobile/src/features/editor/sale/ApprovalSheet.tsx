@@ -45,7 +45,7 @@ export function ApprovalSheet({ draft, requests, onApproved, onClose }: Props) {
   return (
     <AdminPinSheet
       title="Approval needed"
-      message="It goes to the office with the document."
+      message="The office will see what was approved."
       confirmLabel="Approve and register"
       onApproved={recordApproval}
       onClose={onClose}
