@@ -3,6 +3,7 @@ import { isPackagingNote } from '@vanround/domain';
 import { EmptyState } from '@/components/EmptyState';
 import { RowList } from '@/components/RowList';
 import { SearchField } from '@/components/SearchField';
+import { useAction } from '@/hooks/useAction';
 import { useSync } from '@/hooks/useSync';
 import { WhenRead } from '@/widgets/WhenRead';
 
@@ -18,7 +19,7 @@ interface Props extends DraftSheetProps {
 }
 
 export function ProductPicker({ draft, changes, onClose }: Props) {
-  const { syncNow } = useSync();
+  const sync = useAction(useSync().syncNow);
   const { typed, setTyped, read, showMore } = useOfferedProducts(draft);
   const { usual = [], others = [] } = read.data ?? {};
 
@@ -33,7 +34,7 @@ export function ProductPicker({ draft, changes, onClose }: Props) {
       icon="package"
       title={isPackagingNote(draft) ? 'No packaging yet' : 'No products yet'}
       message="The list comes from the office when you sync."
-      action={{ label: 'Sync now', icon: 'refresh-cw', onPress: syncNow }}
+      action={{ label: 'Sync now', icon: 'refresh-cw', busy: sync.busy, onPress: sync.run }}
     />
   );
 
