@@ -47,7 +47,7 @@ export function AdminPinSheet({
         return `Wrong PIN. ${countOf(result.triesLeft, 'attempt')} left.`;
       case 'locked': {
         const wholeMinute = new Date(Math.ceil(result.until.getTime() / MINUTE) * MINUTE);
-        return `Too many wrong PINs. Try again at ${format.time(wholeMinute)}, and keep the app open until then.`;
+        return `Too many wrong PINs. Try again at ${format.time(wholeMinute)}, and keep the app open and the screen on until then.`;
       }
       case 'notSet':
         return 'The office hasn’t set an admin PIN. Ask them to, then sync.';
