@@ -7,15 +7,7 @@ import {
   issue,
   startDay,
 } from '@vanround/dev/testing';
-import {
-  openApp,
-  pressBack,
-  screen,
-  see,
-  seeNo,
-  tap,
-  typeInto,
-} from '@vanround/dev/testing/screens';
+import { openApp, pressBack, see, seeNo, tap, typeInto } from '@vanround/dev/testing/screens';
 
 const SALE = { customerId: 'larder', paymentMethod: 'cash', lines: { coffee: '2', bread: '1' } };
 const ORDER = { type: 'order', customerId: 'deli', lines: { coffee: '1' } };
@@ -152,16 +144,6 @@ test('a stock count shows its differences', async () => {
   await openApp(phone, `/documents/${count.id}`);
 
   await see('2 short');
-});
-
-test('a stock count lists what differs before what matches', async () => {
-  const { phone } = await startSelling();
-  const count = await issue(phone, { type: 'stockCount', lines: { coffee: '10', bread: '8' } });
-
-  await openApp(phone, `/documents/${count.id}`);
-
-  const [first] = await screen.findAllByText(/^(Matches|2 short)$/);
-  expect(first).toHaveTextContent('2 short');
 });
 
 test('a requirement starts a goods receipt with its lines', async () => {

@@ -198,3 +198,13 @@ test('a requirement that has been received says where, and cannot be received ag
   await see(`Received in ${receipt.number}`);
   await seeNo('Load goods');
 });
+
+test('a registered count lists what differs before what matches', async () => {
+  const { phone } = await openShop();
+  const count = await issue(phone, { type: 'stockCount', lines: { coffee: '10', tea: '8' } });
+
+  await openApp(phone, `/documents/${count.id}`);
+
+  const [first] = await screen.findAllByText(/^(Matches|2 short)$/);
+  expect(first).toHaveTextContent('2 short');
+});
