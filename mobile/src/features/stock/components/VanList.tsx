@@ -2,11 +2,12 @@ import { FilterChips } from '@/components/FilterChips';
 import { RowList } from '@/components/RowList';
 import { SearchField } from '@/components/SearchField';
 import type { ListSection } from '@/components/SectionedList';
+import type { Shelf } from '@/data/stock/shelves';
 import type { VanItem } from '@/data/stock/vanItems';
 import { WhenRead } from '@/widgets/WhenRead';
 
 import { shelfLooks } from '../shelfLooks';
-import type { Shelf, VanSearchState } from '../useVanSearch';
+import type { VanSearchState } from '../useVanSearch';
 import { NothingInVan } from './NothingInVan';
 import { StockDrafts } from './StockDrafts';
 import { VanItemRow } from './VanItemRow';
