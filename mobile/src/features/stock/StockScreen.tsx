@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 
 import { BandAction } from '@/components/BandAction';
-import { FloatingButton } from '@/components/FloatingButton';
+import { Button } from '@/components/Button';
 import { Screen } from '@/components/Screen';
 import type { VanItem } from '@/data/stock/vanItems';
 import { useStockRefresh } from '@/hooks/useStockRefresh';
@@ -41,14 +41,10 @@ export function StockScreen() {
           </>
         }
         band={<VanBand isRefreshing={refresh.busy} />}
-        // Above the keyboard, it would cover the few matches that a small phone shows.
-        floating={
+        // Floating, it would cover the quantities. Above the keyboard, it would crowd out the matches.
+        footer={
           search.query === '' && (
-            <FloatingButton
-              icon="plus"
-              label="New stock document"
-              onPress={() => setChoosingType(true)}
-            />
+            <Button icon="plus" label="New stock document" onPress={() => setChoosingType(true)} />
           )
         }
       >
