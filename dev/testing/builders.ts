@@ -17,6 +17,7 @@ export const START_OF_WORK = `${TODAY}T09:00:00.000Z`;
 
 export const REP_ID = 'rep-1';
 export const VAN_ID = 'van-1';
+export const PASSWORD = 'test-password';
 export const ADMIN_PIN = '135790';
 
 const uniqueId = (kind: string) => `${kind}-${randomUUID().slice(0, 13)}`;

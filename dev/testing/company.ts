@@ -3,9 +3,7 @@ import { z } from 'zod';
 
 import { callerFor } from '../erp/http';
 import { connectOffice, type ErpData } from '../erp/office';
-import { REP_ID, VAN_ID } from './builders';
-
-const PASSWORD = 'test-password';
+import { PASSWORD, REP_ID, VAN_ID } from './builders';
 
 const newCompanySchema = z.object({ apiUrl: z.string(), code: z.string(), erpKey: z.string() });
 export type NewCompany = z.infer<typeof newCompanySchema>;
@@ -34,8 +32,8 @@ export async function openCompany({ settings, cashOnHand, ...data }: CompanyData
     await addRep({ id: REP_ID });
   }
 
-  await office.push('warehouses', [{ id: VAN_ID, name: 'Van 07' }]);
-  const rep = await addRep({ id: REP_ID, name: 'Aoife Brennan', cashOnHand });
+  const rep = { companyCode: code, username: REP_ID, password: PASSWORD };
+  if (cashOnHand) await addRep({ id: REP_ID, cashOnHand });
   if (settings) await office.updateSettings(settings);
   await office.pushAll(data);
 

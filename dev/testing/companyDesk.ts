@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { createCompany, openDatabase } from '@vanround/backend';
+import { hash } from '@node-rs/argon2';
+import { createCompany, openDatabase, type Database } from '@vanround/backend';
+import { sql } from 'drizzle-orm';
 import fastify from 'fastify';
 
+import { PASSWORD, REP_ID, VAN_ID } from './builders';
 import type { NewCompany } from './company';
 
 const DETAILS = {
@@ -11,6 +14,19 @@ const DETAILS = {
   locale: 'en-IE',
   timeZone: 'Europe/Dublin',
 };
+
+/** Not through the API, whose password hash is too slow to make and check for every test. */
+async function addVanAndRep({ db }: Database, code: string): Promise<void> {
+  const quickHash = await hash(PASSWORD, { memoryCost: 64 });
+  await db.execute(sql`
+    insert into warehouses ("companyId", stamp, id, name)
+    select id, clock, ${VAN_ID}, 'Van 07' from companies where code = ${code}`);
+  await db.execute(sql`
+    insert into users ("companyId", stamp, id, username, "signInName", name, "passwordHash",
+      "warehouseId", "allWarehouseIds", "allDepartmentIds")
+    select id, clock, ${REP_ID}, ${REP_ID}, ${REP_ID}, 'Aoife Brennan', ${quickHash},
+      ${VAN_ID}, array[${VAN_ID}], '{}' from companies where code = ${code}`);
+}
 
 /** The API has no route that adds a company, so tests ask this small server beside it for one. */
 export async function openCompanyDesk({
@@ -26,7 +42,9 @@ export async function openCompanyDesk({
 
   desk.post('/companies', async (): Promise<NewCompany> => {
     const code = `TEST-${randomUUID().slice(0, 13).toUpperCase()}`;
-    return { apiUrl, code, erpKey: await createCompany(database.db, { ...DETAILS, code }) };
+    const erpKey = await createCompany(database.db, { ...DETAILS, code });
+    await addVanAndRep(database, code);
+    return { apiUrl, code, erpKey };
   });
 
   return { url: await desk.listen({ host: '127.0.0.1', port: 0 }), close: () => desk.close() };
