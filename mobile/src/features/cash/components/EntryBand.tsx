@@ -1,4 +1,4 @@
-import { CASH_DIRECTIONS, DOCUMENT_STATE_LABELS } from '@vanround/domain';
+import { CASH_DIRECTIONS } from '@vanround/domain';
 
 import { BandButton } from '@/components/BandButton';
 import { BandHeading } from '@/components/BandHeading';
@@ -9,11 +9,12 @@ import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { openCustomer } from '@/widgets/customers/openCustomer';
 import { stateLooks } from '@/widgets/documents/documentLooks';
+import { StatePill } from '@/widgets/documents/StatePill';
 
 export function EntryBand({ entry }: { entry: StoredCashEntry }) {
   const format = useFormat();
   const today = useToday();
-  const { number, customerId, customerName, payerText, issueDate, createdAt } = entry;
+  const { state, number, customerId, customerName, payerText, issueDate, createdAt } = entry;
   const { label } = CASH_DIRECTIONS[entry.direction];
 
   return (
@@ -24,7 +25,11 @@ export function EntryBand({ entry }: { entry: StoredCashEntry }) {
         subtitle={payerText ?? undefined}
       />
       <Cluster>
-        <StatePill entry={entry} />
+        {state === 'discarded' ? (
+          <BandPill label="Discarded" {...stateLooks.rejected} />
+        ) : (
+          <StatePill state={state} sendError={entry.sendError} />
+        )}
         <BandPill label={`${format.relativeDay(issueDate, today)}, ${format.time(createdAt)}`} />
       </Cluster>
       {customerId && customerName ? (
@@ -39,10 +44,4 @@ export function EntryBand({ entry }: { entry: StoredCashEntry }) {
       ) : null}
     </>
   );
-}
-
-function StatePill({ entry: { state, sendError } }: { entry: StoredCashEntry }) {
-  if (state === 'discarded') return <BandPill label="Discarded" {...stateLooks.rejected} />;
-  if (sendError) return <BandPill label="Not sent" icon="triangle-alert" tone="bad" />;
-  return <BandPill label={DOCUMENT_STATE_LABELS[state]} {...stateLooks[state]} />;
 }

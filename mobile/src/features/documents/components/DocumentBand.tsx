@@ -1,4 +1,4 @@
-import { DOCUMENT_STATE_LABELS, DOCUMENT_TYPES } from '@vanround/domain';
+import { DOCUMENT_TYPES } from '@vanround/domain';
 
 import { BandButton } from '@/components/BandButton';
 import { BandHeading } from '@/components/BandHeading';
@@ -8,7 +8,7 @@ import type { StoredDocument } from '@/data/documents/reads';
 import { useFormat } from '@/hooks/useFormat';
 import { useToday } from '@/hooks/useToday';
 import { openCustomer } from '@/widgets/customers/openCustomer';
-import { stateLooks } from '@/widgets/documents/documentLooks';
+import { StatePill } from '@/widgets/documents/StatePill';
 
 export function DocumentBand({ document }: { document: StoredDocument }) {
   const format = useFormat();
@@ -23,11 +23,7 @@ export function DocumentBand({ document }: { document: StoredDocument }) {
         subtitle={customerId ? undefined : buyer?.name}
       />
       <Cluster>
-        {document.sendError ? (
-          <BandPill label="Not sent" icon="triangle-alert" tone="bad" />
-        ) : (
-          <BandPill label={DOCUMENT_STATE_LABELS[state]} {...stateLooks[state]} />
-        )}
+        <StatePill state={state} sendError={document.sendError} />
         <BandPill label={`${format.relativeDay(issueDate, today)}, ${format.time(createdAt)}`} />
         {document.fiscalised && <BandPill icon="stamp" label="Fiscalised" />}
         {document.stockUnverified && <BandPill icon="wifi-off" label="Stock unverified" />}
